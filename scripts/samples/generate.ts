@@ -1,0 +1,66 @@
+// Writes every bundled sample and the module that lists them. Needs the `flac` command.
+import { execFileSync } from "node:child_process";
+import { mkdirSync, statSync, writeFileSync } from "node:fs";
+import path from "node:path";
+
+import { SAMPLE_ROOTS } from "../../src/audio/sampleRoots";
+import { type Sound, SOUNDS } from "../../src/lib/sounds";
+import { makeSample } from "./sample";
+import { SAMPLE_RATE } from "./units";
+
+const PROJECT = path.resolve(__dirname, "../..");
+const SAMPLE_FOLDER = "assets/samples";
+const FLAC_OPTIONS = [
+  "--silent",
+  "--force",
+  "--best",
+  "--no-padding",
+  "--no-seektable",
+  "--force-raw-format",
+  "--endian=little",
+  "--sign=signed",
+  "--channels=1",
+  "--bps=16",
+  `--sample-rate=${SAMPLE_RATE}`,
+];
+
+function samplePath(sound: Sound, root: number): string {
+  return `${SAMPLE_FOLDER}/${sound}-${root}.flac`;
+}
+
+function writeFlac(file: string, samples: Float32Array): void {
+  const pcm = Buffer.alloc(2 * samples.length);
+  samples.forEach((value, frame) => pcm.writeInt16LE(Math.round(value * 2 ** 15), 2 * frame));
+  const options = [...FLAC_OPTIONS, `--input-size=${pcm.length}`, `--output-name=${file}`];
+  execFileSync("flac", [...options, "-"], { input: pcm });
+}
+
+function sampleFilesModule(): string {
+  const entries = SOUNDS.flatMap((sound) => [
+    `  ${sound}: {`,
+    ...SAMPLE_ROOTS.map((root) => `    ${root}: require("../../${samplePath(sound, root)}"),`),
+    "  },",
+  ]);
+  return [
+    "// Written by scripts/samples/generate.ts, since Metro bundles only literal paths.",
+    'import type { Sound } from "../lib/sounds";',
+    "",
+    "/** Asset ids by sound and root note. */",
+    "export const SAMPLE_FILES: Record<Sound, Record<number, number>> = {",
+    ...entries,
+    "};",
+    "",
+  ].join("\n");
+}
+
+mkdirSync(path.join(PROJECT, SAMPLE_FOLDER), { recursive: true });
+for (const sound of SOUNDS) {
+  let bytes = 0;
+  for (const root of SAMPLE_ROOTS) {
+    const file = path.join(PROJECT, samplePath(sound, root));
+    writeFlac(file, makeSample(sound, root));
+    bytes += statSync(file).size;
+  }
+  console.log(`${sound}: ${SAMPLE_ROOTS.length} files, ${bytes} bytes`);
+}
+writeFileSync(path.join(PROJECT, "src/audio/sampleFiles.ts"), sampleFilesModule());

@@ -1,0 +1,97 @@
+import { clamp, range, sumBy } from "es-toolkit";
+
+import type { Sound } from "../../src/lib/sounds";
+import { REFERENCE_GUITARS } from "../../tools/timbre/reference";
+import type { Random } from "./random";
+import { gainOf, hzOf } from "./units";
+import { BUILDS, HIGHEST_RECORDED, register, type Voicing } from "./voicing";
+
+/** One decaying sine. */
+export interface Mode {
+  hz: number;
+  amplitude: number;
+  decayDbPerSecond: number;
+  phase: number;
+}
+
+const HIGHEST_PARTIAL_HZ = 10500;
+/** Less than a real string's, because stretched overtones make a note sound sharp. */
+const INHARMONICITY = 1e-5;
+/** Fretting shortens the string, so the pick sits further along it. */
+const PLUCK_POSITION_SLOPE = 0.2;
+/** A pick has width, so the partials with a node under it are weak but not absent. */
+const COMB_FLOOR = 0.3;
+const PROMPT_DECAY_RATIO = 4;
+/** An overtone's two planes of vibration differ by up to this, and so beat slowly. */
+const PLANE_MISTUNING = 0.0005;
+const KNOCK = { hz: 230, decayDbPerSecond: 900 };
+
+function eqDb(voicing: Voicing, hz: number): number {
+  const { eq80Db, eq160Db, eq320Db, eq1280Db, eq2560Db, eq5120Db, eq10240Db } = voicing;
+  const points = [eq80Db, eq160Db, eq320Db, 0, eq1280Db, eq2560Db, eq5120Db, eq10240Db];
+  const position = clamp(Math.log2(hz / 80), 0, points.length - 1);
+  const below = Math.min(Math.floor(position), points.length - 2);
+  return points[below] + (position - below) * (points[below + 1] - points[below]);
+}
+
+function partialAmplitude(sound: Sound, voicing: Voicing, midi: number, partial: number): number {
+  const octaves = register(midi);
+  const position = BUILDS[sound].pluckPosition * 2 ** (PLUCK_POSITION_SLOPE * octaves);
+  const comb = Math.hypot(Math.sin(Math.PI * partial * position), COMB_FLOOR);
+  const rolloffDb = (voicing.rolloffDb + voicing.rolloffSlope * octaves) * Math.log2(partial);
+  return comb * gainOf(eqDb(voicing, partial * hzOf(midi)) - rolloffDb);
+}
+
+function partialDecayDbPerSecond(voicing: Voicing, midi: number, partial: number): number {
+  const octaves = register(midi);
+  // Above the recordings the trend would leave a mere tick, so those notes last like the highest.
+  const kHz = (partial * hzOf(Math.min(midi, HIGHEST_RECORDED))) / 1000;
+  const treble = voicing.trebleDecayDbPerSecond * kHz ** voicing.trebleDecayExponent;
+  return (
+    voicing.decayDbPerSecond * 2 ** (voicing.decaySlope * octaves) +
+    treble * 2 ** (voicing.trebleDecaySlope * octaves)
+  );
+}
+
+/** The string's partials, whose squared amplitudes add up to 1 at the pluck. */
+export function stringModes(sound: Sound, voicing: Voicing, midi: number, random: Random): Mode[] {
+  const fundamentalHz = hzOf(midi);
+  const partials = range(1, Math.floor(HIGHEST_PARTIAL_HZ / fundamentalHz) + 1).map((partial) => ({
+    hz: partial * fundamentalHz * Math.sqrt(1 + INHARMONICITY * (partial ** 2 - 1)),
+    amplitude: partialAmplitude(sound, voicing, midi, partial),
+    decayDbPerSecond: partialDecayDbPerSecond(voicing, midi, partial),
+    phase: 2 * Math.PI * random(),
+  }));
+  const total = Math.sqrt(sumBy(partials, ({ amplitude }) => amplitude ** 2));
+  const [fundamental, ...overtones] = partials.map((mode) => ({
+    ...mode,
+    amplitude: mode.amplitude / total,
+  }));
+  const lastingShare = 1 / (1 + gainOf(voicing.promptDb + voicing.promptSlope * register(midi)));
+  // The fundamental stays a single sine, so that nothing can pull its pitch.
+  return [fundamental, ...overtones.flatMap((mode) => inTwoPlanes(mode, lastingShare, random))];
+}
+
+function inTwoPlanes(overtone: Mode, lastingShare: number, random: Random): Mode[] {
+  const lasting = { ...overtone, amplitude: overtone.amplitude * lastingShare };
+  const prompt = {
+    hz: overtone.hz * (1 + PLANE_MISTUNING * (2 * random() - 1)),
+    amplitude: overtone.amplitude - lasting.amplitude,
+    decayDbPerSecond: overtone.decayDbPerSecond * PROMPT_DECAY_RATIO,
+    phase: overtone.phase,
+  };
+  return [lasting, prompt];
+}
+
+/** The body's answer to the pluck: a short knock and the recorded guitar's resonances. */
+export function bodyModes(sound: Sound, voicing: Voicing, random: Random): Mode[] {
+  const resonances = REFERENCE_GUITARS[sound].bodyResonances.map(({ hz, db, t60 }) => ({
+    hz,
+    amplitude: gainOf(db + voicing.bodyDb),
+    decayDbPerSecond: 60 / t60,
+  }));
+  return [...resonances, { ...KNOCK, amplitude: gainOf(voicing.knockDb) }].map((mode) => ({
+    ...mode,
+    phase: 2 * Math.PI * random(),
+  }));
+}

@@ -1,0 +1,47 @@
+import { minBy, range } from "es-toolkit";
+
+import { RING_SECONDS, type Sound } from "../../src/lib/sounds";
+import { attackMs } from "../../tools/timbre/features";
+import { loudnessDb } from "../../tools/timbre/loudness";
+import { peak } from "../../tools/timbre/note";
+import { type Pluck, synthesizePluck } from "./pluck";
+import { gainOf, SAMPLE_RATE } from "./units";
+import { intendedAttackMs, VOICINGS } from "./voicing";
+
+/** A sample that is shifted up runs out sooner. */
+const LENGTH_PER_RING = 1.12;
+const CLOSING_FADE_SECONDS = 0.3;
+const PEAK_DBFS = -12.1;
+const LOUDNESS_DBFS = -25;
+const TAKES = 20;
+const AUDITION_SECONDS = 0.4;
+/** A take with twice or half the intended attack counts as badly as this much extra peak. */
+const DB_PER_ATTACK_DOUBLING = 3;
+
+/** Random phases decide a note's attack and its peak, so each take is judged on those two. */
+function flawsDb(pluck: Pluck): number {
+  const note = synthesizePluck(pluck, AUDITION_SECONDS);
+  const crestDb = 20 * Math.log10(peak(note.samples)) - loudnessDb(note);
+  const attackDoublings = Math.log2(attackMs(note) / intendedAttackMs(pluck.sound, pluck.midi));
+  return (
+    Math.abs(crestDb - (PEAK_DBFS - LOUDNESS_DBFS)) +
+    DB_PER_ATTACK_DOUBLING * Math.abs(attackDoublings)
+  );
+}
+
+function closingFade(framesLeft: number): number {
+  const progress = Math.min(1, framesLeft / (CLOSING_FADE_SECONDS * SAMPLE_RATE));
+  return 0.5 - 0.5 * Math.cos(Math.PI * progress);
+}
+
+/** The best take of a note, at the common loudness unless that would exceed the peak limit. */
+export function makeSample(sound: Sound, midi: number): Float32Array {
+  const takes = range(TAKES).map((take) => ({ sound, voicing: VOICINGS[sound], midi, take }));
+  const note = synthesizePluck(minBy(takes, flawsDb)!, RING_SECONDS[sound] * LENGTH_PER_RING);
+  const gain = Math.min(
+    gainOf(LOUDNESS_DBFS - loudnessDb(note)),
+    gainOf(PEAK_DBFS) / peak(note.samples),
+  );
+  const lastFrame = note.samples.length - 1;
+  return note.samples.map((value, frame) => value * gain * closingFade(lastFrame - frame));
+}

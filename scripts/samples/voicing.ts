@@ -1,0 +1,69 @@
+import { clamp } from "es-toolkit";
+
+import type { Sound } from "../../src/lib/sounds";
+import fitted from "./voicings.json";
+
+/**
+ * One guitar's fitted parameters. Values hold at middle C; a `...Slope` is their change per octave
+ * of the note: in dB for a level, as an exponent of 2 for a rate.
+ */
+export interface Voicing {
+  /** A fixed EQ for the body or pickup, relative to 640 Hz. */
+  eq80Db: number;
+  eq160Db: number;
+  eq320Db: number;
+  eq1280Db: number;
+  eq2560Db: number;
+  eq5120Db: number;
+  eq10240Db: number;
+  /** The partials' fall per doubling of their number. */
+  rolloffDb: number;
+  rolloffSlope: number;
+  /** The decay that all partials share. */
+  decayDbPerSecond: number;
+  decaySlope: number;
+  /** The extra decay of a partial at 1 kHz, which grows with frequency by the exponent. */
+  trebleDecayDbPerSecond: number;
+  trebleDecayExponent: number;
+  trebleDecaySlope: number;
+  /** The quickly fading part of an overtone, relative to its lasting part. */
+  promptDb: number;
+  promptSlope: number;
+  /** Pick noise, body resonances and knock are relative to the string. */
+  noiseDb: number;
+  noiseSlope: number;
+  noiseDecayDbPerSecond: number;
+  noiseCutoffHz: number;
+  bodyDb: number;
+  knockDb: number;
+}
+
+/** What is set from the instrument and the recordings' attack times rather than fitted. */
+export interface Build {
+  /** The pick's distance from the bridge at middle C, as a share of the sounding length. */
+  pluckPosition: number;
+  attackMs: number;
+  attackSlope: number;
+}
+
+export const VOICINGS: Record<Sound, Voicing> = fitted;
+
+export const BUILDS: Record<Sound, Build> = {
+  acoustic: { pluckPosition: 0.18, attackMs: 9.5, attackSlope: -0.5 },
+  classical: { pluckPosition: 0.22, attackMs: 11.5, attackSlope: -0.7 },
+  electric: { pluckPosition: 0.2, attackMs: 0.33, attackSlope: -0.4 },
+};
+
+const MIDDLE_C = 60;
+const LOWEST_RECORDED = 40;
+export const HIGHEST_RECORDED = 84;
+
+/** Octaves above middle C. Trends stop where the recordings do, which keeps the extremes sane. */
+export function register(midi: number): number {
+  return (clamp(midi, LOWEST_RECORDED, HIGHEST_RECORDED) - MIDDLE_C) / 12;
+}
+
+export function intendedAttackMs(sound: Sound, midi: number): number {
+  const { attackMs, attackSlope } = BUILDS[sound];
+  return attackMs * 2 ** (attackSlope * register(midi));
+}
