@@ -1,0 +1,36 @@
+import { delay } from "es-toolkit";
+import type { AudioContext } from "react-native-audio-api";
+import { createRack, type Rack } from "./effects/rack";
+import type { SampleBank } from "./sampleBank";
+import { playSample } from "./sampler";
+import type { AudioOutput } from "./types";
+
+const POLL_MS = 5;
+const START_LIMIT_MS = 2000;
+
+/** The real output: sampled voices into the effects rack, on one audio context. */
+export function createContextOutput(context: AudioContext, samples: SampleBank): AudioOutput {
+  let builtRack: Rack | undefined;
+  // On first use, since the graph may be touched only once the context runs.
+  const rack = (): Rack => (builtRack ??= createRack(context));
+
+  return {
+    isRunning: () => context.state === "running",
+    now: () => context.currentTime,
+    async resume() {
+      await context.resume();
+      // Android resolves while its stream is still starting.
+      for (let waitedMs = 0; context.state !== "running"; waitedMs += POLL_MS) {
+        if (waitedMs >= START_LIMIT_MS) throw new Error("The audio output did not start");
+        await delay(POLL_MS);
+      }
+    },
+    close: () => context.close(),
+    keepOnly: (sound, midis) => samples.keepOnly(context, sound, midis),
+    load: ({ sound, midi }) => samples.load(context, sound, midi),
+    isLoaded: ({ sound, midi }) => samples.get(context, sound, midi) !== undefined,
+    play: (note, at) =>
+      playSample(context, rack().input, samples.get(context, note.sound, note.midi)!, note, at),
+    setEffects: (settings) => rack().apply(settings),
+  };
+}

@@ -1,0 +1,85 @@
+import type { EffectSettings } from "@/lib/effectSettings";
+import type { Sound } from "@/lib/sounds";
+
+export interface NoteOptions {
+  /** Counted from the capo. Left out for a note that is not on the drawn neck. */
+  fret?: number;
+  /** Linear level, where 1 is the hardest pluck. */
+  strength?: number;
+  /** Carries on without a fresh pluck, as a slide or a pull-off does. */
+  legato?: boolean;
+  /** Lights the note's cell, for notes that no finger holds. */
+  highlight?: boolean;
+  sound?: Sound;
+  /** Seconds on the engine's clock. The releases and steals that the note causes wait for it too. */
+  at?: number;
+}
+
+export interface Note extends Omit<NoteOptions, "at"> {
+  stringIndex: number;
+  midi: number;
+  sound: Sound;
+  strength: number;
+}
+
+export type VoiceState = "attack" | "sustain" | "release" | "free";
+
+export interface Voice extends Note {
+  id: number;
+  state: VoiceState;
+  /** Milliseconds on the engine's clock. */
+  startedAt: number;
+  /** Milliseconds on the engine's clock; a release brings it forward. */
+  endsAt: number;
+  stolen: boolean;
+}
+
+export interface AudioEngine {
+  /**
+   * Opens the output, or reopens one that the system stopped; next to free while it runs.
+   * Resolves to whether notes can sound. A browser keeps it waiting until the first gesture.
+   */
+  start(): Promise<boolean>;
+  isRunning(): boolean;
+  /** Closes the output, so that no tail is left to play later. */
+  stop(): void;
+  /** Picks the default sound and decodes the samples for these notes, dropping all others. */
+  prepare(sound: Sound, midis: number[]): void;
+  /** Seconds on the audio clock. */
+  now(): number;
+  noteOn(stringIndex: number, midi: number, options?: NoteOptions): void;
+  noteOff(stringIndex: number, at?: number): void;
+  releaseAll(): void;
+  setEffects(settings: EffectSettings): void;
+  /** Reports each change of a voice's state as it becomes audible. Returns the unsubscribe. */
+  onVoice(listener: (voice: Voice) => void): () => void;
+  /** Reports the error when the output fails, and null once it works. */
+  onError(listener: (error: unknown) => void): () => void;
+}
+
+export interface Fade {
+  timeConstant: number;
+  /** Until the voice is free; by then it is inaudible. */
+  seconds: number;
+}
+
+/** The sound of one voice. */
+export interface Playback {
+  fade(at: number, fade: Fade): void;
+  /** For a note that has not started. */
+  cancel(): void;
+}
+
+/** Where voices sound: one audio context, from its opening to its closing. */
+export interface AudioOutput {
+  isRunning(): boolean;
+  now(): number;
+  resume(): Promise<void>;
+  close(): Promise<void>;
+  /** Loads the samples for these notes and drops all others. */
+  keepOnly(sound: Sound, midis: number[]): Promise<unknown>;
+  load(note: Note): Promise<unknown>;
+  isLoaded(note: Note): boolean;
+  play(note: Note, at: number): Playback;
+  setEffects(settings: EffectSettings): void;
+}

@@ -1,0 +1,121 @@
+import { minBy } from "es-toolkit";
+import { RING_SECONDS } from "@/lib/sounds";
+import { ATTACK_SECONDS, FADES } from "./envelope";
+import type { AudioOutput, Fade, Note, Playback, Voice, VoiceState } from "./types";
+
+export const MAX_VOICES = 16;
+
+/** A voice's plan, in seconds on the audio clock. It can lie wholly in the future. */
+interface Slot {
+  id: number;
+  note: Note;
+  playback: Playback;
+  start: number;
+  release: number;
+  end: number;
+  stolen: boolean;
+  reported?: VoiceState;
+}
+
+function stateAt(slot: Slot, time: number): VoiceState | undefined {
+  if (time < slot.start) return undefined;
+  if (time >= slot.end) return "free";
+  if (time >= slot.release) return "release";
+  return time < slot.start + ATTACK_SECONDS ? "attack" : "sustain";
+}
+
+let lastVoiceId = 0;
+
+/** Decides when each voice starts, fades and is stolen. It is the same for every output. */
+export class VoicePool {
+  private slots: Slot[] = [];
+
+  constructor(
+    private readonly output: Pick<AudioOutput, "play">,
+    private readonly report: (voice: Voice) => void,
+  ) {}
+
+  noteOn(note: Note, at: number): void {
+    const playback = this.output.play(note, at);
+    this.silence(this.onString(note.stringIndex), at);
+    const busy = this.slots.filter((slot) => slot.end > at && !slot.stolen);
+    if (busy.length >= MAX_VOICES)
+      this.steal(
+        minBy(busy, (slot) => slot.start)!,
+        at,
+      );
+
+    const end = at + RING_SECONDS[note.sound];
+    const release = end - FADES.release.seconds;
+    playback.fade(release, FADES.release);
+    this.slots.push({ id: ++lastVoiceId, note, playback, start: at, release, end, stolen: false });
+  }
+
+  noteOff(stringIndex: number, at: number): void {
+    for (const slot of this.onString(stringIndex)) {
+      this.fade(slot, Math.max(at, slot.start), FADES.release);
+    }
+  }
+
+  releaseAll(at: number): void {
+    this.silence(this.slots, at);
+  }
+
+  /** Frees every voice without a call to the output, which has stopped. */
+  abandon(): void {
+    for (const slot of this.slots.splice(0)) if (slot.reported) this.announce(slot, "free");
+  }
+
+  /** Reports what has changed by `time`. Returns the time of the next change. */
+  advance(time: number): number {
+    let next = Infinity;
+    // Oldest first, so that a stolen voice is free before its successor is reported.
+    for (const slot of this.slots) {
+      const state = stateAt(slot, time);
+      if (state && !slot.reported) this.announce(slot, "attack");
+      if (state && state !== slot.reported) this.announce(slot, state);
+      for (const change of [slot.start, slot.start + ATTACK_SECONDS, slot.release, slot.end]) {
+        if (change > time && change < next && state !== "free") next = change;
+      }
+    }
+    this.slots = this.slots.filter((slot) => slot.reported !== "free");
+    return next;
+  }
+
+  private onString(stringIndex: number): Slot[] {
+    return this.slots.filter((slot) => slot.note.stringIndex === stringIndex);
+  }
+
+  /** Fades what has started by `at`, and cancels what has not. */
+  private silence(slots: Slot[], at: number): void {
+    for (const slot of slots) {
+      if (slot.start <= at) {
+        this.fade(slot, at, FADES.replace);
+      } else {
+        slot.playback.cancel();
+        this.slots = this.slots.filter((other) => other !== slot);
+      }
+    }
+  }
+
+  private fade(slot: Slot, at: number, fade: Fade): void {
+    if (at + fade.seconds >= slot.end) return;
+    slot.playback.fade(at, fade);
+    slot.release = Math.min(slot.release, at);
+    slot.end = at + fade.seconds;
+  }
+
+  /** The slot passes to the new note at once, while the old sound takes its few milliseconds. */
+  private steal(slot: Slot, at: number): void {
+    const from = Math.max(at, slot.start);
+    this.fade(slot, from, FADES.steal);
+    slot.end = from;
+    slot.stolen = true;
+  }
+
+  private announce(slot: Slot, state: VoiceState): void {
+    slot.reported = state;
+    const { id, note, start, end, stolen } = slot;
+    this.report({ ...note, id, state, startedAt: start * 1000, endsAt: end * 1000, stolen });
+  }
+}
