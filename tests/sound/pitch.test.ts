@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { frequencyHz } from "@/lib/pitch";
 import { RING_SECONDS, SOUNDS } from "@/lib/sounds";
 import { between, cents, decibels, peak, peakHz, spectrum } from "../../tools/signal";
-import { ALL_MIDIS, renderNote } from "./support/perform";
+import { ALL_MIDIS, renderNote } from "../../tools/phone-engine/perform";
 
 for (const sampleRate of [44100, 48000]) {
   for (const sound of SOUNDS) {

@@ -1,0 +1,79 @@
+import path from "node:path";
+import { AudioContext } from "react-native-audio-api";
+import { createContextOutput } from "@/audio/contextOutput";
+import { GuitarEngine } from "@/audio/engine";
+import { SampleBank, type SampleLoader } from "@/audio/sampleBank";
+import type { AudioEngine } from "@/audio/types";
+import { DEFAULT_EFFECTS, type EffectSettings } from "@/lib/effectSettings";
+import { PLAYABLE_MIDI } from "@/lib/limits";
+import type { Sound } from "@/lib/sounds";
+import { range } from "es-toolkit";
+import { type At, type Recording, render } from "./render";
+
+export const ALL_MIDIS = range(PLAYABLE_MIDI.min, PLAYABLE_MIDI.max + 1);
+
+export const loadBundledSample: SampleLoader = (context, sound, root) =>
+  context.decodeAudioData(path.join(__dirname, `../../assets/samples/${sound}-${root}.flac`));
+
+/** Samples of a made-up waveform, the same for every root: a root's note plays it unshifted. */
+export function samplesOf(wave: (seconds: number) => number, seconds = 7): SampleBank {
+  return new SampleBank(async (context) => {
+    const { sampleRate } = context;
+    const data = Float32Array.from({ length: seconds * sampleRate }, (_, i) =>
+      wave(i / sampleRate),
+    );
+    const buffer = context.createBuffer(1, data.length, sampleRate);
+    buffer.copyToChannel(data, 0);
+    return buffer;
+  });
+}
+
+const bundledSamples = new SampleBank(loadBundledSample);
+
+export interface Setup {
+  seconds: number;
+  sampleRate?: number;
+  sound?: Sound;
+  /** The notes to decode beforehand. */
+  midis?: number[];
+  samples?: SampleBank;
+  effects?: Partial<EffectSettings>;
+}
+
+/** Plays the app's real engine on the phone's DSP, and returns what came out. */
+export function perform(
+  setup: Setup,
+  play: (engine: AudioEngine, at: At) => unknown,
+): Promise<Recording> {
+  const { seconds, sampleRate = 48000, sound = "acoustic", samples = bundledSamples } = setup;
+  return render(seconds, sampleRate, async (at) => {
+    let closed: Promise<void> | undefined;
+    const engine = new GuitarEngine(async () => {
+      const output = createContextOutput(new AudioContext({ sampleRate }), samples);
+      return { ...output, close: () => (closed = output.close()) };
+    });
+    engine.prepare(sound, setup.midis ?? ALL_MIDIS);
+    engine.setEffects({ ...DEFAULT_EFFECTS, ...setup.effects });
+    let failure: unknown;
+    engine.onError((error) => (failure = error));
+    if (!(await engine.start())) throw failure;
+    await play(engine, at);
+    at(seconds, async () => {
+      engine.stop();
+      await new Promise((resolve) => setImmediate(resolve));
+      await closed;
+    });
+  });
+}
+
+/** The hardest pluck of one note, with no effects. */
+export async function renderNote(
+  sound: Sound,
+  midi: number,
+  { seconds, sampleRate }: Pick<Setup, "seconds" | "sampleRate">,
+): Promise<Float32Array> {
+  const { left } = await perform({ seconds, sampleRate, sound }, (engine) =>
+    engine.noteOn(0, midi),
+  );
+  return left;
+}
