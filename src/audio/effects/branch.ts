@@ -1,0 +1,30 @@
+import type { AudioNode } from "react-native-audio-api";
+
+/** Longer than a fade plus the rack's longest delay. */
+export const DRAIN_SECONDS = 1.5;
+
+/**
+ * A part of the graph that is connected only while it is needed. Disconnected it costs nothing,
+ * but its delays keep their sound, so it is first given time to run empty.
+ */
+export class Branch {
+  isConnected = false;
+  private emptyAt?: number;
+
+  constructor(
+    private readonly end: AudioNode,
+    private readonly target: AudioNode,
+  ) {}
+
+  /** The owner must keep the gain in front of each delay at 0 while the branch is not needed. */
+  update(isNeeded: boolean, now: number): void {
+    this.emptyAt = isNeeded ? undefined : (this.emptyAt ?? now + DRAIN_SECONDS);
+    if (isNeeded && !this.isConnected) {
+      this.end.connect(this.target);
+      this.isConnected = true;
+    } else if (this.isConnected && now >= (this.emptyAt ?? Infinity)) {
+      this.end.disconnect(this.target);
+      this.isConnected = false;
+    }
+  }
+}

@@ -1,0 +1,41 @@
+import type { BaseAudioContext, GainNode } from "react-native-audio-api";
+import { type Channels, createGain } from "./nodes";
+
+/** When a change is made. */
+export interface Moment {
+  /** Seconds on the audio clock. */
+  now: number;
+  /** Nothing has sounded yet, so there is nothing to fade. */
+  isFirst: boolean;
+}
+
+/** The audio thread may render on while a fade is on its way; starting it late would click. */
+const LEAD_SECONDS = 0.01;
+const TIME_CONSTANT_SECONDS = 0.006;
+/** By then a fade is within -72 dB of its level. */
+export const FADE_SECONDS = LEAD_SECONDS + 0.05;
+
+/** A gain that starts silent and moves without a click. */
+export class Fader {
+  readonly node: GainNode;
+  private level = 0;
+  private landsAt = Infinity;
+
+  constructor(context: BaseAudioContext, channels?: Channels) {
+    this.node = createGain(context, 0, channels);
+  }
+
+  /** Meant to be called on every update: an unchanged level costs nothing. */
+  set(level: number, { now, isFirst }: Moment): void {
+    if (level !== this.level) {
+      this.level = level;
+      if (isFirst) return void this.node.gain.setValueAtTime(level, now);
+      this.node.gain.setTargetAtTime(level, now + LEAD_SECONDS, TIME_CONSTANT_SECONDS);
+      this.landsAt = now + FADE_SECONDS;
+    } else if (now >= this.landsAt) {
+      // Phones never end a fade by themselves, and would compute its curve for every sample.
+      this.node.gain.setValueAtTime(level, now + LEAD_SECONDS);
+      this.landsAt = Infinity;
+    }
+  }
+}

@@ -1,0 +1,54 @@
+import {
+  type AudioNode,
+  type BaseAudioContext,
+  BiquadFilterNode,
+  DelayNode,
+  GainNode,
+} from "react-native-audio-api";
+
+// On phones only an "explicit" node has a buffer of its own. Any other works in its source's
+// buffer, and so spoils the sound for the source's other outputs.
+export const MONO = { channelCount: 1, channelCountMode: "explicit" } as const;
+export const STEREO = { ...MONO, channelCount: 2 } as const;
+export type Channels = typeof MONO | typeof STEREO;
+
+const DELAY_MARGIN_SECONDS = 0.01;
+const CURVE_STEPS = 1024;
+
+export const createGain = (
+  context: BaseAudioContext,
+  gain = 1,
+  channels: Channels = MONO,
+): GainNode => new GainNode(context, { ...channels, gain });
+
+/**
+ * Phones truncate a delay to whole frames and browsers interpolate. They agree on a time that is
+ * past a whole frame by just more than single precision can lose.
+ */
+export const onWholeFrame = ({ sampleRate }: BaseAudioContext, seconds: number): number =>
+  (Math.round(seconds * sampleRate) * (1 + 2e-7)) / sampleRate;
+
+export const createDelay = (context: BaseAudioContext, longestSeconds: number): DelayNode =>
+  new DelayNode(context, {
+    ...MONO,
+    delayTime: onWholeFrame(context, longestSeconds),
+    maxDelayTime: longestSeconds + DELAY_MARGIN_SECONDS,
+  });
+
+export const createFilter = (
+  context: BaseAudioContext,
+  options: ConstructorParameters<typeof BiquadFilterNode>[1],
+): AudioNode => new BiquadFilterNode(context, { ...MONO, ...options });
+
+/** Applies `shape` from -range to range. Its input must come divided by `range`. */
+export function createShaper(
+  context: BaseAudioContext,
+  range: number,
+  shape: (sample: number) => number,
+): AudioNode {
+  const shaper = context.createWaveShaper();
+  shaper.curve = Float32Array.from({ length: CURVE_STEPS + 1 }, (_, step) =>
+    shape(((2 * step) / CURVE_STEPS - 1) * range),
+  );
+  return shaper;
+}

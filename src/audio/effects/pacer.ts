@@ -1,0 +1,37 @@
+import type { BaseAudioContext } from "react-native-audio-api";
+import { DRAIN_SECONDS } from "./branch";
+import type { Moment } from "./fader";
+
+const STEP_MS = 20;
+
+/**
+ * Passes the latest value to `update` at a steady pace, however fast the values come, and goes on
+ * until all that the last change set off is over. It rests from then on.
+ */
+export function createPacer<Value>(
+  context: BaseAudioContext,
+  update: (value: Value, moment: Moment) => void,
+): (value: Value) => void {
+  let latest: Value;
+  let isResting = true;
+  let updatedAt: number | undefined;
+  let settlesAt: number | undefined;
+
+  function step(): void {
+    const { state, currentTime: now } = context;
+    // On a clock that stands still, changes would pile up in the parameters' queues.
+    if (state === "running" && now !== updatedAt) {
+      update(latest, { now, isFirst: updatedAt === undefined });
+      settlesAt ??= updatedAt === undefined ? now : now + DRAIN_SECONDS;
+      updatedAt = now;
+    }
+    isResting = state === "closed" || (updatedAt ?? 0) > (settlesAt ?? Infinity);
+    if (!isResting) setTimeout(step, STEP_MS);
+  }
+
+  return (value) => {
+    latest = value;
+    settlesAt = undefined;
+    if (isResting) step();
+  };
+}

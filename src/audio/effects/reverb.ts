@@ -1,0 +1,57 @@
+import { type AudioNode, GainNode } from "react-native-audio-api";
+import { alongSlider, type CreateEffect } from "./effect";
+import { Fader } from "./fader";
+import { createGain, STEREO } from "./nodes";
+import { ReverbPath } from "./reverbPath";
+
+/** The time to fall by 60 dB. */
+const DECAY_SECONDS = { smallest: 0.4, largest: 3.5 };
+
+/**
+ * Each about doubles the one before, so that their sums cover the tail evenly. The short ones at
+ * the end part left from right. They were searched for a flat spectrum and a smooth decay.
+ */
+const PATHS_MS = [
+  0.708, 1.375, 2.646, 8.813, 16.792, 58.521, 110.417, 199.146, 371, 718, 1300, 32.188, 4.896,
+  0.375,
+];
+
+/**
+ * Each stage turns two signals (a, b) into -(a + late b) / 2 and (a - late b) / 2, which doubles
+ * the reflections and favours no frequency. The second is the first plus a, so it needs no node.
+ */
+export const createReverb: CreateEffect = (context, source) => {
+  const send = new Fader(context);
+  const mix = new Fader(context, STEREO);
+  let a: AudioNode = source.connect(send.node);
+  let partsOfB = [a];
+  const paths = PATHS_MS.map((ms) => {
+    const path = new ReverbPath(partsOfB, ms / 1000);
+    const next = a.connect(createGain(context, -0.5));
+    path.output.connect(next);
+    partsOfB = [a, next];
+    a = next;
+    return path;
+  });
+
+  // b on the left and a on the right, without the panners that phones compute for every sample.
+  const leftOnly = new GainNode(context, { ...STEREO, channelInterpretation: "discrete" });
+  partsOfB[0].connect(leftOnly).connect(mix.node);
+  a.connect(mix.node);
+
+  return {
+    output: mix.node,
+    update({ reverbSize, reverbMix }, isOn, moment) {
+      const decaySeconds = alongSlider(reverbSize, DECAY_SECONDS.smallest, DECAY_SECONDS.largest);
+      let gain = 1;
+      for (const path of paths) {
+        const level = 10 ** ((-3 * path.seconds) / decaySeconds);
+        path.set(isOn ? level : 0, moment);
+        gain *= Math.hypot(1, level) / 2;
+      }
+      // Every size returns the energy of the dry note.
+      send.set(isOn ? 1 / gain : 0, moment);
+      mix.set(isOn ? reverbMix / 100 : 0, moment);
+    },
+  };
+};
