@@ -1,7 +1,7 @@
 import type { AudioNode } from "react-native-audio-api";
 
 /** Longer than a fade plus the rack's longest delay. */
-export const DRAIN_SECONDS = 1.5;
+export const DRAIN_SECONDS = 2.2;
 
 /**
  * A part of the graph that is connected only while it is needed. Disconnected it costs nothing,

@@ -1,12 +1,7 @@
 import { FADE_SECONDS } from "./fader";
 
-export interface EchoState {
-  seconds: number;
-  /** Whether the first delay takes new sound. */
-  isRecording: boolean;
-  /** Whether what leaves the delays is heard and fed on. */
-  isPlaying: boolean;
-}
+/** The length of a delay, in echo times. */
+export type Span = 1 | 2;
 
 /**
  * Starts the echo afresh at a new time, or after it was off. A delay's time can change only in
@@ -14,23 +9,30 @@ export interface EchoState {
  * browser replays it at the new one.
  */
 export class EchoTiming {
-  private seconds = 0;
-  /** When the last sound entered the delays. Undefined while they record. */
-  private silentFrom?: number = -Infinity;
-  private cleanAt = -Infinity;
+  seconds = 0;
+  /** Whether the first delay takes new sound. */
+  isRecording = false;
+  /** When the last of the old sound entered the delays. */
+  private silentFrom = -Infinity;
+  private readonly cleanAt: Record<Span, number> = { 1: -Infinity, 2: -Infinity };
 
   /** `wantedSeconds` is undefined while the echo is off. */
-  update(wantedSeconds: number | undefined, now: number): EchoState {
-    if (this.silentFrom === undefined && wantedSeconds !== this.seconds) {
+  update(wantedSeconds: number | undefined, now: number): void {
+    if (this.isRecording && wantedSeconds !== this.seconds) {
+      this.isRecording = false;
       this.silentFrom = now + FADE_SECONDS;
-      this.cleanAt = Math.max(this.cleanAt, this.silentFrom + this.seconds);
-    }
-    if (this.silentFrom !== undefined && wantedSeconds !== undefined && now >= this.silentFrom) {
+    } else if (!this.isRecording && wantedSeconds !== undefined && now >= this.silentFrom) {
+      const longer = Math.max(this.seconds, wantedSeconds);
+      for (const span of [1, 2] as const) {
+        this.cleanAt[span] = Math.max(this.cleanAt[span], this.silentFrom + span * longer);
+      }
       this.seconds = wantedSeconds;
-      this.cleanAt = Math.max(this.cleanAt, this.silentFrom + this.seconds);
-      this.silentFrom = undefined;
+      this.isRecording = true;
     }
-    const isRecording = this.silentFrom === undefined;
-    return { seconds: this.seconds, isRecording, isPlaying: isRecording && now >= this.cleanAt };
+  }
+
+  /** Whether what leaves a delay of this length may be heard and fed on. */
+  isPlaying(span: Span, now: number): boolean {
+    return this.isRecording && now >= this.cleanAt[span];
   }
 }

@@ -3,19 +3,19 @@ import { Fader } from "./fader";
 import { createFilter, createShaper } from "./nodes";
 
 /** Into tanh. The lowest just rounds off the hardest pluck; the highest squares its whole ring. */
-const GAIN = { lowest: 6, highest: 120 };
+const GAIN = { lowest: 6, highest: 100 };
 /** tanh is flat from here on. */
 const RANGE = 8;
 /** A note of this level is as loud with fuzz as without. */
-const TYPICAL_NOTE_RMS = 0.06;
+const TYPICAL_NOTE_RMS = 0.065;
 
 /** Web Audio takes the Q of these filters in decibels. */
 const FILTERS = [
   // Clipping a lopsided wave leaves DC.
   { type: "highpass", frequency: 25, Q: -3 },
   // A fourth-order Butterworth, as steep as a guitar speaker.
-  { type: "lowpass", frequency: 4800, Q: -5.3 },
-  { type: "lowpass", frequency: 4800, Q: 2.3 },
+  { type: "lowpass", frequency: 4500, Q: -5.3 },
+  { type: "lowpass", frequency: 4500, Q: 2.3 },
 ] as const;
 
 export const createFuzz: CreateEffect = (context, source) => {

@@ -28,12 +28,17 @@ export const createGain = (
 export const onWholeFrame = ({ sampleRate }: BaseAudioContext, seconds: number): number =>
   (Math.round(seconds * sampleRate) * (1 + 2e-7)) / sampleRate;
 
-export const createDelay = (context: BaseAudioContext, longestSeconds: number): DelayNode =>
-  new DelayNode(context, {
+export function createDelay(context: BaseAudioContext, longestSeconds: number): DelayNode {
+  const delay = new DelayNode(context, {
     ...MONO,
     delayTime: onWholeFrame(context, longestSeconds),
     maxDelayTime: longestSeconds + DELAY_MARGIN_SECONDS,
   });
+  // On web, `param` is the browser's own. Like a phone, it then reads the time once per block.
+  const { param } = delay.delayTime as { param?: AudioParam };
+  if (param) param.automationRate = "k-rate";
+  return delay;
+}
 
 export const createFilter = (
   context: BaseAudioContext,

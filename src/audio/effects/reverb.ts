@@ -12,8 +12,7 @@ const DECAY_SECONDS = { smallest: 0.4, largest: 3.5 };
  * the end part left from right. They were searched for a flat spectrum and a smooth decay.
  */
 const PATHS_MS = [
-  0.708, 1.375, 2.646, 8.813, 16.792, 58.521, 110.417, 199.146, 371, 718, 1300, 32.188, 4.896,
-  0.375,
+  0.4, 1, 1.69, 3.29, 12.4, 43.85, 84.81, 170.35, 336.44, 670.13, 1339.98, 4.94, 0.17, 22.65,
 ];
 
 /**
