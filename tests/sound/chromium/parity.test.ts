@@ -1,0 +1,79 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { SampleBank } from "@/audio/sampleBank";
+import { sampleRootFor } from "@/audio/sampleRoots";
+import { SAMPLE_RATE as FILES_SAMPLE_RATE } from "../../../scripts/samples/units";
+import { inChromium } from "../../../tools/browser-engine/open";
+import { playScore } from "../../../tools/browser-engine/score";
+import { perform } from "../../../tools/phone-engine/perform";
+import { decibels, difference, rms } from "../../../tools/signal";
+
+const PAGE = require.resolve("../../../tools/browser-engine/record.ts");
+const CHORD = [40, 47, 52, 56, 59, 64];
+const MELODY = [67, 69, 71, 76];
+const NOTES = [
+  ...CHORD.map((midi, stringIndex) => ({ seconds: stringIndex * 0.02, stringIndex, midi })),
+  ...MELODY.map((midi, index) => ({ seconds: 1 + index * 0.25, stringIndex: 5, midi })),
+  ...CHORD.map((_, stringIndex) => ({ seconds: 2.5, stringIndex })),
+];
+const ALL_ON = { fuzzOn: true, echoOn: true, reverbOn: true };
+
+const CASES = {
+  "no effect": { effects: {} },
+  fuzz: { effects: { fuzzOn: true, fuzzDrive: 100 } },
+  echo: { effects: { echoOn: true, echoTimeMs: 83, echoFeedback: 90, echoMix: 100 } },
+  reverb: { effects: { reverbOn: true, reverbSize: 100, reverbMix: 100 } },
+  "all effects": { effects: ALL_ON },
+  "effects that change": {
+    effects: {},
+    changes: [
+      { seconds: 0.3, effects: { ...ALL_ON, echoTimeMs: 100, echoMix: 80, reverbMix: 80 } },
+      { seconds: 0.9, effects: { echoTimeMs: 600, fuzzDrive: 10, reverbSize: 90 } },
+      { seconds: 1.9, effects: { echoTimeMs: 200, echoFeedback: 70, reverbSize: 30 } },
+      { seconds: 2.2, effects: { fuzzOn: false, reverbOn: false } },
+      { seconds: 2.4, effects: { reverbOn: true } },
+    ],
+  },
+};
+
+const fromBase64 = (text) => new Float32Array(Uint8Array.from(Buffer.from(text, "base64")).buffer);
+
+/**
+ * The two decoders resample differently (the phone's output comes 0.05 ms later), so at any rate
+ * but the files' own, both engines play what the browser decoded.
+ */
+async function decodedInBrowser(page, score) {
+  const decoded = new Map();
+  for (const root of new Set(score.midis.map(sampleRootFor))) {
+    decoded.set(root, fromBase64(await page.call("decode", score, root)));
+  }
+  return new SampleBank(async (context, _, root) => {
+    const buffer = context.createBuffer(1, decoded.get(root).length, score.sampleRate);
+    buffer.copyToChannel(decoded.get(root), 0);
+    return buffer;
+  });
+}
+
+for (const sampleRate of [FILES_SAMPLE_RATE, 48000]) {
+  for (const [name, { effects, changes = [] }] of Object.entries(CASES)) {
+    test(`phone engine and Chromium agree at ${sampleRate} Hz with ${name}`, async (t) => {
+      const [midis, steps] = [
+        [...CHORD, ...MELODY],
+        [...NOTES, ...changes],
+      ];
+      const score = { seconds: 4, sampleRate, sound: "electric", midis, effects, steps };
+      const [browser, samples] = await inChromium(PAGE, async (page) => [
+        await page.call("record", score),
+        sampleRate === FILES_SAMPLE_RATE ? undefined : await decodedInBrowser(page, score),
+      ]);
+      const phone = await perform({ ...score, samples }, (engine, at) =>
+        playScore(score, engine, at),
+      );
+      const apart = [phone.left, phone.right].map((heard, channel) =>
+        decibels(rms(difference(heard, fromBase64(browser[channel]))) / rms(heard)),
+      );
+      t.diagnostic(`apart by ${Math.max(...apart).toFixed(1)} dB`);
+      assert.ok(Math.max(...apart) <= -35);
+    });
+  }
+}
