@@ -50,7 +50,6 @@ for (const [name, toggle, changes] of MOVES) {
     const clicks = between(highPass(left, RATE, 6000), RATE, 0.9, 5.5);
     const clickDb = decibels(peak(clicks) / peak(left));
     t.diagnostic(`${clickDb.toFixed(1)} dB`);
-    // A bare switch gives about -10 dB.
     assert.ok(clickDb < -50);
   });
 

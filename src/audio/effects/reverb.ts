@@ -8,12 +8,10 @@ import { ReverbPath } from "./reverbPath";
 const DECAY_SECONDS = { smallest: 0.4, largest: 3.5 };
 
 /**
- * Each about doubles the one before, so that their sums cover the tail evenly. The short ones at
- * the end part left from right. They were searched for a flat spectrum and a smooth decay.
+ * Their sums cover the tail evenly, and the last two part left from right. The lengths and their
+ * order were searched for a flat spectrum and a smooth decay; exact doubling would flutter.
  */
-const PATHS_MS = [
-  0.4, 1, 1.69, 3.29, 12.4, 43.85, 84.81, 170.35, 336.44, 670.13, 1339.98, 4.94, 0.17, 22.65,
-];
+const PATHS_MS = [1.33,0.78,1.96,3.98,6.87,25.09,83.17,110.74,182.74,346.89,702.03,1394.86,51.1,14.04];
 
 /**
  * Each stage turns two signals (a, b) into -(a + late b) / 2 and (a - late b) / 2, which doubles
