@@ -1,10 +1,11 @@
 import { clamp, range, sumBy } from "es-toolkit";
 
+import { frequencyHz } from "../../src/lib/pitch";
 import type { Sound } from "../../src/lib/sounds";
 import { REFERENCE_GUITARS } from "../../tools/timbre/reference";
 import type { Random } from "./random";
-import { gainOf, hzOf } from "./units";
-import { BUILDS, HIGHEST_RECORDED, register, type Voicing } from "./voicing";
+import { gainOf } from "./units";
+import { BUILDS, register, type Voicing, withinRecorded } from "./voicing";
 
 /** One decaying sine. */
 export interface Mode {
@@ -14,9 +15,9 @@ export interface Mode {
   phase: number;
 }
 
-const HIGHEST_PARTIAL_HZ = 10500;
+const HIGHEST_HARMONIC_HZ = 10500;
 /** Less than a real string's, because stretched overtones make a note sound sharp. */
-const INHARMONICITY = 1e-5;
+const INHARMONICITY = 3e-6;
 /** Fretting shortens the string, so the pick sits further along it. */
 const PLUCK_POSITION_SLOPE = 0.2;
 /** A pick has width, so the partials with a node under it are weak but not absent. */
@@ -24,7 +25,8 @@ const COMB_FLOOR = 0.3;
 const PROMPT_DECAY_RATIO = 4;
 /** An overtone's two planes of vibration differ by up to this, and so beat slowly. */
 const PLANE_MISTUNING = 0.0005;
-const KNOCK = { hz: 230, decayDbPerSecond: 900 };
+const KNOCK = { hz: 215, decayDbPerSecond: 900 };
+const THIRD_STRING = { midi: 57.5, spreadSemitones: 2 };
 
 function eqDb(voicing: Voicing, hz: number): number {
   const { eq80Db, eq160Db, eq320Db, eq1280Db, eq2560Db, eq5120Db, eq10240Db } = voicing;
@@ -35,31 +37,42 @@ function eqDb(voicing: Voicing, hz: number): number {
 }
 
 function partialAmplitude(sound: Sound, voicing: Voicing, midi: number, partial: number): number {
-  const octaves = register(midi);
+  const octaves = register(sound, midi);
   const position = BUILDS[sound].pluckPosition * 2 ** (PLUCK_POSITION_SLOPE * octaves);
   const comb = Math.hypot(Math.sin(Math.PI * partial * position), COMB_FLOOR);
-  const rolloffDb = (voicing.rolloffDb + voicing.rolloffSlope * octaves) * Math.log2(partial);
-  return comb * gainOf(eqDb(voicing, partial * hzOf(midi)) - rolloffDb);
+  const onThirdString = Math.exp(
+    -0.5 * ((midi - THIRD_STRING.midi) / THIRD_STRING.spreadSemitones) ** 2,
+  );
+  const rolloffDb =
+    voicing.rolloffDb +
+    voicing.rolloffSlope * octaves +
+    voicing.thirdStringRolloffDb * onThirdString;
+  return comb * gainOf(eqDb(voicing, partial * frequencyHz(midi)) - rolloffDb * Math.log2(partial));
 }
 
-function partialDecayDbPerSecond(voicing: Voicing, midi: number, partial: number): number {
-  const octaves = register(midi);
+function partialDecayDbPerSecond(
+  sound: Sound,
+  voicing: Voicing,
+  midi: number,
+  partial: number,
+): number {
+  const octaves = register(sound, midi);
   // Above the recordings the trend would leave a mere tick, so those notes last like the highest.
-  const kHz = (partial * hzOf(Math.min(midi, HIGHEST_RECORDED))) / 1000;
+  const kHz = (partial * frequencyHz(Math.min(midi, withinRecorded(sound, midi)))) / 1000;
   const treble = voicing.trebleDecayDbPerSecond * kHz ** voicing.trebleDecayExponent;
   return (
     voicing.decayDbPerSecond * 2 ** (voicing.decaySlope * octaves) +
-    treble * 2 ** (voicing.trebleDecaySlope * octaves)
+    treble * 2 ** (voicing.trebleDecaySlope * octaves + voicing.trebleDecayCurve * octaves ** 2)
   );
 }
 
 /** The string's partials, whose squared amplitudes add up to 1 at the pluck. */
 export function stringModes(sound: Sound, voicing: Voicing, midi: number, random: Random): Mode[] {
-  const fundamentalHz = hzOf(midi);
-  const partials = range(1, Math.floor(HIGHEST_PARTIAL_HZ / fundamentalHz) + 1).map((partial) => ({
+  const fundamentalHz = frequencyHz(midi);
+  const partials = range(1, Math.floor(HIGHEST_HARMONIC_HZ / fundamentalHz) + 1).map((partial) => ({
     hz: partial * fundamentalHz * Math.sqrt(1 + INHARMONICITY * (partial ** 2 - 1)),
     amplitude: partialAmplitude(sound, voicing, midi, partial),
-    decayDbPerSecond: partialDecayDbPerSecond(voicing, midi, partial),
+    decayDbPerSecond: partialDecayDbPerSecond(sound, voicing, midi, partial),
     phase: 2 * Math.PI * random(),
   }));
   const total = Math.sqrt(sumBy(partials, ({ amplitude }) => amplitude ** 2));
@@ -67,7 +80,7 @@ export function stringModes(sound: Sound, voicing: Voicing, midi: number, random
     ...mode,
     amplitude: mode.amplitude / total,
   }));
-  const lastingShare = 1 / (1 + gainOf(voicing.promptDb + voicing.promptSlope * register(midi)));
+  const lastingShare = 1 / (1 + gainOf(voicing.promptDb));
   // The fundamental stays a single sine, so that nothing can pull its pitch.
   return [fundamental, ...overtones.flatMap((mode) => inTwoPlanes(mode, lastingShare, random))];
 }

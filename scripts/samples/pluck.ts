@@ -1,7 +1,8 @@
 import type { Sound } from "../../src/lib/sounds";
-import type { Note } from "../../tools/timbre/note";
+import { decibels } from "../../tools/signal";
+import { type Note, noteOf } from "../../tools/timbre/note";
 import { bodyModes, type Mode, stringModes } from "./modes";
-import { type Random, seededRandom } from "./random";
+import { seededRandom } from "./random";
 import { gainOf, SAMPLE_RATE } from "./units";
 import { intendedAttackMs, register, type Voicing } from "./voicing";
 
@@ -19,8 +20,13 @@ export interface Pluck {
   take: number;
 }
 
+export function modesOf({ sound, voicing, midi, take }: Pluck): Mode[] {
+  const random = seededRandom(`${sound} ${midi} ${take}`);
+  return [...stringModes(sound, voicing, midi, random), ...bodyModes(sound, voicing, random)];
+}
+
 function addMode(mix: Float64Array, { hz, amplitude, decayDbPerSecond, phase }: Mode): void {
-  const audibleSeconds = (20 * Math.log10(amplitude) - SILENCE_DB) / decayDbPerSecond;
+  const audibleSeconds = (decibels(amplitude) - SILENCE_DB) / decayDbPerSecond;
   const frames = Math.min(mix.length, audibleSeconds * SAMPLE_RATE);
   const step = (2 * Math.PI * hz) / SAMPLE_RATE;
   const damping = gainOf(-decayDbPerSecond / SAMPLE_RATE);
@@ -43,16 +49,20 @@ function onePoleLowPass(cutoffHz: number): (input: number) => number {
   return (input) => (output += share * (input - output));
 }
 
-function addPickNoise(mix: Float64Array, { voicing, midi }: Pluck, random: Random): void {
-  const levelDb = voicing.noiseDb + voicing.noiseSlope * register(midi);
+function addPickNoise(mix: Float64Array, { sound, voicing, midi, take }: Pluck): void {
+  const random = seededRandom(`${sound} ${midi} ${take} noise`);
+  const levelDb = voicing.noiseDb + voicing.noiseSlope * register(sound, midi);
   const dbPerFrame = voicing.noiseDecayDbPerSecond / SAMPLE_RATE;
   const frames = Math.min(mix.length, (levelDb - SILENCE_DB) / dbPerFrame);
   const soften = onePoleLowPass(voicing.noiseCutoffHz);
   const softenAgain = onePoleLowPass(voicing.noiseCutoffHz);
   const rumble = onePoleLowPass(NOISE_HIGH_PASS_HZ);
+  const damping = gainOf(-dbPerFrame);
+  let gain = gainOf(levelDb);
   for (let frame = 0; frame < frames; frame++) {
     const noise = softenAgain(soften(2 * random() - 1));
-    mix[frame] += gainOf(levelDb - frame * dbPerFrame) * (noise - rumble(noise));
+    mix[frame] += gain * (noise - rumble(noise));
+    gain *= damping;
   }
 }
 
@@ -66,12 +76,9 @@ function shapeAttack(mix: Float64Array, attackMs: number): void {
 
 /** One plucked note at an arbitrary gain. A shorter render is the start of a longer one. */
 export function synthesizePluck(pluck: Pluck, seconds: number): Note {
-  const { sound, voicing, midi, take } = pluck;
-  const random = seededRandom(`${sound} ${midi} ${take}`);
   const mix = new Float64Array(Math.round(seconds * SAMPLE_RATE));
-  for (const mode of stringModes(sound, voicing, midi, random)) addMode(mix, mode);
-  for (const mode of bodyModes(sound, voicing, random)) addMode(mix, mode);
-  shapeAttack(mix, intendedAttackMs(sound, midi));
-  addPickNoise(mix, pluck, random);
-  return { samples: new Float32Array(mix), sampleRate: SAMPLE_RATE };
+  for (const mode of modesOf(pluck)) addMode(mix, mode);
+  shapeAttack(mix, intendedAttackMs(pluck.sound, pluck.midi));
+  addPickNoise(mix, pluck);
+  return noteOf(new Float32Array(mix), SAMPLE_RATE);
 }

@@ -1,9 +1,9 @@
 import { minBy, range } from "es-toolkit";
 
 import { RING_SECONDS, type Sound } from "../../src/lib/sounds";
+import { decibels, peak } from "../../tools/signal";
 import { attackMs } from "../../tools/timbre/features";
 import { loudnessDb } from "../../tools/timbre/loudness";
-import { peak } from "../../tools/timbre/note";
 import { type Pluck, synthesizePluck } from "./pluck";
 import { gainOf, SAMPLE_RATE } from "./units";
 import { intendedAttackMs, VOICINGS } from "./voicing";
@@ -11,20 +11,24 @@ import { intendedAttackMs, VOICINGS } from "./voicing";
 /** A sample that is shifted up runs out sooner. */
 const LENGTH_PER_RING = 1.12;
 const CLOSING_FADE_SECONDS = 0.3;
-const PEAK_DBFS = -12.1;
-const LOUDNESS_DBFS = -25;
-const TAKES = 20;
+/** Resampling moves a peak a little, so this leaves a margin under -12 dBFS. */
+const PEAK_DBFS = -12.2;
+const LOUDNESS_DBFS = -26.3;
+const TAKES = 120;
 const AUDITION_SECONDS = 0.4;
 /** A take with twice or half the intended attack counts as badly as this much extra peak. */
-const DB_PER_ATTACK_DOUBLING = 3;
+const DB_PER_ATTACK_DOUBLING = 4;
+/** A peak over the limit costs the note loudness, which is heard more than a low peak. */
+const OVER_LIMIT_WEIGHT = 3;
 
 /** Random phases decide a note's attack and its peak, so each take is judged on those two. */
 function flawsDb(pluck: Pluck): number {
   const note = synthesizePluck(pluck, AUDITION_SECONDS);
-  const crestDb = 20 * Math.log10(peak(note.samples)) - loudnessDb(note);
+  const crestDb = decibels(peak(note.samples)) - loudnessDb(note);
+  const overLimitDb = LOUDNESS_DBFS + crestDb - PEAK_DBFS;
   const attackDoublings = Math.log2(attackMs(note) / intendedAttackMs(pluck.sound, pluck.midi));
   return (
-    Math.abs(crestDb - (PEAK_DBFS - LOUDNESS_DBFS)) +
+    Math.max(-overLimitDb, OVER_LIMIT_WEIGHT * overLimitDb) +
     DB_PER_ATTACK_DOUBLING * Math.abs(attackDoublings)
   );
 }

@@ -1,11 +1,13 @@
 import { clamp } from "es-toolkit";
 
 import type { Sound } from "../../src/lib/sounds";
+import { REFERENCE_GUITARS } from "../../tools/timbre/reference";
 import fitted from "./voicings.json";
 
 /**
  * One guitar's fitted parameters. Values hold at middle C; a `...Slope` is their change per octave
- * of the note: in dB for a level, as an exponent of 2 for a rate.
+ * of the note: in dB for a level, as an exponent of 2 for a rate. A `...Curve` is the same per
+ * squared octave.
  */
 export interface Voicing {
   /** A fixed EQ for the body or pickup, relative to 640 Hz. */
@@ -19,6 +21,8 @@ export interface Voicing {
   /** The partials' fall per doubling of their number. */
   rolloffDb: number;
   rolloffSlope: number;
+  /** Extra fall for the notes of the G string, which in nylon is thick, unwound and dull. */
+  thirdStringRolloffDb: number;
   /** The decay that all partials share. */
   decayDbPerSecond: number;
   decaySlope: number;
@@ -26,9 +30,9 @@ export interface Voicing {
   trebleDecayDbPerSecond: number;
   trebleDecayExponent: number;
   trebleDecaySlope: number;
+  trebleDecayCurve: number;
   /** The quickly fading part of an overtone, relative to its lasting part. */
   promptDb: number;
-  promptSlope: number;
   /** Pick noise, body resonances and knock are relative to the string. */
   noiseDb: number;
   noiseSlope: number;
@@ -49,21 +53,25 @@ export interface Build {
 export const VOICINGS: Record<Sound, Voicing> = fitted;
 
 export const BUILDS: Record<Sound, Build> = {
-  acoustic: { pluckPosition: 0.18, attackMs: 9.5, attackSlope: -0.5 },
-  classical: { pluckPosition: 0.22, attackMs: 11.5, attackSlope: -0.7 },
-  electric: { pluckPosition: 0.2, attackMs: 0.33, attackSlope: -0.4 },
+  acoustic: { pluckPosition: 0.18, attackMs: 9, attackSlope: -0.5 },
+  classical: { pluckPosition: 0.22, attackMs: 12.5, attackSlope: -0.7 },
+  electric: { pluckPosition: 0.2, attackMs: 0.34, attackSlope: -0.4 },
 };
 
 const MIDDLE_C = 60;
-const LOWEST_RECORDED = 40;
-export const HIGHEST_RECORDED = 84;
 
-/** Octaves above middle C. Trends stop where the recordings do, which keeps the extremes sane. */
-export function register(midi: number): number {
-  return (clamp(midi, LOWEST_RECORDED, HIGHEST_RECORDED) - MIDDLE_C) / 12;
+/** Trends stop where a guitar's recordings do, which keeps the extreme notes sane. */
+export function withinRecorded(sound: Sound, midi: number): number {
+  const { notes } = REFERENCE_GUITARS[sound];
+  return clamp(midi, notes[0].midi, notes[notes.length - 1].midi);
+}
+
+/** Octaves above middle C. */
+export function register(sound: Sound, midi: number): number {
+  return (withinRecorded(sound, midi) - MIDDLE_C) / 12;
 }
 
 export function intendedAttackMs(sound: Sound, midi: number): number {
   const { attackMs, attackSlope } = BUILDS[sound];
-  return attackMs * 2 ** (attackSlope * register(midi));
+  return attackMs * 2 ** (attackSlope * register(sound, midi));
 }

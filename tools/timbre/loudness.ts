@@ -1,28 +1,23 @@
-import { framesIn, type Note, powerDb } from "./note";
+import { decibels, rms, spectrum } from "../signal";
+import { excerpt, type Note, powerDb } from "./note";
 
 const LOUDNESS_MS = 400;
 const SPEAKER_CUTOFF_HZ = 300;
 
-const meanSquare = (s: Float32Array): number => s.reduce((a, v) => a + v * v, 0) / s.length;
-
-/** A second-order Butterworth high-pass, standing in for a phone's speaker. */
-function throughSpeaker(samples: Float32Array, sampleRate: number): Float32Array {
-  const k = Math.tan((Math.PI * SPEAKER_CUTOFF_HZ) / sampleRate);
-  const gain = 1 / (1 + Math.SQRT2 * k + k * k);
-  const feedback1 = 2 * (k * k - 1) * gain;
-  const feedback2 = (1 - Math.SQRT2 * k + k * k) * gain;
-  let state1 = 0;
-  let state2 = 0;
-  return samples.map((input) => {
-    const output = gain * input + state1;
-    state1 = -2 * gain * input - feedback1 * output + state2;
-    state2 = gain * input - feedback2 * output;
-    return output;
+/** The share of the power that a phone's speaker gives, taken as a second-order high-pass. */
+function speakerShare(samples: Float32Array, sampleRate: number): number {
+  const { power, binHz } = spectrum(samples, sampleRate, { window: () => 1, padding: 1 });
+  let total = 0;
+  let given = 0;
+  power.forEach((binPower, bin) => {
+    total += binPower;
+    given += binPower / (1 + (SPEAKER_CUTOFF_HZ / (bin * binHz)) ** 4);
   });
+  return given / total;
 }
 
-/** The level of the first 0.4 s in dBFS, midway between headphones and a phone's speaker. */
-export function loudnessDb({ samples, sampleRate }: Note): number {
-  const start = samples.subarray(0, framesIn(LOUDNESS_MS, sampleRate));
-  return (powerDb(meanSquare(start)) + powerDb(meanSquare(throughSpeaker(start, sampleRate)))) / 2;
+/** The early level in dBFS, midway between headphones and a phone's speaker. */
+export function loudnessDb(note: Note): number {
+  const start = excerpt(note, 0, LOUDNESS_MS);
+  return decibels(rms(start)) + powerDb(speakerShare(start, note.sampleRate)) / 2;
 }
