@@ -10,7 +10,9 @@ import {
 // buffer, and so spoils the sound for the source's other outputs.
 export const MONO = { channelCount: 1, channelCountMode: "explicit" } as const;
 export const STEREO = { ...MONO, channelCount: 2 } as const;
-export type Channels = typeof MONO | typeof STEREO;
+/** Spares a copy, for a node with one output whose only source feeds nothing else. */
+export const IN_LINE = { channelCount: 1, channelCountMode: "max" } as const;
+export type Channels = typeof MONO | typeof STEREO | typeof IN_LINE;
 
 const DELAY_MARGIN_SECONDS = 0.01;
 const CURVE_STEPS = 1024;
@@ -28,9 +30,13 @@ export const createGain = (
 export const onWholeFrame = ({ sampleRate }: BaseAudioContext, seconds: number): number =>
   (Math.round(seconds * sampleRate) * (1 + 2e-7)) / sampleRate;
 
-export function createDelay(context: BaseAudioContext, longestSeconds: number): DelayNode {
+export function createDelay(
+  context: BaseAudioContext,
+  longestSeconds: number,
+  channels: Channels = MONO,
+): DelayNode {
   const delay = new DelayNode(context, {
-    ...MONO,
+    ...channels,
     delayTime: onWholeFrame(context, longestSeconds),
     maxDelayTime: longestSeconds + DELAY_MARGIN_SECONDS,
   });
@@ -43,7 +49,7 @@ export function createDelay(context: BaseAudioContext, longestSeconds: number): 
 export const createFilter = (
   context: BaseAudioContext,
   options: ConstructorParameters<typeof BiquadFilterNode>[1],
-): AudioNode => new BiquadFilterNode(context, { ...MONO, ...options });
+): AudioNode => new BiquadFilterNode(context, { ...IN_LINE, ...options });
 
 /** Applies `shape` from -range to range. Its input must come divided by `range`. */
 export function createShaper(

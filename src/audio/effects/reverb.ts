@@ -11,7 +11,9 @@ const DECAY_SECONDS = { smallest: 0.4, largest: 3.5 };
  * Their sums cover the tail evenly, and the last two part left from right. The lengths and their
  * order were searched for a flat spectrum and a smooth decay; exact doubling would flutter.
  */
-const PATHS_MS = [1.33,0.78,1.96,3.98,6.87,25.09,83.17,110.74,182.74,346.89,702.03,1394.86,51.1,14.04];
+const PATHS_MS = [
+  1.33, 0.78, 1.96, 3.98, 6.87, 25.09, 83.17, 110.74, 182.74, 346.89, 702.03, 1394.86, 51.1, 14.04,
+];
 
 /**
  * Each stage turns two signals (a, b) into -(a + late b) / 2 and (a - late b) / 2, which doubles

@@ -1,10 +1,10 @@
 import type { AudioNode } from "react-native-audio-api";
 import { FADE_SECONDS, Fader, type Moment } from "./fader";
-import { createDelay, createFilter } from "./nodes";
+import { createDelay, createFilter, IN_LINE } from "./nodes";
 
 /** A shorter path holds too little sound to be worth a gate, or loses too little for a filter. */
 const GATED_FROM_SECONDS = 0.04;
-const DAMPED_FROM_SECONDS = 0.08;
+const DAMPED_FROM_SECONDS = 0.1;
 const DAMPING = { fromHz: 4000, decibelsPerSecond: -30 };
 
 /** A delay that loses as much as sound does in a room over that time. */
@@ -23,14 +23,14 @@ export class ReverbPath {
     const { context } = sources[0];
     this.send = new Fader(context);
     for (const source of sources) source.connect(this.send.node);
-    this.output = this.send.node.connect(createDelay(context, seconds));
+    this.output = this.send.node.connect(createDelay(context, seconds, IN_LINE));
     if (seconds >= DAMPED_FROM_SECONDS) {
       const gain = DAMPING.decibelsPerSecond * seconds;
       const damping = createFilter(context, { type: "highshelf", frequency: DAMPING.fromHz, gain });
       this.output = this.output.connect(damping);
     }
     if (seconds >= GATED_FROM_SECONDS) {
-      this.gate = new Fader(context);
+      this.gate = new Fader(context, IN_LINE);
       this.output = this.output.connect(this.gate.node);
     }
   }
