@@ -3,8 +3,8 @@ import path from "node:path";
 
 const onPath = (program: string): string | undefined =>
   process.env.PATH?.split(path.delimiter)
-    .map((folder) => path.join(folder, program))
-    .find((file) => existsSync(file));
+    .map((folder: string) => path.join(folder, program))
+    .find((file: string) => existsSync(file));
 
 /** The system's Chromium, kept off the network. Without one, Playwright launches its own. */
 export const chromiumLaunchOptions = {
