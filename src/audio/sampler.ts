@@ -10,6 +10,8 @@ import type { Note, Playback } from "./types";
 /** The audio thread may render a block while a fade is on its way; starting it late would click. */
 const LEAD_SECONDS = 0.003;
 
+const SETTLE_TIME_CONSTANTS = 15;
+
 const ONSETS = {
   pluck: { delay: 0, skip: 0, timeConstant: 0.0001 },
   /** Skips the sample's pick noise, and rises as the note that it replaces falls. */
@@ -31,6 +33,9 @@ export function playSample(
   source.buffer = buffer;
   source.detune.value = (note.midi - sampleRootFor(note.midi)) * 100;
   level.gain.setTargetAtTime(note.strength, start, onset.timeConstant);
+  // Ends the curve, which the phone engine would otherwise compute for the whole note.
+  const settled = start + SETTLE_TIME_CONSTANTS * onset.timeConstant;
+  level.gain.setValueAtTime(note.strength, settled);
   source.connect(level).connect(bus);
   source.start(start, onset.skip);
 

@@ -1,4 +1,3 @@
-import { minBy } from "es-toolkit";
 import { RING_SECONDS } from "@/lib/sounds";
 import { ATTACK_SECONDS, FADES } from "./envelope";
 import type { AudioOutput, Fade, Note, Playback, Voice, VoiceState } from "./types";
@@ -17,11 +16,22 @@ interface Slot {
   reported?: VoiceState;
 }
 
-function stateAt(slot: Slot, time: number): VoiceState | undefined {
-  if (time < slot.start) return undefined;
-  if (time >= slot.end) return "free";
-  if (time >= slot.release) return "release";
-  return time < slot.start + ATTACK_SECONDS ? "attack" : "sustain";
+interface Change {
+  slot: Slot;
+  state: VoiceState;
+  time: number;
+}
+
+/** The changes of state that have not been reported yet, in order. */
+function changesToCome(slot: Slot): Change[] {
+  const release = Math.min(slot.release, slot.end);
+  const changes: Change[] = [
+    { slot, state: "attack", time: slot.start },
+    { slot, state: "sustain", time: Math.min(slot.start + ATTACK_SECONDS, release) },
+    { slot, state: "release", time: release },
+    { slot, state: "free", time: slot.end },
+  ];
+  return changes.slice(changes.findIndex(({ state }) => state === slot.reported) + 1);
 }
 
 let lastVoiceId = 0;
@@ -38,12 +48,8 @@ export class VoicePool {
   noteOn(note: Note, at: number): void {
     const playback = this.output.play(note, at);
     this.silence(this.onString(note.stringIndex), at);
-    const busy = this.slots.filter((slot) => slot.end > at && !slot.stolen);
-    if (busy.length >= MAX_VOICES)
-      this.steal(
-        minBy(busy, (slot) => slot.start)!,
-        at,
-      );
+    const busy = this.slots.filter((slot) => slot.end > at).sort((a, b) => a.start - b.start);
+    while (busy.length >= MAX_VOICES) this.steal(busy.shift()!, at);
 
     const end = at + RING_SECONDS[note.sound];
     const release = end - FADES.release.seconds;
@@ -68,18 +74,11 @@ export class VoicePool {
 
   /** Reports what has changed by `time`. Returns the time of the next change. */
   advance(time: number): number {
-    let next = Infinity;
-    // Oldest first, so that a stolen voice is free before its successor is reported.
-    for (const slot of this.slots) {
-      const state = stateAt(slot, time);
-      if (state && !slot.reported) this.announce(slot, "attack");
-      if (state && state !== slot.reported) this.announce(slot, state);
-      for (const change of [slot.start, slot.start + ATTACK_SECONDS, slot.release, slot.end]) {
-        if (change > time && change < next && state !== "free") next = change;
-      }
-    }
+    // The sort is stable, so a stolen voice is free before its successor is reported.
+    const changes = this.slots.flatMap(changesToCome).sort((a, b) => a.time - b.time);
+    for (const change of changes) if (change.time <= time) this.announce(change.slot, change.state);
     this.slots = this.slots.filter((slot) => slot.reported !== "free");
-    return next;
+    return changes.find((change) => change.time > time)?.time ?? Infinity;
   }
 
   private onString(stringIndex: number): Slot[] {
@@ -108,7 +107,7 @@ export class VoicePool {
   /** The slot passes to the new note at once, while the old sound takes its few milliseconds. */
   private steal(slot: Slot, at: number): void {
     const from = Math.max(at, slot.start);
-    this.fade(slot, from, FADES.steal);
+    slot.playback.fade(from, FADES.steal);
     slot.end = from;
     slot.stolen = true;
   }

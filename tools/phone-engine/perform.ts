@@ -15,12 +15,15 @@ export const ALL_MIDIS = range(PLAYABLE_MIDI.min, PLAYABLE_MIDI.max + 1);
 export const loadBundledSample: SampleLoader = (context, sound, root) =>
   context.decodeAudioData(path.join(__dirname, `../../assets/samples/${sound}-${root}.flac`));
 
-/** Samples of a made-up waveform, the same for every root: a root's note plays it unshifted. */
-export function samplesOf(wave: (seconds: number) => number, seconds = 7): SampleBank {
-  return new SampleBank(async (context) => {
+/** Samples of a made-up waveform. A root's note plays it unshifted. */
+export function samplesOf(
+  wave: (seconds: number, root: number) => number,
+  seconds = 7,
+): SampleBank {
+  return new SampleBank(async (context, _sound, root) => {
     const { sampleRate } = context;
     const data = Float32Array.from({ length: seconds * sampleRate }, (_, i) =>
-      wave(i / sampleRate),
+      wave(i / sampleRate, root),
     );
     const buffer = context.createBuffer(1, data.length, sampleRate);
     buffer.copyToChannel(data, 0);

@@ -47,5 +47,8 @@ export async function render(
     clock.uninstall();
     clearInterval(delivery);
   }
+  // A closed context keeps its threads until it is collected.
+  gc?.();
+  await new Promise((resolve) => setImmediate(resolve));
   return { left, right, sampleRate, blockMs };
 }

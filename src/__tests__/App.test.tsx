@@ -1,0 +1,230 @@
+// The app as phones run it, on the silent engine: what a browser cannot show.
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState, BackHandler, Dimensions } from "react-native";
+import { AudioManager } from "react-native-audio-api";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { engine } from "@/audio";
+import { Board } from "@/components/Fingerboard/Board";
+import { Marks } from "@/components/Fingerboard/Marks";
+import { useLive } from "@/store/live";
+import { updateSession, useSaved } from "@/store/saved";
+import App from "../../App";
+
+let mockVolume = 1;
+let mockAwake = false;
+jest.mock("../../modules/media-volume", () => ({ readMediaVolume: () => mockVolume }));
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+jest.mock("expo-keep-awake", () => ({
+  useKeepAwake: () =>
+    require("react").useEffect(() => {
+      mockAwake = true;
+      return () => void (mockAwake = false);
+    }, []),
+}));
+
+const appStateListeners = new Set();
+const backListeners = [];
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const press = async (name, role = "button") => {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await wait(50);
+};
+const sounding = () => engine.activeVoices.map(({ midi }) => midi);
+
+async function setAppState(state) {
+  AppState.currentState = state;
+  act(() => appStateListeners.forEach((listener) => listener(state)));
+  await wait(200);
+}
+
+async function launch() {
+  render(<App />);
+  await wait(50);
+}
+
+async function touch(handler, testID, id = 0) {
+  const { left, top, width, height } = screen.getByTestId(testID).props.style;
+  const changedTouches = [{ id, x: left + width / 2, y: top + height / 2 }];
+  const manager = { fail: jest.fn() };
+  getByGestureTestId("neck").handlers[handler]({ changedTouches, numberOfTouches: 0 }, manager);
+  await wait(50);
+  return manager;
+}
+
+async function startListening() {
+  act(() => updateSession({ overlayMode: "scale", overlayRoot: 9, overlayTypeId: "blues" }));
+  await press("Listen");
+  await wait(200);
+  expect(sounding()).toEqual([45]);
+}
+
+beforeAll(() => {
+  jest.useFakeTimers();
+  AppState.addEventListener = (_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  };
+  BackHandler.addEventListener = (_, listener) => {
+    backListeners.push(listener);
+    return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
+  };
+});
+
+beforeEach(async () => {
+  AppState.currentState = "active";
+  engine.stop();
+  await jest.advanceTimersByTimeAsync(1000);
+  await AsyncStorage.clear();
+  useSaved.setState(useSaved.getInitialState());
+  useLive.setState(useLive.getInitialState());
+  Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } });
+});
+
+test("a failed start shows Retry, which starts the audio", async () => {
+  engine.driver.failNextStart = true;
+  await launch();
+  expect(screen.getByText("Audio could not start.")).toBeOnTheScreen();
+  await press("Retry");
+  expect(screen.queryByText("Audio could not start.")).toBeNull();
+  await touch("onTouchesDown", "cell-1-5");
+  expect(sounding()).toEqual([69]);
+});
+
+test("the gesture ends itself after the last lift, which iOS would not do", async () => {
+  await launch();
+  await touch("onTouchesDown", "strum-1");
+  expect((await touch("onTouchesUp", "strum-1")).fail).toHaveBeenCalled();
+  expect((await touch("onTouchesCancelled", "strum-1")).fail).toHaveBeenCalled();
+  await wait(500);
+  expect(sounding()).toEqual([64]);
+});
+
+test.each(["background", "inactive"])(
+  "going %s lets go of everything, and play recovers",
+  async (state) => {
+    await launch();
+    await touch("onTouchesDown", "cell-1-5");
+    await touch("onTouchesDown", "strum-6", 1);
+    engine.calls.length = 0;
+    await setAppState(state);
+    expect(engine.calls).toContainEqual({ name: "releaseAll" });
+    expect([sounding(), useLive.getState().heldCells]).toEqual([[], []]);
+    expect(engine.isRunning()).toBe(state === "inactive");
+    expect(
+      JSON.parse(await AsyncStorage.getItem("configurable-guitar:v1:session")).lastNote.midi,
+    ).toBe(40);
+
+    await setAppState("active");
+    await touch("onTouchesDown", "strum-1");
+    expect(sounding()).toEqual([64]);
+  },
+);
+
+test("“Volume is muted” shows once per launch", async () => {
+  mockVolume = 0;
+  await launch();
+  expect(screen.getByText("Volume is muted")).toBeOnTheScreen();
+  await wait(6000);
+  act(() => AudioManager.addSystemEventListener.mock.lastCall[1]({ value: 0 }));
+  await setAppState("background");
+  await setAppState("active");
+  expect(screen.queryByText("Volume is muted")).toBeNull();
+});
+
+test("the screen stays awake only on Play", async () => {
+  await launch();
+  expect(mockAwake).toBe(true);
+  await press("Instrument");
+  expect(mockAwake).toBe(false);
+  await press("Back");
+  expect(mockAwake).toBe(true);
+});
+
+test("a screen reader can play a cell", async () => {
+  await launch();
+  await press("String 5, Fret 3, C3");
+  expect(sounding()).toEqual([48]);
+  await wait(1200);
+  expect(sounding()).toEqual([]);
+});
+
+test("a note renders neither the board nor its dots again", async () => {
+  await launch();
+  act(() => updateSession({ overlayMode: "scale", overlayRoot: 9, overlayTypeId: "blues" }));
+  const drawn = () =>
+    [Board, Marks].map(({ type }) => screen.UNSAFE_getByType(type).children[0].props);
+  const before = drawn();
+  await touch("onTouchesDown", "cell-1-5");
+  expect(screen.getByTestId("lit-1-5", { includeHiddenElements: true })).toBeOnTheScreen();
+  await touch("onTouchesUp", "cell-1-5");
+  await wait(500);
+  drawn().forEach((props, i) => expect(props).toBe(before[i]));
+});
+
+test.each([
+  ["Stop", () => press("Stop")],
+  [
+    "a touch of the neck",
+    async () => (await touch("onTouchesDown", "cell-1-1"), touch("onTouchesUp", "cell-1-1")),
+  ],
+  ["a change of root", async () => act(() => updateSession({ overlayRoot: 2 }))],
+  [
+    "a change of instrument",
+    async () => act(() => updateSession({ activeInstrumentId: "ukulele" })),
+  ],
+  ["leaving the screen", () => press("Instrument")],
+  ["the background", () => setAppState("background")],
+])("Listen stops on %s", async (_, interrupt) => {
+  await launch();
+  await startListening();
+  await interrupt();
+  await wait(1500);
+  expect([sounding(), useLive.getState().listening]).toEqual([[], false]);
+});
+
+test("large system text turns the top bar's words into icons", async () => {
+  jest
+    .requireMock("react-native-safe-area-context")
+    .useSafeAreaFrame.mockReturnValue({ width: 844, height: 390 });
+  await launch();
+  expect(screen.getByText("Scale/Chord")).toBeOnTheScreen();
+  act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 2 } }));
+  expect(screen.queryByText("Scale/Chord")).toBeNull();
+  expect(screen.getByRole("button", { name: "Scale/Chord" })).toBeOnTheScreen();
+  expect(screen.getByText("Standard guitar").props.maxFontSizeMultiplier).toBe(1.3);
+});
+
+describe("the editor", () => {
+  const goBack = async () => {
+    act(() => void backListeners.findLast((listener) => listener()));
+    await wait(50);
+  };
+  beforeEach(async () => {
+    await launch();
+    await press("Instrument");
+    await press("New");
+  });
+
+  test("keeps Android's full-screen keyboard editor off", () => {
+    expect(screen.getByLabelText("Name").props.disableFullscreenUI).toBe(true);
+  });
+
+  test("leaves by the back button at once if nothing was edited", async () => {
+    await goBack();
+    expect(screen.queryByText("New instrument")).toBeNull();
+  });
+
+  test("asks before the back button discards an edit", async () => {
+    await press("Decrease frets");
+    await goBack();
+    await press("Keep editing");
+    expect(screen.getByTestId("frets-value")).toHaveTextContent("11");
+    await goBack();
+    await press("Discard");
+    expect([screen.queryByText("New instrument"), useSaved.getState().instruments]).toEqual([
+      null,
+      [],
+    ]);
+  });
+});

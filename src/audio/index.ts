@@ -1,0 +1,20 @@
+import { Asset } from "expo-asset";
+import { AudioContext } from "react-native-audio-api";
+import { createContextOutput } from "./contextOutput";
+import { GuitarEngine } from "./engine";
+import { SampleBank } from "./sampleBank";
+import { SAMPLE_FILES } from "./sampleFiles";
+import { activateSession } from "./session";
+import type { AudioEngine } from "./types";
+
+// By path, never by asset id: browsers reject an id, and Android would decode it in JavaScript.
+const samples = new SampleBank(async (context, sound, root) => {
+  const [asset] = await Asset.loadAsync(SAMPLE_FILES[sound][root]);
+  return context.decodeAudioData(asset.localUri!);
+});
+
+export const engine: AudioEngine = new GuitarEngine(async () => {
+  // First, since the session decides the sample rate that the context takes.
+  await activateSession();
+  return createContextOutput(new AudioContext(), samples);
+});

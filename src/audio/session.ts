@@ -1,0 +1,12 @@
+import { setAudioModeAsync, setIsAudioActiveAsync } from "expo-audio";
+import { AudioManager } from "react-native-audio-api";
+
+/**
+ * expo-audio owns the session: it plays through the iPhone's silent switch, and mixes with other
+ * apps so that one can play along. It must create no player, since one that ends deactivates it.
+ */
+export async function activateSession(): Promise<void> {
+  AudioManager.disableSessionManagement();
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" });
+  await setIsAudioActiveAsync(true);
+}

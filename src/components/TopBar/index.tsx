@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { t } from "@/i18n";
+import type { Instrument } from "@/lib/instrument";
+import type { Overlay } from "@/lib/overlay";
+import { useSaved } from "@/store/saved";
+import { ListenPill } from "../ListenPill";
+import { Label } from "../ui/Label";
+import { Pill } from "../ui/Pill";
+import { Readout } from "./Readout";
+
+export const TOP_BAR_HEIGHT = 52;
+/** With less room than this, the buttons show icons in place of words. */
+const WIDTH_FOR_WORDS = 720;
+
+interface Props {
+  instrument: Instrument;
+  overlay: Overlay | null;
+  width: number;
+  onOpen(route: "OverlaySheet" | "EffectsSheet" | "InstrumentList"): void;
+}
+
+export function TopBar({ instrument, overlay, width, onOpen }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const anyEffectOn = useSaved(
+    ({ session: { effects } }) => effects.fuzzOn || effects.echoOn || effects.reverbOn,
+  );
+  const compact = width < WIDTH_FOR_WORDS * fontScale;
+  const { name, sound, capo } = instrument;
+  const overlayName =
+    overlay &&
+    t(`overlay.name.${overlay.mode}`, { root: overlay.rootName, type: overlay.type.name });
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.setup}>
+        <View style={styles.instrument}>
+          <Label type={compact ? "control" : "heading"} role="heading" numberOfLines={1}>
+            {name}
+          </Label>
+          <Label type="caption" tone="subtle" numberOfLines={1}>
+            {t(`sound.${sound}`)} · {capo > 0 ? t("neck.capoAt", { capo }) : t("neck.noCapo")}
+          </Label>
+        </View>
+        {overlayName && (
+          <ListenPill
+            text={overlayName}
+            accessibilityHint={overlayName}
+            look="marked"
+            lines={2}
+            style={styles.overlay}
+          />
+        )}
+      </View>
+      <Readout neck={instrument} overlay={overlay} />
+      <Pill
+        name={t("overlay.title")}
+        {...(compact && { text: null, icon: "notes" })}
+        onPress={() => onOpen("OverlaySheet")}
+      />
+      <Pill
+        name={t("effects.title")}
+        {...(compact && { text: null, icon: "effects" })}
+        look={anyEffectOn ? "selected" : "plain"}
+        accessibilityHint={anyEffectOn ? t("effects.anyOn") : undefined}
+        onPress={() => onOpen("EffectsSheet")}
+      />
+      <Pill
+        name={t("instruments.open")}
+        {...(compact && { text: null, icon: "instrument" })}
+        onPress={() => onOpen("InstrumentList")}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", alignItems: "center", gap: 4, height: TOP_BAR_HEIGHT },
+  setup: { flex: 1, flexDirection: "row", alignItems: "center", gap: 8 },
+  instrument: { flexShrink: 100, minWidth: 98 },
+  overlay: { flexShrink: 1, paddingHorizontal: 10 },
+});

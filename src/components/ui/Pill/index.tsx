@@ -1,0 +1,66 @@
+import { GlassView, isLiquidGlassAvailable } from "expo-glass-effect";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { type Palette, RADIUS, usePalette } from "@/themes/tokens";
+import { Icon, type IconName } from "../Icon";
+import { Label } from "../Label";
+import { Tappable, type TappableProps } from "../Tappable";
+
+const LOOKS = {
+  plain: { fill: "control", ink: "text" },
+  selected: { fill: "selected", ink: "onSelected" },
+  marked: { fill: "note", ink: "onMark" },
+  danger: { fill: "control", ink: "danger" },
+} satisfies Record<string, Record<"fill" | "ink", keyof Palette>>;
+
+interface Props extends Omit<TappableProps, "children"> {
+  /** The accessible name, and the text unless `text` is given. */
+  name: string;
+  /** Null for an icon alone. */
+  text?: string | null;
+  icon?: IconName;
+  look?: keyof typeof LOOKS;
+  lines?: number;
+}
+
+export function Pill({
+  name,
+  text = name,
+  icon,
+  look = "plain",
+  lines = 1,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const { fill, ink } = LOOKS[look];
+  const backgroundColor = usePalette()[fill];
+  const glass = look === "plain" && isLiquidGlassAvailable();
+  return (
+    <Tappable
+      aria-label={name}
+      {...rest}
+      style={[styles.pill, text !== null && styles.padded, !glass && { backgroundColor }, style]}
+    >
+      {glass && <GlassView style={styles.glass} />}
+      {icon && <Icon name={icon} tone={ink} size={text === null ? 20 : 14} />}
+      {text !== null && (
+        <Label type="control" tone={ink} numberOfLines={lines} style={styles.text}>
+          {text}
+        </Label>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    borderRadius: RADIUS.pill,
+  },
+  padded: { paddingHorizontal: 12 },
+  glass: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.pill, pointerEvents: "none" },
+  text: { flexShrink: 1 },
+});

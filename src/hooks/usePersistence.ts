@@ -1,0 +1,17 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { startPersistence } from "@/store/persistence";
+import { useSaved } from "@/store/saved";
+
+/** True once the saved state has been read. */
+export function usePersistence(): boolean {
+  useEffect(() => {
+    const persistence = startPersistence();
+    const subscription = AppState.addEventListener("change", () => void persistence.flush());
+    return () => {
+      subscription.remove();
+      persistence.stop();
+    };
+  }, []);
+  return useSaved((state) => state.loaded);
+}

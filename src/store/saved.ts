@@ -1,0 +1,86 @@
+import { randomUUID } from "expo-crypto";
+import { useMemo } from "react";
+import { create } from "zustand";
+import type { EffectSettings } from "@/lib/effectSettings";
+import type { Instrument, InstrumentSetup } from "@/lib/instrument";
+import { freeCopyName } from "@/lib/names";
+import { findOverlay, type Overlay } from "@/lib/overlay";
+import { PRESETS, STANDARD_GUITAR } from "@/lib/presets";
+import { DEFAULT_SESSION, type Session } from "@/lib/schemas";
+
+export interface SavedState {
+  /** False until the first read has ended. */
+  loaded: boolean;
+  /** The player's own; presets are never stored. */
+  instruments: Instrument[];
+  session: Session;
+}
+
+export const useSaved = create<SavedState>(() => ({
+  loaded: false,
+  instruments: [],
+  session: DEFAULT_SESSION,
+}));
+
+export const findInstrument = (state: SavedState, id?: string): Instrument | undefined =>
+  [...PRESETS, ...state.instruments].find((instrument) => instrument.id === id);
+
+export const activeInstrument = (state: SavedState): Instrument =>
+  findInstrument(state, state.session.activeInstrumentId) ?? STANDARD_GUITAR;
+
+export const activeOverlay = ({ session }: SavedState): Overlay | null =>
+  findOverlay(session.overlayMode, session.overlayRoot, session.overlayTypeId);
+
+export function useOverlay(): Overlay | null {
+  const mode = useSaved(({ session }) => session.overlayMode);
+  const root = useSaved(({ session }) => session.overlayRoot);
+  const typeId = useSaved(({ session }) => session.overlayTypeId);
+  return useMemo(() => findOverlay(mode, root, typeId), [mode, root, typeId]);
+}
+
+export function updateSession(changes: Partial<Session>): void {
+  useSaved.setState(({ session }) => ({ session: { ...session, ...changes } }));
+}
+
+export function updateEffects(changes: Partial<EffectSettings>): void {
+  updateSession({ effects: { ...useSaved.getState().session.effects, ...changes } });
+}
+
+/** The last note goes too: its string and fret mean nothing on another neck. */
+export function selectInstrument(id: string): void {
+  updateSession({ activeInstrumentId: id, lastNote: null });
+}
+
+/** The names that the instrument with this id may not take. */
+export const takenNames = (id?: string): string[] =>
+  useSaved
+    .getState()
+    .instruments.filter((instrument) => instrument.id !== id)
+    .map(({ name }) => name);
+
+/** Adds the instrument, or replaces the one with this id. */
+export function saveInstrument(id: string, setup: InstrumentSetup): void {
+  const { instruments } = useSaved.getState();
+  const existing = instruments.find((instrument) => instrument.id === id);
+  const updatedAt = new Date().toISOString();
+  const createdAt = existing?.createdAt ?? updatedAt;
+  const saved = { ...setup, id, builtIn: false, createdAt, updatedAt };
+  useSaved.setState({
+    instruments: existing
+      ? instruments.map((instrument) => (instrument === existing ? saved : instrument))
+      : [...instruments, saved],
+  });
+}
+
+export function duplicateInstrument(instrument: Instrument): void {
+  saveInstrument(randomUUID(), {
+    ...instrument,
+    name: freeCopyName(instrument.name, takenNames()),
+  });
+}
+
+export function deleteInstrument(id: string): void {
+  const { instruments, session } = useSaved.getState();
+  if (session.activeInstrumentId === id) selectInstrument(STANDARD_GUITAR.id);
+  useSaved.setState({ instruments: instruments.filter((instrument) => instrument.id !== id) });
+}

@@ -1,0 +1,56 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { playRoute } from "@/audio/listen";
+import { listenRoute } from "@/lib/listenRoute";
+import { findOverlay } from "@/lib/overlay";
+import { frequencyHz } from "@/lib/pitch";
+import { STANDARD_GUITAR } from "@/lib/presets";
+import { SCALES } from "@/lib/scales";
+import { SOUNDS } from "@/lib/sounds";
+import { perform, renderNote } from "../../tools/phone-engine/perform";
+import { between, cents, peak, peakHz, spectrum } from "../../tools/signal";
+
+const RATE = 48000;
+
+/** The frame near `around` where the waveform matches a lone pluck's first 40 ms best. */
+function findPluck(samples, pluck, around) {
+  let best = { frame: 0, match: -Infinity };
+  for (let frame = around - 480; frame <= around + 480; frame++) {
+    let [product, energy] = [0, 1e-12];
+    for (let i = 0; i < pluck.length; i++) {
+      product += pluck[i] * samples[frame + i];
+      energy += samples[frame + i] ** 2;
+    }
+    const match = product / Math.sqrt(energy);
+    if (match > best.match) best = { frame, match };
+  }
+  return best.frame;
+}
+
+SCALES.forEach((scale, index) => {
+  const [root, sound] = [index % 12, SOUNDS[index % 3]];
+  test(`Listen plays the ${scale.name} scale in tune, a note each 500 ms`, async (t) => {
+    const route = listenRoute(STANDARD_GUITAR, findOverlay("scale", root, scale.id));
+    let ended = false;
+    const { left } = await perform({ seconds: route.length / 2 + 0.6, sound }, async (engine) => {
+      playRoute(engine, route, { ringOn: false, onEnd: () => (ended = true) });
+      await engine.start();
+    });
+    const first = left.findIndex((sample) => sample !== 0);
+    const offsetsMs = [];
+    for (const [i, { midi }] of route.entries()) {
+      assert.ok(scale.intervals.includes((midi - root) % 12));
+      const due = first + (i * RATE) / 2;
+      const heard = spectrum(left.subarray(due + 0.15 * RATE, due + RATE / 2), RATE);
+      const error = cents(peakHz(heard, frequencyHz(midi)), frequencyHz(midi));
+      assert.ok(Math.abs(error) < 3, `note ${i} is ${error} cents off`);
+      const pluck = await renderNote(sound, midi, { seconds: 0.04 });
+      offsetsMs.push(((findPluck(left, pluck, due) - due) / RATE) * 1000);
+    }
+    const spreadMs = Math.max(...offsetsMs) - Math.min(...offsetsMs);
+    t.diagnostic(`${route.length} notes within ${spreadMs.toFixed(2)} ms of the beat`);
+    assert.ok(spreadMs <= 1, `offsets from the beat: ${offsetsMs}`);
+    assert.ok(ended);
+    assert.equal(peak(between(left, RATE, route.length / 2 + 0.4, Infinity)), 0);
+  });
+});
