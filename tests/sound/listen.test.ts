@@ -8,17 +8,24 @@ import { STANDARD_GUITAR } from "@/lib/presets";
 import { SCALES } from "@/lib/scales";
 import { SOUNDS } from "@/lib/sounds";
 import { perform, renderNote } from "../../tools/phone-engine/perform";
-import { between, cents, peak, peakHz, spectrum } from "../../tools/signal";
+import { between, cents, highPass, peak, peakHz, spectrum } from "../../tools/signal";
 
 const RATE = 48000;
 
-/** The frame near `around` where the waveform matches a lone pluck's first 40 ms best. */
+const SEARCH_FRAMES = 480;
+/** Most of the last note's tail lies below this. */
+const PLUCK_HZ = 1000;
+
+/**
+ * The frame near `around` that best matches silence and then a lone pluck.
+ * The silence tells the pluck's first period from its second.
+ */
 function findPluck(samples, pluck, around) {
   let best = { frame: 0, match: -Infinity };
-  for (let frame = around - 480; frame <= around + 480; frame++) {
+  for (let frame = around - SEARCH_FRAMES; frame <= around + SEARCH_FRAMES; frame++) {
     let [product, energy] = [0, 1e-12];
-    for (let i = 0; i < pluck.length; i++) {
-      product += pluck[i] * samples[frame + i];
+    for (let i = -SEARCH_FRAMES; i < pluck.length; i++) {
+      if (i >= 0) product += pluck[i] * samples[frame + i];
       energy += samples[frame + i] ** 2;
     }
     const match = product / Math.sqrt(energy);
@@ -37,6 +44,7 @@ SCALES.forEach((scale, index) => {
       await engine.start();
     });
     const first = left.findIndex((sample) => sample !== 0);
+    const highs = highPass(left, RATE, PLUCK_HZ);
     const offsetsMs = [];
     for (const [i, { midi }] of route.entries()) {
       assert.ok(scale.intervals.includes((midi - root) % 12));
@@ -45,7 +53,9 @@ SCALES.forEach((scale, index) => {
       const error = cents(peakHz(heard, frequencyHz(midi)), frequencyHz(midi));
       assert.ok(Math.abs(error) < 3, `note ${i} is ${error} cents off`);
       const pluck = await renderNote(sound, midi, { seconds: 0.04 });
-      offsetsMs.push(((findPluck(left, pluck, due) - due) / RATE) * 1000);
+      offsetsMs.push(
+        ((findPluck(highs, highPass(pluck, RATE, PLUCK_HZ), due) - due) / RATE) * 1000,
+      );
     }
     const spreadMs = Math.max(...offsetsMs) - Math.min(...offsetsMs);
     t.diagnostic(`${route.length} notes within ${spreadMs.toFixed(2)} ms of the beat`);

@@ -1,18 +1,21 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { setTimeout as sleep } from "node:timers/promises";
+import { promisify } from "node:util";
 import { range } from "es-toolkit";
 import { AudioContext } from "react-native-audio-api";
 import { addon } from "../../tools/phone-engine/addon";
 import { perform, samplesOf } from "../../tools/phone-engine/perform";
 import { between, decibels, highPass, peak } from "../../tools/signal";
 
+// Taken now, in real time: while rendering, timers follow the audio clock.
+const sleep = promisify(setTimeout);
+
 // Two sample roots: one plays a 220 Hz sine, the other silence, to crowd the pool unheard.
 const [SINE, SILENT] = [58, 90];
 const LEVEL = 0.25;
-const sineOnly = () =>
-  samplesOf((time, root) => (root === SINE ? LEVEL * Math.sin(2 * Math.PI * 220 * time) : 0));
-const samples = sineOnly();
+const samples = samplesOf((time, root) =>
+  root === SINE ? LEVEL * Math.sin(2 * Math.PI * 220 * time) : 0,
+);
 const crowd = (engine) => range(16).forEach((i) => engine.noteOn(1 + (i % 5), SILENT));
 
 /** Moments in a note's attack, sustain and natural end, at many phases of the wave. */
