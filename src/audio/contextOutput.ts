@@ -1,5 +1,5 @@
 import { delay } from "es-toolkit";
-import type { AudioContext } from "react-native-audio-api";
+import type { AudioBufferSourceNode, AudioContext } from "react-native-audio-api";
 import { createRack, type Rack } from "./effects/rack";
 import type { SampleBank } from "./sampleBank";
 import { playSample } from "./sampler";
@@ -10,6 +10,7 @@ const START_LIMIT_MS = 2000;
 
 /** The real output: sampled voices into the effects rack, on one audio context. */
 export function createContextOutput(context: AudioContext, samples: SampleBank): AudioOutput {
+  const unended = new Set<AudioBufferSourceNode>();
   let builtRack: Rack | undefined;
   // On first use, since the graph may be touched only once the context runs.
   const rack = (): Rack => (builtRack ??= createRack(context));
@@ -25,12 +26,23 @@ export function createContextOutput(context: AudioContext, samples: SampleBank):
         await delay(POLL_MS);
       }
     },
-    close: () => context.close(),
+    close() {
+      // On phones a listener that never fires would keep the context and its threads for good.
+      for (const source of unended) source.onEnded = null;
+      return context.close();
+    },
     keepOnly: (sound, midis) => samples.keepOnly(context, sound, midis),
     load: ({ sound, midi }) => samples.load(context, sound, midi),
     isLoaded: ({ sound, midi }) => samples.get(context, sound, midi) !== undefined,
     play: (note, at) =>
-      playSample(context, rack().input, samples.get(context, note.sound, note.midi)!, note, at),
+      playSample(
+        context,
+        rack().input,
+        samples.get(context, note.sound, note.midi)!,
+        note,
+        at,
+        unended,
+      ),
     setEffects: (settings) => rack().apply(settings),
   };
 }

@@ -1,5 +1,6 @@
 import {
   type AudioBuffer,
+  type AudioBufferSourceNode,
   type AudioNode,
   type BaseAudioContext,
   GainNode,
@@ -18,13 +19,14 @@ const ONSETS = {
   legato: { delay: LEAD_SECONDS, skip: 0.12, timeConstant: 0.006 },
 };
 
-/** Plays one sample, shifted to the note's pitch. */
+/** Plays one sample, shifted to the note's pitch. Its source is in `unended` until it ends. */
 export function playSample(
   context: BaseAudioContext,
   bus: AudioNode,
   buffer: AudioBuffer,
   note: Note,
   at: number,
+  unended = new Set<AudioBufferSourceNode>(),
 ): Playback {
   const onset = note.legato ? ONSETS.legato : ONSETS.pluck;
   const start = at + onset.delay;
@@ -39,9 +41,11 @@ export function playSample(
   source.connect(level).connect(bus);
   source.start(start, onset.skip);
 
+  unended.add(source);
   // In this order and no earlier, or the phone engine keeps its copy of the sample.
   source.onEnded = () => {
     source.onEnded = null;
+    unended.delete(source);
     if (context.state !== "running") return;
     source.disconnect();
     level.disconnect();

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { readdirSync } from "node:fs";
 import { test } from "node:test";
 import { promisify } from "node:util";
 import { range } from "es-toolkit";
@@ -138,6 +139,15 @@ test("a driver that fails to start is reported, and a retry sounds", async () =>
   });
   assert.deepEqual(results, [true, false]);
   assert.ok(peak(left) > 0.99 * LEVEL);
+});
+
+test("contexts closed under ringing notes leave no threads behind", async () => {
+  const threads = [];
+  for (const _ of range(30)) {
+    await perform({ ...short, seconds: 0.05 }, (engine) => engine.noteOn(0, SINE));
+    threads.push(readdirSync("/proc/self/task").length);
+  }
+  assert.ok(threads[29] - threads[4] < 20, `threads: ${threads}`);
 });
 
 test("2,000 notes leave nodes and memory flat", async (t) => {
