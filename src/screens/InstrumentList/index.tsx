@@ -72,6 +72,7 @@ export function InstrumentList({ navigation }: ScreenProps<"InstrumentList">): R
     >
       <FlatList
         ref={list}
+        style={styles.list}
         data={[...PRESETS, ...own]}
         renderItem={({ item }) => (
           <InstrumentRow instrument={item} active={item === active} onAction={onAction} />
@@ -93,5 +94,7 @@ export function InstrumentList({ navigation }: ScreenProps<"InstrumentList">): R
 }
 
 const styles = StyleSheet.create({
+  // No taller than its rows, so that the hint follows them on a tablet.
+  list: { flexGrow: 0 },
   hint: { alignSelf: "center", marginVertical: 4, paddingHorizontal: 20 },
 });

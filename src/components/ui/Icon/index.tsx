@@ -32,7 +32,7 @@ interface Props {
 export function Icon({ name, tone = "text", size = 20 }: Props): ReactElement {
   const color = usePalette()[tone];
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24">
+    <Svg width={size} height={size} viewBox="0 0 24 24" style={{ flexShrink: 0 }}>
       <Path
         d={PATHS[name]}
         fill={name === "play" || name === "stop" ? color : "none"}
