@@ -1,0 +1,104 @@
+// Checks what can be known about the phone builds without Xcode or the Android SDK.
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+
+type Platform = "ios" | "android";
+
+interface ExportMetadata {
+  fileMetadata: Record<Platform, { bundle: string; assets: { ext: string }[] }>;
+}
+
+const ROOT = path.resolve(__dirname, "..");
+const BUNDLES = "build/phones";
+const PREBUILD_INPUTS = ["app.json", "package.json", "assets/icon", "modules", "plugins"];
+/** Every permission that the app's own manifests may ask for in a release build. */
+const RELEASE_PERMISSIONS = ["MODIFY_AUDIO_SETTINGS", "VIBRATE"];
+
+function run(cwd: string, command: string): string {
+  const [program, ...args] = command.split(" ");
+  return execFileSync(path.join(ROOT, "node_modules/.bin", program), args, {
+    cwd,
+    encoding: "utf8",
+    env: { ...process.env, CI: "1" },
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+}
+
+const read = (...segments: string[]): string => fs.readFileSync(path.join(...segments), "utf8");
+
+const captures = (text: string, pattern: RegExp): string[] =>
+  [...text.matchAll(pattern)].map((match) => match[1]);
+
+function checkBundles(): void {
+  run(
+    ROOT,
+    `expo export --platform ios --platform android --no-bytecode --max-workers 2 --output-dir ${BUNDLES}`,
+  );
+  const { fileMetadata }: ExportMetadata = JSON.parse(read(ROOT, BUNDLES, "metadata.json"));
+  const sampleCount = fs.readdirSync(path.join(ROOT, "assets/samples")).length;
+  for (const platform of ["ios", "android"] as const) {
+    const samples = fileMetadata[platform].assets.filter(({ ext }) => ext === "flac");
+    assert.equal(samples.length, sampleCount, `The ${platform} bundle must hold every sample`);
+  }
+  console.log(`Bundles: iOS and Android export, each with ${sampleCount} samples`);
+}
+
+function checkIos(project: string): void {
+  const plist = read(project, "ios/ConfigurableGuitar/Info.plist");
+  // Across the whole file, so that a list for the iPad alone counts too.
+  const orientations = new Set(captures(plist, /<string>UIInterfaceOrientation(\w+)</g));
+  assert.deepEqual(orientations, new Set(["LandscapeLeft", "LandscapeRight"]));
+  assert.match(plist, /<key>UIRequiresFullScreen<\/key>\s*<true\/>/, "iPads would gain portrait");
+  assert.doesNotMatch(plist, /NSMicrophoneUsageDescription/, "iOS must not ask for a microphone");
+  assert.doesNotMatch(plist, /UIBackgroundModes/, "iOS must not run in the background");
+  console.log("iOS: landscape only, no microphone, no background mode");
+}
+
+function checkAndroid(project: string): void {
+  const sources = path.join(project, "android/app/src");
+  const manifests = ["main", "release"]
+    .map((variant) => read(sources, variant, "AndroidManifest.xml"))
+    .join("");
+  assert.deepEqual(captures(manifests, /android:screenOrientation="(\w+)"/g), ["landscape"]);
+  assert.doesNotMatch(manifests, /<service\b/, "Android must declare no service");
+
+  const named = captures(manifests, /<uses-permission [^>]*name="[\w.]*\.(\w+)"/g);
+  const removed = captures(manifests, /name="[\w.]*\.(\w+)"[^>]*tools:node="remove"/g);
+  assert.deepEqual(named.filter((name) => !removed.includes(name)).sort(), RELEASE_PERMISSIONS);
+  // Removed outright, or a library's manifest could bring them back in the merge.
+  for (const name of ["INTERNET", "RECORD_AUDIO"]) {
+    assert(removed.includes(name), `Android release builds must remove ${name}`);
+  }
+  console.log("Android: landscape only, no microphone, no service, no INTERNET in release");
+}
+
+function checkVolumeModule(project: string): void {
+  for (const platform of ["apple", "android"]) {
+    const linked = run(project, `expo-modules-autolinking resolve --platform ${platform} --json`);
+    assert(linked.includes('MediaVolumeModule"'), `media-volume is not linked for ${platform}`);
+  }
+  console.log("media-volume: autolinked on both platforms");
+}
+
+function checkNativeProjects(): void {
+  // A copy, since prebuild rewrites package.json, ios/ and android/.
+  const project = fs.mkdtempSync(path.join(os.tmpdir(), "guitar-prebuild-"));
+  try {
+    for (const input of PREBUILD_INPUTS) {
+      fs.cpSync(path.join(ROOT, input), path.join(project, input), { recursive: true });
+    }
+    fs.symlinkSync(path.join(ROOT, "node_modules"), path.join(project, "node_modules"));
+    run(project, "expo prebuild --no-install");
+    checkIos(project);
+    checkAndroid(project);
+    checkVolumeModule(project);
+  } finally {
+    fs.rmSync(project, { recursive: true });
+  }
+}
+
+checkNativeProjects();
+checkBundles();
