@@ -56,7 +56,10 @@ export function ValueSlider({ value, limits, step, onChange, ...props }: Props):
         maximumTrackTintColor={palette.track}
         thumbTintColor={color}
         style={styles.track}
-        {...(Platform.OS === "web" && { tabIndex: 0 as const, onKeyDown })}
+        {...(Platform.OS === "web"
+          ? { tabIndex: 0 as const, onKeyDown }
+          : // Only View translates aria props, and the phones' slider is not one.
+            { accessibilityLabel: props.name, accessibilityValue: { text: props.valueText } })}
       />
     </View>
   );
