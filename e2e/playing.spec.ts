@@ -11,6 +11,9 @@ import {
   unlockAudio,
 } from "./support";
 
+// No note lies on a lower one's overtone: the two could cancel, depending on when each starts.
+const CHORD = [43, 47, 50, 57, 64, 73];
+
 test("the touch that unlocks audio sounds its note", async ({ guitar, page }) => {
   await guitar.open();
   await guitar.tap("cell-1-5");
@@ -23,12 +26,12 @@ test("ten fingers are held at once; a cancel frees them all, and their ids play 
 }) => {
   await guitar.open();
   await unlockAudio(guitar);
-  const cells = ["6-1", "5-2", "4-3", "3-4", "6-5", "5-7", "4-7", "3-6", "2-5", "1-9"];
+  const cells = ["6-1", "5-7", "4-7", "3-7", "6-3", "5-2", "4-0", "3-2", "2-5", "1-9"];
   await guitar.touch({ ...cells.map((cell) => `cell-${cell}`) });
   await expect
     .poll(() => testIds(page, /^lit-/))
     .toEqual(cells.map((cell) => `lit-${cell}`).sort());
-  await expectPitches(page, await nthNote(page, 10), [45, 52, 57, 61, 64, 73]);
+  await expectPitches(page, await nthNote(page, 10), CHORD);
   await guitar.cancelTouches();
   await expect(page.getByTestId(/^(vibrating|lit)-/)).toHaveCount(0);
   const now = await page.evaluate(() => window.recorder.context.currentTime);
@@ -40,17 +43,17 @@ test("ten fingers are held at once; a cancel frees them all, and their ids play 
 test("a held chord is strummed both ways", async ({ guitar, page }) => {
   await guitar.open();
   await unlockAudio(guitar);
-  await guitar.touch({ 0: "cell-6-3", 1: "cell-5-2", 2: "cell-1-3" });
+  await guitar.touch({ 0: "cell-6-3", 1: "cell-5-2", 2: "cell-3-2", 4: "cell-2-5", 5: "cell-1-9" });
   await guitar.touch({ 3: "strum-6" });
   for (const [end, count, last] of [
-    ["strum-1", 9, "G4"],
-    ["strum-6", 15, "G2"],
+    ["strum-1", 11, "C♯5"],
+    ["strum-6", 17, "G2"],
   ]) {
     await guitar.touch({ 3: end });
-    await expectPitches(page, await nthNote(page, count), [43, 47, 50, 55, 59, 67]);
+    await expectPitches(page, await nthNote(page, count), CHORD);
     await expect(page.getByTestId("readout")).toContainText(last);
   }
-  const starts = (await startedNotes(page)).slice(3).map(({ start }) => start);
+  const starts = (await startedNotes(page)).slice(5).map(({ start }) => start);
   expect(starts).toEqual([...new Set(starts)].sort((a, b) => a - b));
 });
 
