@@ -1,8 +1,8 @@
-import { delay } from "es-toolkit";
-import type { AudioBufferSourceNode, AudioContext } from "react-native-audio-api";
-import { createRack, type Rack } from "./effects/rack";
+import { delay, once } from "es-toolkit";
+import type { AudioContext } from "react-native-audio-api";
+import { createRack } from "./effects/rack";
 import type { SampleBank } from "./sampleBank";
-import { playSample } from "./sampler";
+import { Sampler } from "./sampler";
 import type { AudioOutput } from "./types";
 
 const POLL_MS = 5;
@@ -10,10 +10,9 @@ const START_LIMIT_MS = 2000;
 
 /** The real output: sampled voices into the effects rack, on one audio context. */
 export function createContextOutput(context: AudioContext, samples: SampleBank): AudioOutput {
-  const unended = new Set<AudioBufferSourceNode>();
-  let builtRack: Rack | undefined;
-  // On first use, since the graph may be touched only once the context runs.
-  const rack = (): Rack => (builtRack ??= createRack(context));
+  // Both are made on first use, since the graph may be touched only once the context runs.
+  const rack = once(() => createRack(context));
+  let sampler: Sampler | undefined;
 
   return {
     isRunning: () => context.state === "running",
@@ -27,22 +26,16 @@ export function createContextOutput(context: AudioContext, samples: SampleBank):
       }
     },
     close() {
-      // On phones a listener that never fires would keep the context and its threads for good.
-      for (const source of unended) source.onEnded = null;
+      sampler?.dropListeners();
       return context.close();
     },
     keepOnly: (sound, midis) => samples.keepOnly(context, sound, midis),
     load: ({ sound, midi }) => samples.load(context, sound, midi),
     isLoaded: ({ sound, midi }) => samples.get(context, sound, midi) !== undefined,
-    play: (note, at) =>
-      playSample(
-        context,
-        rack().input,
-        samples.get(context, note.sound, note.midi)!,
-        note,
-        at,
-        unended,
-      ),
+    play(note, at) {
+      sampler ??= new Sampler(rack().input);
+      return sampler.play(samples.get(context, note.sound, note.midi)!, note, at);
+    },
     setEffects: (settings) => rack().apply(settings),
   };
 }

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit";
 import type { AudioBuffer, BaseAudioContext } from "react-native-audio-api";
 import type { Sound } from "@/lib/sounds";
 import { sampleRootFor } from "./sampleRoots";
@@ -45,8 +46,9 @@ export class SampleBank {
   }
 
   keepOnly(context: BaseAudioContext, sound: Sound, midis: number[]): Promise<unknown> {
-    const wanted = new Set(midis.map((midi) => keyOf(context, sound, midi)));
+    const roots = uniq(midis.map(sampleRootFor));
+    const wanted = new Set(roots.map((root) => keyOf(context, sound, root)));
     for (const key of this.entries.keys()) if (!wanted.has(key)) this.entries.delete(key);
-    return Promise.all(midis.map((midi) => this.load(context, sound, midi)));
+    return Promise.all(roots.map((root) => this.load(context, sound, root)));
   }
 }

@@ -2,7 +2,6 @@ import {
   type AudioBuffer,
   type AudioBufferSourceNode,
   type AudioNode,
-  type BaseAudioContext,
   GainNode,
 } from "react-native-audio-api";
 import { sampleRootFor } from "./sampleRoots";
@@ -19,46 +18,51 @@ const ONSETS = {
   legato: { delay: LEAD_SECONDS, skip: 0.12, timeConstant: 0.006 },
 };
 
-/** Plays one sample, shifted to the note's pitch. Its source is in `unended` until it ends. */
-export function playSample(
-  context: BaseAudioContext,
-  bus: AudioNode,
-  buffer: AudioBuffer,
-  note: Note,
-  at: number,
-  unended = new Set<AudioBufferSourceNode>(),
-): Playback {
-  const onset = note.legato ? ONSETS.legato : ONSETS.pluck;
-  const start = at + onset.delay;
-  const source = context.createBufferSource();
-  const level = new GainNode(context, { gain: 0, channelCount: 1 });
-  source.buffer = buffer;
-  source.detune.value = (note.midi - sampleRootFor(note.midi)) * 100;
-  level.gain.setTargetAtTime(note.strength, start, onset.timeConstant);
-  // Ends the curve, which the phone engine would otherwise compute for the whole note.
-  const settled = start + SETTLE_TIME_CONSTANTS * onset.timeConstant;
-  level.gain.setValueAtTime(note.strength, settled);
-  source.connect(level).connect(bus);
-  source.start(start, onset.skip);
+/** Plays samples into a bus, each shifted to its note's pitch. */
+export class Sampler {
+  private readonly unended = new Set<AudioBufferSourceNode>();
 
-  unended.add(source);
-  // In this order and no earlier, or the phone engine keeps its copy of the sample.
-  source.onEnded = () => {
-    source.onEnded = null;
-    unended.delete(source);
-    if (context.state !== "running") return;
-    source.disconnect();
-    level.disconnect();
-    source.buffer = null;
-  };
+  constructor(private readonly bus: AudioNode) {}
 
-  return {
-    fade(from, { timeConstant, seconds }) {
-      const fadeStart = from + LEAD_SECONDS;
-      level.gain.cancelScheduledValues(fadeStart);
-      level.gain.setTargetAtTime(0, fadeStart, timeConstant);
-      source.stop(from + seconds);
-    },
-    cancel: () => source.stop(),
-  };
+  play(buffer: AudioBuffer, note: Note, at: number): Playback {
+    const { context } = this.bus;
+    const onset = note.legato ? ONSETS.legato : ONSETS.pluck;
+    const start = at + onset.delay;
+    const source = context.createBufferSource();
+    const level = new GainNode(context, { gain: 0, channelCount: 1 });
+    source.buffer = buffer;
+    source.detune.value = (note.midi - sampleRootFor(note.midi)) * 100;
+    level.gain.setTargetAtTime(note.strength, start, onset.timeConstant);
+    // Ends the curve, which the phone engine would otherwise compute for the whole note.
+    const settled = start + SETTLE_TIME_CONSTANTS * onset.timeConstant;
+    level.gain.setValueAtTime(note.strength, settled);
+    source.connect(level).connect(this.bus);
+    source.start(start, onset.skip);
+
+    this.unended.add(source);
+    // In this order and no earlier, or the phone engine keeps its copy of the sample.
+    source.onEnded = () => {
+      source.onEnded = null;
+      this.unended.delete(source);
+      if (context.state !== "running") return;
+      source.disconnect();
+      level.disconnect();
+      source.buffer = null;
+    };
+
+    return {
+      fade(from, { timeConstant, seconds }) {
+        const fadeStart = from + LEAD_SECONDS;
+        level.gain.cancelScheduledValues(fadeStart);
+        level.gain.setTargetAtTime(0, fadeStart, timeConstant);
+        source.stop(from + seconds);
+      },
+      cancel: () => source.stop(),
+    };
+  }
+
+  /** On phones a listener that never fires would keep a closed context and its threads for good. */
+  dropListeners(): void {
+    for (const source of this.unended) source.onEnded = null;
+  }
 }

@@ -22,8 +22,10 @@ export const useSaved = create<SavedState>(() => ({
   session: DEFAULT_SESSION,
 }));
 
-export const findInstrument = (state: SavedState, id?: string): Instrument | undefined =>
-  [...PRESETS, ...state.instruments].find((instrument) => instrument.id === id);
+export function findInstrument(state: SavedState, id?: string): Instrument | undefined {
+  const hasId = (instrument: Instrument): boolean => instrument.id === id;
+  return PRESETS.find(hasId) ?? state.instruments.find(hasId);
+}
 
 export const activeInstrument = (state: SavedState): Instrument =>
   findInstrument(state, state.session.activeInstrumentId) ?? STANDARD_GUITAR;
