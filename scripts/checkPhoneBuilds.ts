@@ -63,6 +63,11 @@ function checkAndroid(project: string): void {
     .map((variant) => read(sources, variant, "AndroidManifest.xml"))
     .join("");
   assert.deepEqual(captures(manifests, /android:screenOrientation="(\w+)"/g), ["landscape"]);
+  assert.match(
+    manifests,
+    /ALLOW_RESTRICTED_RESIZABILITY" android:value="true"/,
+    "Android 16 tablets would gain portrait",
+  );
   assert.doesNotMatch(manifests, /<service\b/, "Android must declare no service");
 
   const named = captures(manifests, /<uses-permission [^>]*name="[\w.]*\.(\w+)"/g);
