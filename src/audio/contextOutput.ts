@@ -1,6 +1,6 @@
-import { delay, once } from "es-toolkit";
+import { delay } from "es-toolkit";
 import type { AudioContext } from "react-native-audio-api";
-import { createRack } from "./effects/rack";
+import { createRack, type Rack } from "./effects/rack";
 import type { SampleBank } from "./sampleBank";
 import { Sampler } from "./sampler";
 import type { AudioOutput } from "./types";
@@ -11,8 +11,9 @@ const START_LIMIT_MS = 2000;
 /** The real output: sampled voices into the effects rack, on one audio context. */
 export function createContextOutput(context: AudioContext, samples: SampleBank): AudioOutput {
   // Both are made on first use, since the graph may be touched only once the context runs.
-  const rack = once(() => createRack(context));
+  let builtRack: Rack | undefined;
   let sampler: Sampler | undefined;
+  const rack = (): Rack => (builtRack ??= createRack(context));
 
   return {
     isRunning: () => context.state === "running",
@@ -26,6 +27,7 @@ export function createContextOutput(context: AudioContext, samples: SampleBank):
       }
     },
     close() {
+      builtRack?.stop();
       sampler?.dropListeners();
       return context.close();
     },

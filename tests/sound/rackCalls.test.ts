@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { GainNode } from "react-native-audio-api";
+import { AudioContext, GainNode } from "react-native-audio-api";
 import AudioParam from "react-native-audio-api/lib/commonjs/core/AudioParam";
 import { addon } from "../../tools/phone-engine/addon";
 import { ALL_ON, blip, playWith } from "./support/effects";
@@ -45,7 +45,18 @@ test("an effect is built once, when first needed, and is not rendered while off"
   assert.deepEqual(onAgain, on);
 });
 
+/** Phones close on another thread, and the context reads "running" until that is done. */
+function closeSlowly(engine, t) {
+  const { close } = AudioContext.prototype;
+  t.mock.method(AudioContext.prototype, "close", async function () {
+    await new Promise((resolve) => setTimeout(resolve, 3000));
+    return close.call(this);
+  });
+  engine.stop();
+}
+
 for (const [name, stop] of [
+  ["closing", closeSlowly],
   ["closed", (engine) => engine.stop()],
   ["stopped by the system", () => addon.stopDriver()],
 ]) {
@@ -64,7 +75,7 @@ for (const [name, stop] of [
     let callsAtStop;
     await playWith({ seconds: 4, samples: blip, effects: ALL_ON }, changes, (engine, at) =>
       at(0.5, async () => {
-        stop(engine);
+        stop(engine, t);
         await new Promise((resolve) => setImmediate(resolve));
         callsAtStop = countCalls();
       }),

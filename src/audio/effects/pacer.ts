@@ -4,6 +4,12 @@ import type { Moment } from "./fader";
 
 const STEP_MS = 20;
 
+export interface Pacer<Value> {
+  apply(value: Value): void;
+  /** For a context that is closing: phones report it as running until another thread is done. */
+  stop(): void;
+}
+
 /**
  * Passes the latest value to `update` at a steady pace, however fast the values come, and goes on
  * until all that the last change set off is over. It rests from then on.
@@ -11,9 +17,9 @@ const STEP_MS = 20;
 export function createPacer<Value>(
   context: BaseAudioContext,
   update: (value: Value, moment: Moment) => void,
-): (value: Value) => void {
+): Pacer<Value> {
   let latest: Value;
-  let isResting = true;
+  let nextStep: ReturnType<typeof setTimeout> | undefined;
   let updatedAt: number | undefined;
   let settlesAt: number | undefined;
 
@@ -25,13 +31,16 @@ export function createPacer<Value>(
       settlesAt ??= updatedAt === undefined ? now : now + DRAIN_SECONDS;
       updatedAt = now;
     }
-    isResting = state === "closed" || (updatedAt ?? 0) > (settlesAt ?? Infinity);
-    if (!isResting) setTimeout(step, STEP_MS);
+    const isResting = state === "closed" || (updatedAt ?? 0) > (settlesAt ?? Infinity);
+    nextStep = isResting ? undefined : setTimeout(step, STEP_MS);
   }
 
-  return (value) => {
-    latest = value;
-    settlesAt = undefined;
-    if (isResting) step();
+  return {
+    apply(value) {
+      latest = value;
+      settlesAt = undefined;
+      if (nextStep === undefined) step();
+    },
+    stop: () => clearTimeout(nextStep),
   };
 }

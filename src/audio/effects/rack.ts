@@ -6,14 +6,13 @@ import { createSlot } from "./effect";
 import { Fader } from "./fader";
 import { createFuzz } from "./fuzz";
 import { createGain } from "./nodes";
-import { createPacer } from "./pacer";
+import { createPacer, type Pacer } from "./pacer";
 import { createReverb } from "./reverb";
 
-export interface Rack {
+/** Its settings must come once before the first note, and may then come at any rate. */
+export interface Rack extends Pacer<EffectSettings> {
   /** The mono sum of all voices. */
   input: AudioNode;
-  /** Must come once before the first note, and may then come at any rate. */
-  apply(settings: EffectSettings): void;
 }
 
 /** Phones switch off the nodes behind a source that has ended, and with them every tail. */
@@ -38,11 +37,11 @@ export function createRack(context: BaseAudioContext): Rack {
   const echo = createSlot(createEcho, afterFuzz, afterEcho);
   const reverb = createSlot(createReverb, afterEcho, ceiling);
 
-  const apply = createPacer<EffectSettings>(context, (settings, moment) => {
+  const pacer = createPacer<EffectSettings>(context, (settings, moment) => {
     clean.set(settings.fuzzOn ? 0 : 1, moment);
     fuzz(settings, settings.fuzzOn, moment);
     echo(settings, settings.echoOn && settings.echoMix > 0, moment);
     reverb(settings, settings.reverbOn && settings.reverbMix > 0, moment);
   });
-  return { input, apply };
+  return { input, ...pacer };
 }
