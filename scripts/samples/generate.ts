@@ -7,6 +7,7 @@ import { SAMPLE_ROOTS } from "../../src/audio/sampleRoots";
 import { type Sound, SOUNDS } from "../../src/lib/sounds";
 import { makeSample } from "./sample";
 import { SAMPLE_RATE } from "./units";
+import { VOICINGS } from "./voicing";
 
 const PROJECT = path.resolve(__dirname, "../..");
 const SAMPLE_FOLDER = "assets/samples";
@@ -58,7 +59,7 @@ for (const sound of SOUNDS) {
   let bytes = 0;
   for (const root of SAMPLE_ROOTS) {
     const file = path.join(PROJECT, samplePath(sound, root));
-    writeFlac(file, makeSample(sound, root));
+    writeFlac(file, makeSample(sound, VOICINGS[sound], root));
     bytes += statSync(file).size;
   }
   console.log(`${sound}: ${SAMPLE_ROOTS.length} files, ${bytes} bytes`);

@@ -5,7 +5,7 @@ import type { Sound } from "../../src/lib/sounds";
 import { REFERENCE_GUITARS } from "../../tools/timbre/reference";
 import type { Random } from "./random";
 import { gainOf } from "./units";
-import { BUILDS, register, type Voicing, withinRecorded } from "./voicing";
+import { BUILDS, plainness, register, type Voicing, withinRecorded } from "./voicing";
 
 /** One decaying sine. */
 export interface Mode {
@@ -21,12 +21,28 @@ const INHARMONICITY = 3e-6;
 /** Fretting shortens the string, so the pick sits further along it. */
 const PLUCK_POSITION_SLOPE = 0.2;
 /** A pick has width, so the partials with a node under it are weak but not absent. */
-const COMB_FLOOR = 0.3;
+const COMB_FLOOR = 0.5;
+/** Of the whole string. Any weaker, and a low note may be heard an octave up. */
+const WEAKEST_FUNDAMENTAL_DB = -16;
 const PROMPT_DECAY_RATIO = 4;
 /** An overtone's two planes of vibration differ by up to this, and so beat slowly. */
 const PLANE_MISTUNING = 0.0005;
-const KNOCK = { hz: 215, decayDbPerSecond: 900 };
+/** The body's many damped low modes, which together make the knock. */
+const KNOCK = {
+  modes: [
+    { hz: 95, db: -3 },
+    { hz: 135, db: -1 },
+    { hz: 190, db: 0 },
+    { hz: 269, db: -1 },
+    { hz: 380, db: -4 },
+    { hz: 538, db: -8 },
+  ],
+  decayDbPerSecond: 300,
+};
+const DRAIN = { hz: 250, spreadOctaves: 0.3 };
 const THIRD_STRING = { midi: 57.5, spreadSemitones: 2 };
+
+const bell = (spreads: number): number => Math.exp(-0.5 * spreads ** 2);
 
 function eqDb(voicing: Voicing, hz: number): number {
   const { eq80Db, eq160Db, eq320Db, eq1280Db, eq2560Db, eq5120Db, eq10240Db } = voicing;
@@ -40,14 +56,12 @@ function partialAmplitude(sound: Sound, voicing: Voicing, midi: number, partial:
   const octaves = register(sound, midi);
   const position = BUILDS[sound].pluckPosition * 2 ** (PLUCK_POSITION_SLOPE * octaves);
   const comb = Math.hypot(Math.sin(Math.PI * partial * position), COMB_FLOOR);
-  const onThirdString = Math.exp(
-    -0.5 * ((midi - THIRD_STRING.midi) / THIRD_STRING.spreadSemitones) ** 2,
-  );
-  const rolloffDb =
-    voicing.rolloffDb +
-    voicing.rolloffSlope * octaves +
-    voicing.thirdStringRolloffDb * onThirdString;
-  return comb * gainOf(eqDb(voicing, partial * frequencyHz(midi)) - rolloffDb * Math.log2(partial));
+  const onThirdString = bell((midi - THIRD_STRING.midi) / THIRD_STRING.spreadSemitones);
+  const rolloffDb = voicing.rolloffDb + voicing.thirdStringRolloffDb * onThirdString;
+  const hz = partial * frequencyHz(midi);
+  const slopeDb =
+    voicing.trebleSlope * Math.log2(1 + hz / 1000) + (partial === 1 ? voicing.fundamentalSlope : 0);
+  return comb * gainOf(eqDb(voicing, hz) - rolloffDb * Math.log2(partial) + slopeDb * octaves);
 }
 
 function partialDecayDbPerSecond(
@@ -58,15 +72,17 @@ function partialDecayDbPerSecond(
 ): number {
   const octaves = register(sound, midi);
   // Above the recordings the trend would leave a mere tick, so those notes last like the highest.
-  const kHz = (partial * frequencyHz(Math.min(midi, withinRecorded(sound, midi)))) / 1000;
-  const treble = voicing.trebleDecayDbPerSecond * kHz ** voicing.trebleDecayExponent;
+  const hz = partial * frequencyHz(Math.min(midi, withinRecorded(sound, midi)));
+  const plain = plainness(sound, midi);
+  const treble = voicing.trebleDecayDbPerSecond * (hz / 1000) ** voicing.trebleDecayExponent;
   return (
-    voicing.decayDbPerSecond * 2 ** (voicing.decaySlope * octaves) +
-    treble * 2 ** (voicing.trebleDecaySlope * octaves + voicing.trebleDecayCurve * octaves ** 2)
+    voicing.decayDbPerSecond * 2 ** (voicing.decaySlope * octaves + voicing.decayStep * plain) +
+    treble * 2 ** (voicing.trebleDecaySlope * octaves + voicing.trebleDecayStep * plain) +
+    voicing.drainDbPerSecond * bell(Math.log2(hz / DRAIN.hz) / DRAIN.spreadOctaves)
   );
 }
 
-/** The string's partials, whose squared amplitudes add up to 1 at the pluck. */
+/** The string's partials, whose squared amplitudes add up to about 1 at the pluck. */
 export function stringModes(sound: Sound, voicing: Voicing, midi: number, random: Random): Mode[] {
   const fundamentalHz = frequencyHz(midi);
   const partials = range(1, Math.floor(HIGHEST_HARMONIC_HZ / fundamentalHz) + 1).map((partial) => ({
@@ -80,6 +96,7 @@ export function stringModes(sound: Sound, voicing: Voicing, midi: number, random
     ...mode,
     amplitude: mode.amplitude / total,
   }));
+  fundamental.amplitude = Math.max(fundamental.amplitude, gainOf(WEAKEST_FUNDAMENTAL_DB));
   const lastingShare = 1 / (1 + gainOf(voicing.promptDb));
   // The fundamental stays a single sine, so that nothing can pull its pitch.
   return [fundamental, ...overtones.flatMap((mode) => inTwoPlanes(mode, lastingShare, random))];
@@ -103,8 +120,10 @@ export function bodyModes(sound: Sound, voicing: Voicing, random: Random): Mode[
     amplitude: gainOf(db + voicing.bodyDb),
     decayDbPerSecond: 60 / t60,
   }));
-  return [...resonances, { ...KNOCK, amplitude: gainOf(voicing.knockDb) }].map((mode) => ({
-    ...mode,
-    phase: 2 * Math.PI * random(),
+  const knock = KNOCK.modes.map(({ hz, db }) => ({
+    hz,
+    amplitude: gainOf(db + voicing.knockDb),
+    decayDbPerSecond: KNOCK.decayDbPerSecond,
   }));
+  return [...resonances, ...knock].map((mode) => ({ ...mode, phase: 2 * Math.PI * random() }));
 }

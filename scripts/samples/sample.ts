@@ -1,12 +1,12 @@
 import { minBy, range } from "es-toolkit";
 
 import { RING_SECONDS, type Sound } from "../../src/lib/sounds";
-import { decibels, peak } from "../../tools/signal";
+import { between, decibels, peak } from "../../tools/signal";
 import { attackMs } from "../../tools/timbre/features";
 import { loudnessDb } from "../../tools/timbre/loudness";
 import { type Pluck, synthesizePluck } from "./pluck";
 import { gainOf, SAMPLE_RATE } from "./units";
-import { intendedAttackMs, VOICINGS } from "./voicing";
+import { intendedAttackMs, type Voicing } from "./voicing";
 
 /** A sample that is shifted up runs out sooner. */
 const LENGTH_PER_RING = 1.12;
@@ -20,14 +20,19 @@ const AUDITION_SECONDS = 0.4;
 const DB_PER_ATTACK_DOUBLING = 4;
 /** A peak over the limit costs the note loudness, which is heard more than a low peak. */
 const OVER_LIMIT_WEIGHT = 3;
+/** A take that is not this near its peak this early would feel slow under the finger. */
+const ONSET = { seconds: 0.0025, db: -18 };
 
-/** Random phases decide a note's attack and its peak, so each take is judged on those two. */
+/** Random phases decide a note's onset, attack and peak, so each take is judged on those. */
 function flawsDb(pluck: Pluck): number {
   const note = synthesizePluck(pluck, AUDITION_SECONDS);
   const crestDb = decibels(peak(note.samples)) - loudnessDb(note);
   const overLimitDb = LOUDNESS_DBFS + crestDb - PEAK_DBFS;
   const attackDoublings = Math.log2(attackMs(note) / intendedAttackMs(pluck.sound, pluck.midi));
+  const start = between(note.samples, SAMPLE_RATE, 0, ONSET.seconds);
+  const onsetDb = decibels(peak(start) / peak(note.samples));
   return (
+    Math.max(0, ONSET.db - onsetDb) +
     Math.max(-overLimitDb, OVER_LIMIT_WEIGHT * overLimitDb) +
     DB_PER_ATTACK_DOUBLING * Math.abs(attackDoublings)
   );
@@ -39,8 +44,8 @@ function closingFade(framesLeft: number): number {
 }
 
 /** The best take of a note, at the common loudness unless that would exceed the peak limit. */
-export function makeSample(sound: Sound, midi: number): Float32Array {
-  const takes = range(TAKES).map((take) => ({ sound, voicing: VOICINGS[sound], midi, take }));
+export function makeSample(sound: Sound, voicing: Voicing, midi: number): Float32Array {
+  const takes = range(TAKES).map((take) => ({ sound, voicing, midi, take }));
   const note = synthesizePluck(minBy(takes, flawsDb)!, RING_SECONDS[sound] * LENGTH_PER_RING);
   const gain = Math.min(
     gainOf(LOUDNESS_DBFS - loudnessDb(note)),

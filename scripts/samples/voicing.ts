@@ -6,8 +6,8 @@ import fitted from "./voicings.json";
 
 /**
  * One guitar's fitted parameters. Values hold at middle C; a `...Slope` is their change per octave
- * of the note: in dB for a level, as an exponent of 2 for a rate. A `...Curve` is the same per
- * squared octave.
+ * of the note: in dB for a level, as an exponent of 2 for a rate. A `...Step` is their change from
+ * the wound strings to the plain ones, in the same units.
  */
 export interface Voicing {
   /** A fixed EQ for the body or pickup, relative to 640 Hz. */
@@ -20,17 +20,22 @@ export interface Voicing {
   eq10240Db: number;
   /** The partials' fall per doubling of their number. */
   rolloffDb: number;
-  rolloffSlope: number;
+  /** Higher notes have a stronger fundamental, and more treble for their partials' numbers. */
+  fundamentalSlope: number;
+  trebleSlope: number;
   /** Extra fall for the notes of the G string, which in nylon is thick, unwound and dull. */
   thirdStringRolloffDb: number;
   /** The decay that all partials share. */
   decayDbPerSecond: number;
   decaySlope: number;
+  decayStep: number;
   /** The extra decay of a partial at 1 kHz, which grows with frequency by the exponent. */
   trebleDecayDbPerSecond: number;
   trebleDecayExponent: number;
   trebleDecaySlope: number;
-  trebleDecayCurve: number;
+  trebleDecayStep: number;
+  /** The extra decay of a partial near the top's main resonances, which drain it. */
+  drainDbPerSecond: number;
   /** The quickly fading part of an overtone, relative to its lasting part. */
   promptDb: number;
   /** Pick noise, body resonances and knock are relative to the string. */
@@ -46,6 +51,8 @@ export interface Voicing {
 export interface Build {
   /** The pick's distance from the bridge at middle C, as a share of the sounding length. */
   pluckPosition: number;
+  /** The open note of the lowest plain string. */
+  firstPlainMidi: number;
   attackMs: number;
   attackSlope: number;
 }
@@ -53,9 +60,9 @@ export interface Build {
 export const VOICINGS: Record<Sound, Voicing> = fitted;
 
 export const BUILDS: Record<Sound, Build> = {
-  acoustic: { pluckPosition: 0.18, attackMs: 9, attackSlope: -0.5 },
-  classical: { pluckPosition: 0.22, attackMs: 12.5, attackSlope: -0.7 },
-  electric: { pluckPosition: 0.2, attackMs: 0.34, attackSlope: -0.4 },
+  acoustic: { pluckPosition: 0.18, firstPlainMidi: 59, attackMs: 9, attackSlope: -0.5 },
+  classical: { pluckPosition: 0.22, firstPlainMidi: 55, attackMs: 12.5, attackSlope: -0.7 },
+  electric: { pluckPosition: 0.2, firstPlainMidi: 55, attackMs: 0.28, attackSlope: -0.4 },
 };
 
 const MIDDLE_C = 60;
@@ -69,6 +76,11 @@ export function withinRecorded(sound: Sound, midi: number): number {
 /** Octaves above middle C. */
 export function register(sound: Sound, midi: number): number {
   return (withinRecorded(sound, midi) - MIDDLE_C) / 12;
+}
+
+/** From -0.5 on the wound strings to 0.5 on the plain ones, over a few semitones. */
+export function plainness(sound: Sound, midi: number): number {
+  return Math.tanh((midi - BUILDS[sound].firstPlainMidi) / 2) / 2;
 }
 
 export function intendedAttackMs(sound: Sound, midi: number): number {

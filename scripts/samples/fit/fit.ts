@@ -1,62 +1,48 @@
 // Fits voicings.json to the reference figures. With `--cross-validate <sound>` it writes nothing,
-// and reports the distance at notes that were left out of the fit.
+// and reports each recorded note's distance from a sample that was fitted without it.
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
 
-import { mapValues, mean, partition, range } from "es-toolkit";
+import { mapValues, mean, without } from "es-toolkit";
 import { z } from "zod";
 
+import { sampleRootFor } from "../../../src/audio/sampleRoots";
 import { type Sound, SOUNDS } from "../../../src/lib/sounds";
 import { timbreDistanceDb } from "../../../tools/timbre/distance";
 import { REFERENCE_GUITARS, type ReferenceNote } from "../../../tools/timbre/reference";
-import { synthesizePluck } from "../pluck";
+import { makeSample } from "../sample";
 import type { Voicing } from "../voicing";
 import { errorsDb } from "./errors";
 import { minimizeErrors } from "./leastSquares";
+import { playedAt } from "./playback";
 import { PARAMETER_COUNT, voicingAt } from "./priors";
-
-const MEASURED_SECONDS = 2.55;
-const FOLDS = 5;
 
 function fitVoicing(sound: Sound, references: ReferenceNote[]): Voicing {
   const errorsAt = (point: number[]): number[] =>
-    references.flatMap((reference) =>
-      errorsDb({ sound, voicing: voicingAt(point), midi: reference.midi, take: 0 }, reference),
-    );
-  const voicing = voicingAt(minimizeErrors(errorsAt, PARAMETER_COUNT));
+    references.flatMap((reference) => errorsDb(sound, voicingAt(sound, point), reference));
+  const voicing = voicingAt(sound, minimizeErrors(errorsAt, PARAMETER_COUNT));
   return mapValues(voicing, (value) => Number(value.toPrecision(3)));
 }
 
-function report(sound: Sound, distancesDb: number[]): void {
-  const [meanDb, worstDb] = [mean(distancesDb), Math.max(...distancesDb)];
-  console.log(`${sound}: mean ${meanDb.toFixed(2)} dB, worst ${worstDb.toFixed(2)} dB`);
-}
-
-function distancesDb(sound: Sound, voicing: Voicing, references: ReferenceNote[]): number[] {
-  return references.map((reference) => {
-    const note = synthesizePluck(
-      { sound, voicing, midi: reference.midi, take: 0 },
-      MEASURED_SECONDS,
-    );
-    return timbreDistanceDb(note, reference);
+/** Prints the distance at each recorded note, of the voicing given for it. */
+function report(sound: Sound, voicingFor: (reference: ReferenceNote) => Voicing): void {
+  const distancesDb = REFERENCE_GUITARS[sound].notes.map((reference) => {
+    const sample = makeSample(sound, voicingFor(reference), sampleRootFor(reference.midi));
+    return timbreDistanceDb(playedAt(reference.midi, sample), reference);
   });
+  const each = distancesDb.map((db) => db.toFixed(1)).join(" ");
+  console.log(`${sound}: mean ${mean(distancesDb).toFixed(2)} dB; from the lowest note: ${each}`);
 }
 
 function crossValidate(sound: Sound): void {
-  const { notes } = REFERENCE_GUITARS[sound];
-  const leftOutDistancesDb = range(FOLDS).flatMap((fold) => {
-    const [leftOut, kept] = partition(notes, (note) => notes.indexOf(note) % FOLDS === fold);
-    return distancesDb(sound, fitVoicing(sound, kept), leftOut);
-  });
-  report(sound, leftOutDistancesDb);
+  report(sound, (leftOut) => fitVoicing(sound, without(REFERENCE_GUITARS[sound].notes, leftOut)));
 }
 
 function fitAll(): void {
   const voicings = SOUNDS.map((sound) => {
-    const { notes } = REFERENCE_GUITARS[sound];
-    const voicing = fitVoicing(sound, notes);
-    report(sound, distancesDb(sound, voicing, notes));
+    const voicing = fitVoicing(sound, REFERENCE_GUITARS[sound].notes);
+    report(sound, () => voicing);
     return [sound, voicing];
   });
   const json = JSON.stringify(Object.fromEntries(voicings), null, 2);

@@ -8,7 +8,7 @@ const SETTLED_IMPROVEMENT = 0.001;
 type Errors = (point: number[]) => number[];
 
 /** Grows like |error|, so that one odd recording does not steer the fit. */
-const robustLoss = (error: number): number => Math.hypot(error, 1);
+const robustLoss = (error: number): number => Math.hypot(error, 2);
 
 /** Gauss-Jordan elimination; the matrix is positive definite, so it needs no pivoting. */
 function solve(matrix: number[][], right: number[]): number[] {
