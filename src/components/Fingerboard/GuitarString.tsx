@@ -24,6 +24,26 @@ interface Props {
 /** Slow enough to follow at 60 frames a second. */
 const SWINGS_PER_SECOND = 11;
 
+interface BowProps {
+  width: number;
+  reach: number;
+  thickness: number;
+}
+
+/** A string at its widest swing. Plucking the same fret again does not redraw it. */
+const Bow = memo(function Bow({ width, reach, thickness }: BowProps): ReactElement {
+  const palette = usePalette();
+  const middle = reach + thickness;
+  const bow = (side: number): string => `Q${width / 2} ${middle + 2 * reach * side}`;
+  const arc = `M0 ${middle} ${bow(-1)} ${width} ${middle}`;
+  return (
+    <Svg width={width} height={2 * middle}>
+      <Path d={`${arc} ${bow(1)} 0 ${middle}`} fill={palette.stringBlur} />
+      <Path d={arc} fill="none" stroke={palette.text} strokeWidth={thickness + 0.5} />
+    </Svg>
+  );
+});
+
 /** One string. It bows from its stopped fret to the bridge end, and moves off the JS thread. */
 export const GuitarString = memo(function GuitarString({
   geometry,
@@ -57,8 +77,6 @@ export const GuitarString = memo(function GuitarString({
   const { x, width } = geometry.columnsRect(stoppedFret + 1, strumColumn);
   const reach = Math.min(rowHeight * 0.2, width * 0.07);
   const middle = reach + thickness;
-  const bow = (side: number): string => `Q${width / 2} ${middle + 2 * reach * side}`;
-  const arc = `M0 ${middle} ${bow(-1)} ${width} ${middle}`;
   const number = stringNumber(instrument, stringIndex);
 
   return (
@@ -74,10 +92,7 @@ export const GuitarString = memo(function GuitarString({
         testID={voice ? `vibrating-${number}` : undefined}
         style={[placedAt({ x, y: y - middle, width, height: 2 * middle }), swingStyle]}
       >
-        <Svg width={width} height={2 * middle}>
-          <Path d={`${arc} ${bow(1)} 0 ${middle}`} fill={palette.stringBlur} />
-          <Path d={arc} fill="none" stroke={palette.text} strokeWidth={thickness + 0.5} />
-        </Svg>
+        <Bow width={width} reach={reach} thickness={thickness} />
       </Animated.View>
     </>
   );
