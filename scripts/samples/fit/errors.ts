@@ -48,7 +48,7 @@ function predictedBandPowers(partials: Mode[][], [fromMs, toMs]: number[]): numb
   );
 }
 
-/** How a note, played from its sample, differs from a recording in band levels, early brightness and pick noise. */
+/** How a note played from its sample differs from a recording: band levels, brightness and noise. */
 export function errorsDb(sound: Sound, voicing: Voicing, reference: ReferenceNote): number[] {
   const { midi } = reference;
   const pluck = { sound, voicing, midi: sampleRootFor(midi), take: 0 };
