@@ -172,22 +172,29 @@ test("2,000 notes leave nodes and memory flat", async (t) => {
     });
   }
   const NOTE_SECONDS = 0.02;
-  await perform({ seconds: 2000 * NOTE_SECONDS + 0.1, sound: "electric" }, (engine, at) => {
-    for (const i of range(2000)) {
+  // The process is still growing to its working size meanwhile.
+  const WARM_UP_NOTES = 1000;
+  const NOTES = WARM_UP_NOTES + 2000;
+  await perform({ seconds: NOTES * NOTE_SECONDS + 0.1, sound: "electric" }, (engine, at) => {
+    at(0, read);
+    for (const i of range(NOTES)) {
       at(i * NOTE_SECONDS, async () => {
         engine.noteOn(i % 6, 40 + (i % 37), { legato: i % 5 === 0 });
         if (i % 7 === 0) engine.noteOff(i % 6);
         // The library frees nodes and reports their end on threads of its own, in real time.
         await sleep(1);
-        if (i % 500 === 499) await read();
+        if (i + 1 >= WARM_UP_NOTES && i % 500 === 499) await read();
       });
     }
   });
   t.diagnostic(JSON.stringify(readings));
-  assert.equal(sources.length, 2000);
-  for (const { nodes, mb } of readings) {
+  assert.equal(sources.length, NOTES);
+  const [cold, ...warm] = readings;
+  // Samples that are freed only by garbage collection level off too, but some 900 MB higher.
+  assert.ok(warm[0].mb - cold.mb < 200, `${warm[0].mb - cold.mb} MB more while warming up`);
+  for (const { nodes, mb } of warm) {
     assert.ok(nodes <= 24, `${nodes} sources are alive`);
-    // A kept note would cost 1.3 MB, and there are 1,500 after the first reading.
-    assert.ok(mb - readings[0].mb < 40, `${mb - readings[0].mb} MB more`);
+    // A kept note would cost 1.3 MB, and there are 2,000 after the warm-up.
+    assert.ok(mb - warm[0].mb < 20, `${mb - warm[0].mb} MB more`);
   }
 });

@@ -25,8 +25,9 @@ export async function render(
 ): Promise<Recording> {
   const blockAt = (time: number): number => Math.ceil((time * sampleRate) / BLOCK_FRAMES - 1e-9);
   const blocks = blockAt(seconds);
-  const left = new Float32Array(blocks * BLOCK_FRAMES);
-  const right = new Float32Array(blocks * BLOCK_FRAMES);
+  // Filling maps the pages now; otherwise the growing recording would read as a leak.
+  const left = new Float32Array(blocks * BLOCK_FRAMES).fill(0);
+  const right = new Float32Array(blocks * BLOCK_FRAMES).fill(0);
   const blockMs = new Float32Array(blocks);
   const actions = new Map<number, (() => unknown)[]>();
 
