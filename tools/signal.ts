@@ -3,6 +3,8 @@ import FFT from "fft.js";
 
 export const decibels = (amplitude: number): number => 20 * Math.log10(amplitude);
 
+export const powerDb = (power: number): number => 10 * Math.log10(power);
+
 export const cents = (hz: number, referenceHz: number): number =>
   1200 * Math.log2(hz / referenceHz);
 
@@ -47,9 +49,16 @@ export function spectrum(
   return { power, binHz: sampleRate / size };
 }
 
-export function bandPower({ power, binHz }: Spectrum, lowHz: number, highHz: number): number {
-  const bins = power.subarray(Math.ceil(lowHz / binHz), Math.ceil(highHz / binHz));
-  return bins.reduce((sum, bin) => sum + bin, 0);
+export function binsBetween(
+  { power, binHz }: Spectrum,
+  lowHz: number,
+  highHz: number,
+): Float64Array {
+  return power.subarray(Math.ceil(lowHz / binHz), Math.ceil(highHz / binHz));
+}
+
+export function bandPower(heard: Spectrum, lowHz: number, highHz: number): number {
+  return binsBetween(heard, lowHz, highHz).reduce((sum, bin) => sum + bin, 0);
 }
 
 /** The strongest frequency within `semitones` of `nearHz`, interpolated between bins. */

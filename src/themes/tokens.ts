@@ -14,7 +14,6 @@ const light = {
   sheet: "#fafaf9",
   scrim: "rgba(0,0,0,0.4)",
   control: "#ececee",
-  border: "#d6d3d1",
   text: "#1c1917",
   // Dark enough for 4.5:1 on controls too.
   subtle: "#6b645f",
@@ -42,7 +41,6 @@ const dark: Palette = {
   sheet: "#111827",
   scrim: "rgba(0,0,0,0.6)",
   control: "#272c36",
-  border: "#374151",
   text: "#f9fafb",
   subtle: "#9ca3af",
   danger: "#fca5a5",

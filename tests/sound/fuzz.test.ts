@@ -4,14 +4,13 @@ import { mean, range, sumBy } from "es-toolkit";
 import { frequencyHz } from "@/lib/pitch";
 import { SOUNDS } from "@/lib/sounds";
 import { samplesOf } from "../../tools/phone-engine/perform";
-import { bandPower, between, decibels, peak, rms, spectrum } from "../../tools/signal";
+import { bandPower, between, decibels, peak, powerDb, rms, spectrum } from "../../tools/signal";
 import { blip, peakDb, playWith, RATE } from "./support/effects";
 
 const DRIVES = range(0, 101, 10);
 const fuzz = (fuzzDrive) => ({ fuzzOn: true, fuzzDrive });
 const sine = (hz, level) => samplesOf((s) => level * Math.sin(2 * Math.PI * hz * s));
 const steadyPart = ({ left }) => spectrum(between(left, RATE, 0.2, 1.2), RATE);
-const powerDb = (ratio) => 10 * Math.log10(ratio);
 
 test("each step of drive adds harmonics, from a light crunch to a square wave", async (t) => {
   // A note that has rung for a while: a harder one is square before the slider ends.

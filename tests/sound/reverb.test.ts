@@ -1,7 +1,16 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { mean, range, sumBy } from "es-toolkit";
-import { bandPower, between, decibels, highPass, peak, rms, spectrum } from "../../tools/signal";
+import {
+  bandPower,
+  between,
+  decibels,
+  highPass,
+  peak,
+  powerDb,
+  rms,
+  spectrum,
+} from "../../tools/signal";
 import { blip, impulseResponse, peakDb, playWith, RATE, SILENT_DB } from "./support/effects";
 
 const SIZES = range(0, 101, 10);
@@ -24,7 +33,7 @@ function thirdOctavesDb(channels, sampleRate) {
   const spectra = channels.map((side) => spectrum(side, sampleRate, { window: () => 1 }));
   return THIRD_OCTAVES_HZ.map((hz) => {
     const power = sumBy(spectra, (heard) => bandPower(heard, hz / 2 ** (1 / 6), hz * 2 ** (1 / 6)));
-    return 10 * Math.log10(power / hz);
+    return powerDb(power / hz);
   });
 }
 

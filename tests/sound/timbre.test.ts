@@ -7,11 +7,11 @@ import { SAMPLE_ROOTS } from "@/audio/sampleRoots";
 import { frequencyHz } from "@/lib/pitch";
 import { SOUNDS } from "@/lib/sounds";
 import { ALL_MIDIS, renderNote } from "../../tools/phone-engine/perform";
-import { bandPower, decibels, peak } from "../../tools/signal";
+import { bandPower, decibels, peak, powerDb } from "../../tools/signal";
 import { timbreDistanceDb } from "../../tools/timbre/distance";
 import { attackMs, CENTROID_TIMES_MS, centroidHz, pluckNoiseDb } from "../../tools/timbre/features";
 import { loudnessDb } from "../../tools/timbre/loudness";
-import { noteOf, powerDb, spectrumOf } from "../../tools/timbre/note";
+import { noteOf, spectrumOf } from "../../tools/timbre/note";
 import { REFERENCE_GUITARS } from "../../tools/timbre/reference";
 
 const SAMPLE_RATE = 48000;

@@ -4,8 +4,8 @@ import { createContextOutput } from "@/audio/contextOutput";
 import { GuitarEngine } from "@/audio/engine";
 import { SampleBank } from "@/audio/sampleBank";
 import type { AudioEngine } from "@/audio/types";
-import { DEFAULT_EFFECTS } from "@/lib/effectSettings";
 import type { Sound } from "@/lib/sounds";
+import { startForScore } from "../startForScore";
 import type { Score } from "./score";
 
 export const fetchSample = async (sound: Sound, root: number): Promise<ArrayBuffer> =>
@@ -24,17 +24,13 @@ export function createOfflineContext({ seconds, sampleRate }: Score): OfflineAud
 /** The app's real engine, ready to play the score on a context that the caller runs. */
 export async function startEngine(
   context: AudioContext | OfflineAudioContext,
-  { sound, midis, effects }: Score,
+  score: Score,
 ): Promise<AudioEngine> {
   const engine = new GuitarEngine(async () => ({
     ...createContextOutput(context as AudioContext, samples),
     resume: async () => {},
     close: async () => {},
   }));
-  engine.prepare(sound, midis);
-  engine.setEffects({ ...DEFAULT_EFFECTS, ...effects });
-  let failure: unknown;
-  engine.onError((error) => (failure = error));
-  if (!(await engine.start())) throw failure;
+  await startForScore(engine, score);
   return engine;
 }

@@ -4,10 +4,11 @@ import { createContextOutput } from "@/audio/contextOutput";
 import { GuitarEngine } from "@/audio/engine";
 import { SampleBank, type SampleLoader } from "@/audio/sampleBank";
 import type { AudioEngine } from "@/audio/types";
-import { DEFAULT_EFFECTS, type EffectSettings } from "@/lib/effectSettings";
+import type { EffectSettings } from "@/lib/effectSettings";
 import { PLAYABLE_MIDI } from "@/lib/limits";
 import type { Sound } from "@/lib/sounds";
 import { range } from "es-toolkit";
+import { startForScore } from "../startForScore";
 import { type At, type Recording, render } from "./render";
 
 export const ALL_MIDIS = range(PLAYABLE_MIDI.min, PLAYABLE_MIDI.max + 1);
@@ -49,17 +50,14 @@ export function perform(
   play: (engine: AudioEngine, at: At) => unknown,
 ): Promise<Recording> {
   const { seconds, sampleRate = 48000, sound = "acoustic", samples = bundledSamples } = setup;
+  const { midis = ALL_MIDIS, effects = {} } = setup;
   return render(seconds, sampleRate, async (at) => {
     let closed: Promise<void> | undefined;
     const engine = new GuitarEngine(async () => {
       const output = createContextOutput(new AudioContext({ sampleRate }), samples);
       return { ...output, close: () => (closed = output.close()) };
     });
-    engine.prepare(sound, setup.midis ?? ALL_MIDIS);
-    engine.setEffects({ ...DEFAULT_EFFECTS, ...setup.effects });
-    let failure: unknown;
-    engine.onError((error) => (failure = error));
-    if (!(await engine.start())) throw failure;
+    await startForScore(engine, { sound, midis, effects });
     await play(engine, at);
     at(seconds, async () => {
       engine.stop();

@@ -10,8 +10,6 @@ export interface Recording {
   left: Float32Array;
   right: Float32Array;
   sampleRate: number;
-  /** The wall time that each block took. */
-  blockMs: Float32Array;
 }
 
 /**
@@ -51,5 +49,5 @@ export async function render(
   // A closed context keeps its threads until it is collected.
   gc?.();
   await new Promise((resolve) => setImmediate(resolve));
-  return { left, right, sampleRate, blockMs };
+  return { left, right, sampleRate };
 }

@@ -1,7 +1,7 @@
 import { meanBy, sum } from "es-toolkit";
 
-import { bandPower } from "../signal";
-import { type Note, powerDb, spectrumOf } from "./note";
+import { bandPower, powerDb } from "../signal";
+import { type Note, spectrumOf } from "./note";
 import { BAND_EDGES_HZ, FLOOR_DB, type ReferenceNote, WINDOWS_MS } from "./reference";
 
 const LEVEL_WINDOWS = 3;

@@ -1,7 +1,7 @@
 import { median } from "es-toolkit";
 
-import { bandPower, peak, type Spectrum } from "../signal";
-import { excerpt, type Note, powerDb, spectrumOf } from "./note";
+import { bandPower, binsBetween, peak, powerDb } from "../signal";
+import { excerpt, type Note, spectrumOf } from "./note";
 
 const LOWEST_HZ = 60;
 const HIGHEST_HZ = 10240;
@@ -12,10 +12,6 @@ const PLUCK_NOISE_FROM_HZ = 1000;
 
 /** The times of a reference note's `centroidHz`. */
 export const CENTROID_TIMES_MS = [20, 100, 500, 1500];
-
-function binsBetween({ power, binHz }: Spectrum, lowHz: number, highHz: number): Float64Array {
-  return power.subarray(Math.ceil(lowHz / binHz), Math.ceil(highHz / binHz));
-}
 
 /** Time from the onset to 90 % of the early peak. */
 export function attackMs(note: Note): number {

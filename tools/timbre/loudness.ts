@@ -1,5 +1,5 @@
-import { decibels, rms, spectrum } from "../signal";
-import { excerpt, type Note, powerDb } from "./note";
+import { decibels, powerDb, rms, spectrum } from "../signal";
+import { excerpt, type Note } from "./note";
 
 const LOUDNESS_MS = 400;
 const SPEAKER_CUTOFF_HZ = 300;

@@ -18,8 +18,6 @@ export function noteOf(samples: Float32Array, sampleRate: number): Note {
   return { samples, sampleRate, onset };
 }
 
-export const powerDb = (power: number): number => 10 * Math.log10(power);
-
 /** A stretch of the note, timed from its onset, with silence where the note does not reach. */
 export function excerpt(note: Note, fromMs: number, toMs: number): Float32Array {
   const framesIn = (ms: number): number => Math.round((ms * note.sampleRate) / 1000);

@@ -7,6 +7,7 @@ import { inChromium } from "../../../tools/browser-engine/open";
 import { playScore } from "../../../tools/browser-engine/score";
 import { perform } from "../../../tools/phone-engine/perform";
 import { decibels, difference, rms } from "../../../tools/signal";
+import { ALL_ON } from "../support/effects";
 
 const PAGE = require.resolve("../../../tools/browser-engine/record.ts");
 const CHORD = [40, 47, 52, 56, 59, 64];
@@ -16,7 +17,6 @@ const NOTES = [
   ...MELODY.map((midi, index) => ({ seconds: 1 + index * 0.25, stringIndex: 5, midi })),
   ...CHORD.map((_, stringIndex) => ({ seconds: 2.5, stringIndex })),
 ];
-const ALL_ON = { fuzzOn: true, echoOn: true, reverbOn: true };
 
 const CASES = {
   "no effect": { effects: {} },
