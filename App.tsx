@@ -5,10 +5,9 @@ import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Notices } from "@/components/Notices";
-import { useAudioLifeCycle } from "@/hooks/useAudioLifeCycle";
-import { useEngineLink } from "@/hooks/useEngineLink";
 import { useLandscape } from "@/hooks/useLandscape";
 import { usePersistence } from "@/hooks/usePersistence";
+import { usePlayer } from "@/hooks/usePlayer";
 import { t } from "@/i18n";
 import { EffectsSheet } from "@/screens/EffectsSheet";
 import { InstrumentEditor } from "@/screens/InstrumentEditor";
@@ -30,8 +29,7 @@ const withNotices = ({ children }: { children: ReactElement }): ReactElement => 
 
 /** Mounted once the saved state is read, so that only the stored instrument's sound is decoded. */
 function Audio(): null {
-  useEngineLink();
-  useAudioLifeCycle();
+  usePlayer();
   return null;
 }
 

@@ -2,10 +2,10 @@ module.exports = {
   preset: "jest-expo",
   roots: ["src"],
   testMatch: ["**/__tests__/*.test.ts?(x)"],
-  setupFilesAfterEnv: ["./tests/jest/setup.js"],
+  setupFilesAfterEnv: ["./tests/support/jest/setup.js"],
   resolver: "react-native-worklets/jest/resolver.js",
   moduleNameMapper: {
-    "\\.flac$": "<rootDir>/tests/jest/assetStub.js",
+    "\\.flac$": "<rootDir>/tests/support/jest/assetStub.js",
     "^@/(.*)$": "<rootDir>/src/$1",
   },
   transformIgnorePatterns: [

@@ -1,11 +1,11 @@
 import { defineConfig } from "@playwright/test";
-import { chromiumLaunchOptions } from "./tools/chromium";
-import { PHONE } from "./tools/web-app/guitarPage";
+import { chromiumLaunchOptions } from "./tests/support/chromium";
+import { PHONE } from "./tests/support/web-app/guitarPage";
 
-const PORT = 8197;
+const PORT = Number(process.env.E2E_PORT ?? 8197);
 
 export default defineConfig({
-  testDir: "e2e",
+  testDir: "tests/e2e",
   forbidOnly: true,
   // The tests record sound in real time, which needs the processor to itself.
   workers: 1,

@@ -4,7 +4,7 @@ import { mkdirSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { SAMPLE_ROOTS } from "../../src/audio/sampleRoots";
-import { type Sound, SOUNDS } from "../../src/lib/sounds";
+import { type Sound, SOUNDS } from "../../src/lib/instrument/sounds";
 import { makeSample } from "./sample";
 import { SAMPLE_RATE } from "./units";
 import { VOICINGS } from "./voicing";
@@ -44,7 +44,7 @@ function sampleFilesModule(): string {
   ]);
   return [
     "// Written by scripts/samples/generate.ts, since Metro bundles only literal paths.",
-    'import type { Sound } from "../lib/sounds";',
+    'import type { Sound } from "../lib/instrument/sounds";',
     "",
     "/** Asset ids by sound and root note. */",
     "export const SAMPLE_FILES: Record<Sound, Record<number, number>> = {",

@@ -1,8 +1,8 @@
 import { clamp, range, sumBy } from "es-toolkit";
 
-import { frequencyHz } from "../../src/lib/pitch";
-import type { Sound } from "../../src/lib/sounds";
-import { REFERENCE_GUITARS } from "../../tools/timbre/reference";
+import { frequencyHz } from "../../src/lib/theory/pitch";
+import type { Sound } from "../../src/lib/instrument/sounds";
+import { REFERENCE_GUITARS } from "../../tests/support/timbre/reference";
 import type { Random } from "./random";
 import { gainOf } from "./units";
 import { BUILDS, plainness, register, type Voicing, withinRecorded } from "./voicing";

@@ -1,6 +1,6 @@
-import type { Sound } from "../../src/lib/sounds";
-import { decibels } from "../../tools/signal";
-import { type Note, noteOf } from "../../tools/timbre/note";
+import type { Sound } from "../../src/lib/instrument/sounds";
+import { decibels } from "../../tests/support/signal";
+import { type Note, noteOf } from "../../tests/support/timbre/note";
 import { bodyModes, type Mode, stringModes } from "./modes";
 import { seededRandom } from "./random";
 import { gainOf, SAMPLE_RATE } from "./units";

@@ -1,9 +1,9 @@
 import { minBy, range } from "es-toolkit";
 
-import { RING_SECONDS, type Sound } from "../../src/lib/sounds";
-import { between, decibels, peak } from "../../tools/signal";
-import { attackMs } from "../../tools/timbre/features";
-import { loudnessDb } from "../../tools/timbre/loudness";
+import { RING_SECONDS, type Sound } from "../../src/lib/instrument/sounds";
+import { between, decibels, peak } from "../../tests/support/signal";
+import { attackMs } from "../../tests/support/timbre/features";
+import { loudnessDb } from "../../tests/support/timbre/loudness";
 import { type Pluck, synthesizePluck } from "./pluck";
 import { gainOf, SAMPLE_RATE } from "./units";
 import { intendedAttackMs, type Voicing } from "./voicing";

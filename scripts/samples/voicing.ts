@@ -1,7 +1,7 @@
 import { clamp } from "es-toolkit";
 
-import type { Sound } from "../../src/lib/sounds";
-import { REFERENCE_GUITARS } from "../../tools/timbre/reference";
+import type { Sound } from "../../src/lib/instrument/sounds";
+import { REFERENCE_GUITARS } from "../../tests/support/timbre/reference";
 import fitted from "./voicings.json";
 
 /**

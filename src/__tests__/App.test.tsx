@@ -8,6 +8,7 @@ import { engine } from "@/audio";
 import { Board } from "@/components/Fingerboard/Board";
 import { Marks } from "@/components/Fingerboard/Marks";
 import { useLive } from "@/store/live";
+import { useNotices } from "@/store/notices";
 import { updateSession, useSaved } from "@/store/saved";
 import App from "../../App";
 
@@ -78,6 +79,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   useSaved.setState(useSaved.getInitialState());
   useLive.setState(useLive.getInitialState());
+  useNotices.setState(useNotices.getInitialState());
   Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } });
 });
 
@@ -180,7 +182,7 @@ test.each([
   await startListening();
   await interrupt();
   await wait(1500);
-  expect([sounding(), useLive.getState().listening]).toEqual([[], false]);
+  expect([sounding(), useLive.getState().performer]).toEqual([[], "player"]);
 });
 
 test("large system text turns the top bar's words into icons", async () => {

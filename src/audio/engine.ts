@@ -1,5 +1,5 @@
-import { DEFAULT_EFFECTS, type EffectSettings } from "@/lib/effectSettings";
-import type { Sound } from "@/lib/sounds";
+import { DEFAULT_EFFECTS, type EffectSettings } from "@/lib/instrument/effectSettings";
+import type { Sound } from "@/lib/instrument/sounds";
 import type { AudioEngine, AudioOutput, Note, NoteOptions, Voice } from "./types";
 import { VoicePool } from "./voicePool";
 import { WaitingNotes } from "./waitingNotes";

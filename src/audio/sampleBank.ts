@@ -1,6 +1,6 @@
 import { uniq } from "es-toolkit";
 import type { AudioBuffer, BaseAudioContext } from "react-native-audio-api";
-import type { Sound } from "@/lib/sounds";
+import type { Sound } from "@/lib/instrument/sounds";
 import { sampleRootFor } from "./sampleRoots";
 
 export type SampleLoader = (

@@ -1,5 +1,5 @@
 // Written by scripts/samples/generate.ts, since Metro bundles only literal paths.
-import type { Sound } from "../lib/sounds";
+import type { Sound } from "../lib/instrument/sounds";
 
 /** Asset ids by sound and root note. */
 export const SAMPLE_FILES: Record<Sound, Record<number, number>> = {

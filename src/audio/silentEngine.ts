@@ -1,4 +1,4 @@
-import type { EffectSettings } from "@/lib/effectSettings";
+import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import { GuitarEngine } from "./engine";
 import type { AudioOutput, NoteOptions, Voice } from "./types";
 

@@ -1,5 +1,5 @@
-import type { EffectSettings } from "@/lib/effectSettings";
-import type { Sound } from "@/lib/sounds";
+import type { EffectSettings } from "@/lib/instrument/effectSettings";
+import type { Sound } from "@/lib/instrument/sounds";
 
 export interface NoteOptions {
   /** Counted from the capo. Left out for a note that is not on the drawn neck. */

@@ -1,4 +1,4 @@
-import { RING_SECONDS } from "@/lib/sounds";
+import { RING_SECONDS } from "@/lib/instrument/sounds";
 import { ATTACK_SECONDS, FADES } from "./envelope";
 import type { AudioOutput, Fade, Note, Playback, Voice, VoiceState } from "./types";
 

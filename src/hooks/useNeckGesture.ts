@@ -1,15 +1,9 @@
 import { useEffect, useMemo } from "react";
 import { Gesture, type ManualGesture } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
-import { engine } from "@/audio";
-import type { NeckGeometry } from "@/lib/neckGeometry";
-import { PlayingRules, type Touch } from "@/lib/playingRules";
-import { useLive } from "@/store/live";
-import { stopListening } from "./listening";
-import { onNextFrame } from "./nextFrame";
-
-export type TouchPhase = "down" | "move" | "up" | "cancel";
-export type TouchHandler = (phase: TouchPhase, touches: Touch[], timeMs: number) => void;
+import type { NeckGeometry } from "@/lib/playing/neckGeometry";
+import { player } from "@/player";
+import type { TouchHandler } from "@/player/touchPlayer";
 
 function createGesture(handle: TouchHandler): ManualGesture {
   // Touch events carry no time, so it is read here, before the JS thread can add a delay.
@@ -36,34 +30,15 @@ function createGesture(handle: TouchHandler): ManualGesture {
     });
 }
 
-function createPlayer(geometry: NeckGeometry): { handle: TouchHandler; silence(): void } {
-  const rules = new PlayingRules(geometry, engine);
-  const showHeldCells = (): void => useLive.setState({ heldCells: rules.heldCells });
-  return {
-    handle(phase, touches, timeMs) {
-      if (phase === "down") stopListening();
-      for (const touch of touches) rules[phase](touch, timeMs);
-      // A browser unlocks audio when the first finger lifts.
-      if (phase === "up" && !engine.isRunning()) void engine.start();
-      onNextFrame(showHeldCells);
-    },
-    silence() {
-      stopListening();
-      rules.reset();
-      onNextFrame(showHeldCells);
-    },
-  };
-}
-
 /** Plays the neck by touch. Everything is let go when the neck changes or stops being `playable`. */
 export function useNeckGesture(
   geometry: NeckGeometry,
   playable: boolean,
 ): { gesture: ManualGesture; handle: TouchHandler } {
-  const player = useMemo(() => createPlayer(geometry), [geometry]);
-  useEffect(() => (playable ? player.silence : undefined), [player, playable]);
+  const touches = useMemo(() => player.onNeck(geometry), [geometry]);
+  useEffect(() => (playable ? () => touches.letGo() : undefined), [touches, playable]);
   return useMemo(
-    () => ({ gesture: createGesture(player.handle), handle: player.handle }),
-    [player],
+    () => ({ gesture: createGesture(touches.handle), handle: touches.handle }),
+    [touches],
   );
 }

@@ -1,11 +1,11 @@
 import { attempt, isEqual, isPlainObject, mapValues, uniqBy } from "es-toolkit";
-import type { Instrument } from "@/lib/instrument";
+import type { Instrument } from "@/lib/instrument/instrument";
 import {
   DEFAULT_SESSION,
   type Session,
   sessionSchema,
   storedInstrumentSchema,
-} from "@/lib/schemas";
+} from "@/lib/instrument/schemas";
 
 export interface Parsed<T> {
   value: T;

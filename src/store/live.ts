@@ -1,38 +1,28 @@
 import { create } from "zustand";
 import type { Voice } from "@/audio/types";
-import type { Cell } from "@/lib/instrument";
-
-export type Notice =
-  | "muted"
-  | "nothingToListenTo"
-  | "instrumentsUnreadable"
-  | "sessionUnreadable"
-  | "writeFailed";
+import type { Cell } from "@/lib/instrument/instrument";
+import type { LastNote } from "@/lib/instrument/schemas";
 
 export interface LiveState {
   heldCells: Cell[];
   /** The newest voice of each string, by string index, until it is free. */
   voices: Partial<Record<number, Voice>>;
-  listening: boolean;
+  /** Storage keeps a copy for the next launch. */
+  lastNote: LastNote | null;
+  /** Who has the strings. */
+  performer: "player" | "listen";
   audioFailed: boolean;
-  /** Shown one at a time, the first first. */
-  notices: Notice[];
 }
 
-/** What is happening now. None of it is stored. */
+/** What is happening now. */
 export const useLive = create<LiveState>(() => ({
   heldCells: [],
   voices: {},
-  listening: false,
+  lastNote: null,
+  performer: "player",
   audioFailed: false,
-  notices: [],
 }));
 
-export function showNotice(notice: Notice): void {
-  const { notices } = useLive.getState();
-  if (!notices.includes(notice)) useLive.setState({ notices: [...notices, notice] });
-}
-
-export function dismissNotice(): void {
-  useLive.setState(({ notices }) => ({ notices: notices.slice(1) }));
+export function handStringsTo(performer: LiveState["performer"]): void {
+  useLive.setState((live) => (live.performer === performer ? live : { performer }));
 }

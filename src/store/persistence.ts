@@ -1,6 +1,7 @@
 import { throttle } from "es-toolkit";
 import { INSTRUMENTS_FORMAT, SESSION_FORMAT } from "./formats";
-import { showNotice } from "./live";
+import { useLive } from "./live";
+import { showNotice } from "./notices";
 import { useSaved } from "./saved";
 import { StoredValue } from "./storedValue";
 
@@ -23,8 +24,11 @@ export function startPersistence(): Persistence {
       onUnreadable: () => showNotice("instrumentsUnreadable"),
     }),
     new StoredValue(SESSION_FORMAT, {
-      get: () => useSaved.getState().session,
-      set: (session) => useSaved.setState({ session }),
+      get: () => ({ ...useSaved.getState().session, lastNote: useLive.getState().lastNote }),
+      set({ lastNote, ...session }) {
+        useLive.setState({ lastNote });
+        useSaved.setState({ session });
+      },
       onUnreadable: () => showNotice("sessionUnreadable"),
     }),
   ];
@@ -46,13 +50,14 @@ export function startPersistence(): Persistence {
     (queue = queue.then(() => saveAll(alwaysTell)));
   const saveSoon = throttle(() => void enqueueSave(), WRITE_INTERVAL_MS);
 
-  const stop = useSaved.subscribe((state, previous) => {
-    if (!previous.loaded) return void enqueueSave();
-    const [session, before] = [state.session, previous.session];
-    const frequent = session.lastNote !== before.lastNote || session.effects !== before.effects;
-    if (frequent && session.activeInstrumentId === before.activeInstrumentId) saveSoon();
-    else void enqueueSave(true);
-  });
+  const unsubscribes = [
+    useSaved.subscribe(({ session }, previous) => {
+      if (!previous.loaded) void enqueueSave();
+      else if (session.effects !== previous.session.effects) saveSoon();
+      else void enqueueSave(true);
+    }),
+    useLive.subscribe(({ lastNote }, previous) => lastNote !== previous.lastNote && saveSoon()),
+  ];
 
-  return { flush: () => enqueueSave(), stop };
+  return { flush: () => enqueueSave(), stop: () => unsubscribes.forEach((stop) => stop()) };
 }

@@ -1,25 +1,27 @@
+import { omit } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
 import { useMemo } from "react";
 import { create } from "zustand";
-import type { EffectSettings } from "@/lib/effectSettings";
-import type { Instrument, InstrumentSetup } from "@/lib/instrument";
-import { freeCopyName } from "@/lib/names";
-import { findOverlay, type Overlay } from "@/lib/overlay";
-import { PRESETS, STANDARD_GUITAR } from "@/lib/presets";
-import { DEFAULT_SESSION, type Session } from "@/lib/schemas";
+import type { EffectSettings } from "@/lib/instrument/effectSettings";
+import type { Instrument, InstrumentSetup } from "@/lib/instrument/instrument";
+import { freeCopyName } from "@/lib/instrument/names";
+import { findOverlay, type Overlay } from "@/lib/theory/overlay";
+import { PRESETS, STANDARD_GUITAR } from "@/lib/instrument/presets";
+import { DEFAULT_SESSION, type Settings } from "@/lib/instrument/schemas";
+import { useLive } from "./live";
 
 export interface SavedState {
   /** False until the first read has ended. */
   loaded: boolean;
   /** The player's own; presets are never stored. */
   instruments: Instrument[];
-  session: Session;
+  session: Settings;
 }
 
 export const useSaved = create<SavedState>(() => ({
   loaded: false,
   instruments: [],
-  session: DEFAULT_SESSION,
+  session: omit(DEFAULT_SESSION, ["lastNote"]),
 }));
 
 export function findInstrument(state: SavedState, id?: string): Instrument | undefined {
@@ -40,7 +42,7 @@ export function useOverlay(): Overlay | null {
   return useMemo(() => findOverlay(mode, root, typeId), [mode, root, typeId]);
 }
 
-export function updateSession(changes: Partial<Session>): void {
+export function updateSession(changes: Partial<Settings>): void {
   useSaved.setState(({ session }) => ({ session: { ...session, ...changes } }));
 }
 
@@ -50,7 +52,8 @@ export function updateEffects(changes: Partial<EffectSettings>): void {
 
 /** The last note goes too: its string and fret mean nothing on another neck. */
 export function selectInstrument(id: string): void {
-  updateSession({ activeInstrumentId: id, lastNote: null });
+  useLive.setState({ lastNote: null });
+  updateSession({ activeInstrumentId: id });
 }
 
 /** The names that the instrument with this id may not take. */

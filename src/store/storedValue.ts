@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { isEqual } from "es-toolkit";
 import type { StoredFormat } from "./formats";
 
 interface Binding<T> {
@@ -26,7 +27,7 @@ export class StoredValue<T> {
 
   /** Writes the value if it changed. Rejects if that fails; the next call then tries again. */
   async save(): Promise<void> {
-    if (this.binding.get() === this.written) return;
+    if (isEqual(this.binding.get(), this.written)) return;
     if (!this.hasRead) await this.read();
     if (this.damagedText !== undefined) {
       const asideKey = `${this.format.key}:unreadable:${new Date().toISOString()}`;
@@ -45,7 +46,7 @@ export class StoredValue<T> {
     const { value, damaged } = this.format.parse(text);
     const current = this.binding.get();
     const merged = this.format.merge(value, current);
-    if (current === this.written && !damaged) this.written = merged;
+    if (isEqual(current, this.written)) this.written = damaged ? undefined : merged;
     this.binding.set(merged);
     if (!damaged) return;
     this.damagedText = text;

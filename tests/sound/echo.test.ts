@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { between, decibels, peak, rms } from "../../tools/signal";
+import { between, decibels, peak, rms } from "../support/signal";
 import { blip, impulseResponse, peakDb, playWith, RATE, ROOT, SILENT_DB } from "./support/effects";
 
 const ECHO = { echoOn: true, echoMix: 100 };

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { mean, range, sumBy } from "es-toolkit";
-import { frequencyHz } from "@/lib/pitch";
-import { SOUNDS } from "@/lib/sounds";
-import { samplesOf } from "../../tools/phone-engine/perform";
-import { bandPower, between, decibels, peak, powerDb, rms, spectrum } from "../../tools/signal";
+import { frequencyHz } from "@/lib/theory/pitch";
+import { SOUNDS } from "@/lib/instrument/sounds";
+import { samplesOf } from "../support/phone-engine/perform";
+import { bandPower, between, decibels, peak, powerDb, rms, spectrum } from "../support/signal";
 import { blip, peakDb, playWith, RATE } from "./support/effects";
 
 const DRIVES = range(0, 101, 10);

@@ -1,14 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { playRoute } from "@/audio/listen";
-import { listenRoute } from "@/lib/listenRoute";
-import { findOverlay } from "@/lib/overlay";
-import { frequencyHz } from "@/lib/pitch";
-import { STANDARD_GUITAR } from "@/lib/presets";
-import { SCALES } from "@/lib/scales";
-import { SOUNDS } from "@/lib/sounds";
-import { perform, renderNote } from "../../tools/phone-engine/perform";
-import { between, cents, highPass, peak, peakHz, spectrum } from "../../tools/signal";
+import { playRoute } from "@/player/playRoute";
+import { listenRoute } from "@/lib/playing/listenRoute";
+import { findOverlay } from "@/lib/theory/overlay";
+import { frequencyHz } from "@/lib/theory/pitch";
+import { STANDARD_GUITAR } from "@/lib/instrument/presets";
+import { SCALES } from "@/lib/theory/scales";
+import { SOUNDS } from "@/lib/instrument/sounds";
+import { perform, renderNote } from "../support/phone-engine/perform";
+import { between, cents, highPass, peak, peakHz, spectrum } from "../support/signal";
 
 const RATE = 48000;
 

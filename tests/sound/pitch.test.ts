@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { frequencyHz } from "@/lib/pitch";
-import { RING_SECONDS, SOUNDS } from "@/lib/sounds";
-import { between, cents, decibels, peak, peakHz, spectrum } from "../../tools/signal";
-import { ALL_MIDIS, renderNote } from "../../tools/phone-engine/perform";
+import { frequencyHz } from "@/lib/theory/pitch";
+import { RING_SECONDS, SOUNDS } from "@/lib/instrument/sounds";
+import { between, cents, decibels, peak, peakHz, spectrum } from "../support/signal";
+import { ALL_MIDIS, renderNote } from "../support/phone-engine/perform";
 
 for (const sampleRate of [44100, 48000]) {
   for (const sound of SOUNDS) {

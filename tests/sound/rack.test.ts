@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "es-toolkit";
-import { SOUNDS } from "@/lib/sounds";
-import { perform } from "../../tools/phone-engine/perform";
-import { decibels, difference, peak, rms } from "../../tools/signal";
+import { SOUNDS } from "@/lib/instrument/sounds";
+import { perform } from "../support/phone-engine/perform";
+import { decibels, difference, peak, rms } from "../support/signal";
 import { ALL_ON, OPEN_E_MAJOR, peakDb, playWith, SILENT_DB } from "./support/effects";
 
 const MAXIMUM = {

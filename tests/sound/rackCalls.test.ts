@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { AudioContext, GainNode } from "react-native-audio-api";
 import AudioParam from "react-native-audio-api/lib/commonjs/core/AudioParam";
-import { addon } from "../../tools/phone-engine/addon";
+import { addon } from "../support/phone-engine/addon";
 import { ALL_ON, blip, playWith } from "./support/effects";
 
 const AudioNode = Object.getPrototypeOf(GainNode);

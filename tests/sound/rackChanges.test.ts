@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "es-toolkit";
-import { EFFECT_LIMITS } from "@/lib/limits";
-import { samplesOf } from "../../tools/phone-engine/perform";
-import { between, decibels, difference, highPass, peak, rms } from "../../tools/signal";
+import { EFFECT_LIMITS } from "@/lib/instrument/limits";
+import { samplesOf } from "../support/phone-engine/perform";
+import { between, decibels, difference, highPass, peak, rms } from "../support/signal";
 import { ALL_ON, blip, peakDb, playWith, RATE, ROOT, SILENT_DB } from "./support/effects";
 
 const LOUD = { echoTimeMs: 120, echoFeedback: 60, echoMix: 100, reverbSize: 80, reverbMix: 100 };

@@ -10,7 +10,7 @@ import {
   powerDb,
   rms,
   spectrum,
-} from "../../tools/signal";
+} from "../support/signal";
 import { blip, impulseResponse, peakDb, playWith, RATE, SILENT_DB } from "./support/effects";
 
 const SIZES = range(0, 101, 10);

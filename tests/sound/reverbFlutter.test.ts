@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { mean, range, sumBy } from "es-toolkit";
-import { bandPower, between, spectrum } from "../../tools/signal";
+import { bandPower, between, spectrum } from "../support/signal";
 import { impulseResponse, RATE } from "./support/effects";
 
 const BANDS_HZ = [500, 1000, 2000, 3000];

@@ -4,15 +4,15 @@ import path from "node:path";
 import { test } from "node:test";
 import { mean, median, memoize, minBy, windowed } from "es-toolkit";
 import { SAMPLE_ROOTS } from "@/audio/sampleRoots";
-import { frequencyHz } from "@/lib/pitch";
-import { SOUNDS } from "@/lib/sounds";
-import { ALL_MIDIS, renderNote } from "../../tools/phone-engine/perform";
-import { bandPower, decibels, peak, powerDb } from "../../tools/signal";
-import { timbreDistanceDb } from "../../tools/timbre/distance";
-import { attackMs, CENTROID_TIMES_MS, centroidHz, pluckNoiseDb } from "../../tools/timbre/features";
-import { loudnessDb } from "../../tools/timbre/loudness";
-import { noteOf, spectrumOf } from "../../tools/timbre/note";
-import { REFERENCE_GUITARS } from "../../tools/timbre/reference";
+import { frequencyHz } from "@/lib/theory/pitch";
+import { SOUNDS } from "@/lib/instrument/sounds";
+import { ALL_MIDIS, renderNote } from "../support/phone-engine/perform";
+import { bandPower, decibels, peak, powerDb } from "../support/signal";
+import { timbreDistanceDb } from "../support/timbre/distance";
+import { attackMs, CENTROID_TIMES_MS, centroidHz, pluckNoiseDb } from "../support/timbre/features";
+import { loudnessDb } from "../support/timbre/loudness";
+import { noteOf, spectrumOf } from "../support/timbre/note";
+import { REFERENCE_GUITARS } from "../support/timbre/reference";
 
 const SAMPLE_RATE = 48000;
 

@@ -4,9 +4,9 @@ import { test } from "node:test";
 import { promisify } from "node:util";
 import { range } from "es-toolkit";
 import { AudioContext } from "react-native-audio-api";
-import { addon } from "../../tools/phone-engine/addon";
-import { perform, samplesOf } from "../../tools/phone-engine/perform";
-import { between, decibels, highPass, peak } from "../../tools/signal";
+import { addon } from "../support/phone-engine/addon";
+import { perform, samplesOf } from "../support/phone-engine/perform";
+import { between, decibels, highPass, peak } from "../support/signal";
 
 // Taken now, in real time: while rendering, timers follow the audio clock.
 const sleep = promisify(setTimeout);

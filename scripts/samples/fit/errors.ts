@@ -1,12 +1,20 @@
 import { groupBy, range, sumBy } from "es-toolkit";
 
 import { sampleRootFor } from "../../../src/audio/sampleRoots";
-import { frequencyHz } from "../../../src/lib/pitch";
-import type { Sound } from "../../../src/lib/sounds";
-import { hann } from "../../../tools/signal";
-import { bandCells, bandPowers } from "../../../tools/timbre/distance";
-import { CENTROID_TIMES_MS, centroidHz, pluckNoiseDb } from "../../../tools/timbre/features";
-import { BAND_EDGES_HZ, type ReferenceNote, WINDOWS_MS } from "../../../tools/timbre/reference";
+import { frequencyHz } from "../../../src/lib/theory/pitch";
+import type { Sound } from "../../../src/lib/instrument/sounds";
+import { hann } from "../../../tests/support/signal";
+import { bandCells, bandPowers } from "../../../tests/support/timbre/distance";
+import {
+  CENTROID_TIMES_MS,
+  centroidHz,
+  pluckNoiseDb,
+} from "../../../tests/support/timbre/features";
+import {
+  BAND_EDGES_HZ,
+  type ReferenceNote,
+  WINDOWS_MS,
+} from "../../../tests/support/timbre/reference";
 import type { Mode } from "../modes";
 import { modesOf, synthesizePluck } from "../pluck";
 import { gainOf } from "../units";

@@ -8,9 +8,9 @@ import { mapValues, mean, without } from "es-toolkit";
 import { z } from "zod";
 
 import { sampleRootFor } from "../../../src/audio/sampleRoots";
-import { type Sound, SOUNDS } from "../../../src/lib/sounds";
-import { timbreDistanceDb } from "../../../tools/timbre/distance";
-import { REFERENCE_GUITARS, type ReferenceNote } from "../../../tools/timbre/reference";
+import { type Sound, SOUNDS } from "../../../src/lib/instrument/sounds";
+import { timbreDistanceDb } from "../../../tests/support/timbre/distance";
+import { REFERENCE_GUITARS, type ReferenceNote } from "../../../tests/support/timbre/reference";
 import { makeSample } from "../sample";
 import type { Voicing } from "../voicing";
 import { errorsDb } from "./errors";

@@ -1,6 +1,6 @@
 import { sampleRootFor } from "../../../src/audio/sampleRoots";
-import { frequencyHz } from "../../../src/lib/pitch";
-import { type Note, noteOf } from "../../../tools/timbre/note";
+import { frequencyHz } from "../../../src/lib/theory/pitch";
+import { type Note, noteOf } from "../../../tests/support/timbre/note";
 import { SAMPLE_RATE } from "../units";
 
 export const playbackRate = (midi: number): number =>

@@ -1,6 +1,6 @@
 import { mapValues } from "es-toolkit";
 
-import type { Sound } from "../../../src/lib/sounds";
+import type { Sound } from "../../../src/lib/instrument/sounds";
 import type { Voicing } from "../voicing";
 
 /** Turns a distance from the typical value, in plausible spreads, into a value. */

@@ -1,7 +1,11 @@
 import type { AudioNode } from "react-native-audio-api";
+import { EFFECT_LIMITS } from "@/lib/instrument/limits";
+import { FADE_SECONDS } from "./fader";
 
-/** Longer than a fade plus the rack's longest delay. */
-export const DRAIN_SECONDS = 2.2;
+/** The rack's longest delay holds two echo repeats. */
+const LONGEST_DELAY_SECONDS = (2 * EFFECT_LIMITS.echoTimeMs.max) / 1000;
+/** A fade, the longest delay, and room for the rack's pace. */
+export const DRAIN_SECONDS = FADE_SECONDS + LONGEST_DELAY_SECONDS + 0.14;
 
 /**
  * A part of the graph that is connected only while it is needed. Disconnected it costs nothing,

@@ -1,5 +1,5 @@
 import type { AudioNode, DelayNode } from "react-native-audio-api";
-import { EFFECT_LIMITS } from "@/lib/limits";
+import { EFFECT_LIMITS } from "@/lib/instrument/limits";
 import { Branch } from "./branch";
 import type { Span } from "./echoTiming";
 import { Fader, type Moment } from "./fader";

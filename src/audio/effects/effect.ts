@@ -1,5 +1,5 @@
 import type { AudioNode, BaseAudioContext } from "react-native-audio-api";
-import type { EffectSettings } from "@/lib/effectSettings";
+import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import { Branch } from "./branch";
 import type { Moment } from "./fader";
 

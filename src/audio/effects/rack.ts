@@ -1,5 +1,5 @@
 import type { AudioNode, BaseAudioContext } from "react-native-audio-api";
-import type { EffectSettings } from "@/lib/effectSettings";
+import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import { createCeiling } from "./ceiling";
 import { createEcho } from "./echo";
 import { createSlot } from "./effect";

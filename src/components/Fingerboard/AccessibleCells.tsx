@@ -1,11 +1,18 @@
 import { range } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import { Pressable } from "react-native";
-import type { TouchHandler } from "@/hooks/useNeckGesture";
+import type { TouchHandler } from "@/player/touchPlayer";
 import { t } from "@/i18n";
-import { allCells, type Cell, cellKey, type Neck, noteAt, stringNumber } from "@/lib/instrument";
-import { centreOf, type NeckGeometry } from "@/lib/neckGeometry";
-import { type Overlay, spellPitch, toneOf } from "@/lib/overlay";
+import {
+  allCells,
+  type Cell,
+  cellTag,
+  type Neck,
+  noteAt,
+  stringNumber,
+} from "@/lib/instrument/instrument";
+import { centreOf, type NeckGeometry } from "@/lib/playing/neckGeometry";
+import { type Overlay, spellPitch, toneOf } from "@/lib/theory/overlay";
 import { fretText } from "../noteText";
 import { placedAt } from "./layout";
 
@@ -66,7 +73,7 @@ export const AccessibleCells = memo(function AccessibleCells({
       ...cells
         .filter((cell) => cell.stringIndex === stringIndex)
         .map((cell) =>
-          button(cell, `cell-${cellKey(instrument, cell)}`, cellName(instrument, overlay, cell)),
+          button(cell, `cell-${cellTag(instrument, cell)}`, cellName(instrument, overlay, cell)),
         ),
       button(
         { stringIndex, fret: strumColumn },

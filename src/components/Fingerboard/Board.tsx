@@ -3,12 +3,12 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Circle, G, Line, Rect } from "react-native-svg";
 import { t } from "@/i18n";
-import { centreOf, type NeckGeometry } from "@/lib/neckGeometry";
+import { centreOf, type NeckGeometry } from "@/lib/playing/neckGeometry";
 import { RADIUS, usePalette } from "@/themes/tokens";
 import { SvgLabel } from "./SvgLabel";
 
 /** The offsets of each fret's position marks. They belong to the neck, so a capo does not move them. */
-const POSITION_MARKS: Partial<Record<number, number[]>> = {
+const INLAY_OFFSETS: Partial<Record<number, number[]>> = {
   3: [0],
   5: [0],
   7: [0],
@@ -65,7 +65,7 @@ export const Board = memo(function Board({ geometry }: { geometry: NeckGeometry 
               {columnTitle(geometry, column)}
             </SvgLabel>
             {column < strumColumn &&
-              POSITION_MARKS[column]?.map((offset) => (
+              INLAY_OFFSETS[column]?.map((offset) => (
                 <Circle key={offset} cx={x + offset} cy={top - 6} r={2} fill={palette.subtle} />
               ))}
           </G>

@@ -10,8 +10,8 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 import { FADES } from "@/audio/envelope";
-import { stringNumber } from "@/lib/instrument";
-import { centreOf, type NeckGeometry } from "@/lib/neckGeometry";
+import { stringNumber } from "@/lib/instrument/instrument";
+import { centreOf, type NeckGeometry } from "@/lib/playing/neckGeometry";
 import { useLive } from "@/store/live";
 import { usePalette } from "@/themes/tokens";
 import { placedAt } from "./layout";

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import { type Cell, cellKey } from "@/lib/instrument";
-import { centreOf, type NeckGeometry } from "@/lib/neckGeometry";
+import { type Cell, cellTag } from "@/lib/instrument/instrument";
+import { centreOf, type NeckGeometry } from "@/lib/playing/neckGeometry";
 import { type LiveState, useLive } from "@/store/live";
 import { RADIUS, usePalette } from "@/themes/tokens";
 import { dotRadius, placedAt } from "./layout";
 
 function litCells({ heldCells, voices }: LiveState, capo: number): Cell[] {
   const shown = Object.values(voices).flatMap((voice) =>
-    voice?.highlight && voice.state === "attack"
+    voice?.highlight && voice.state !== "release"
       ? [{ stringIndex: voice.stringIndex, fret: capo + voice.fret! }]
       : [],
   );
@@ -39,7 +39,7 @@ export function Highlights({ geometry }: { geometry: NeckGeometry }): ReactEleme
     return (
       <View
         key={slot}
-        testID={`lit-${cellKey(instrument, cell)}`}
+        testID={`lit-${cellTag(instrument, cell)}`}
         style={[
           placedAt({ x: x - width / 2, y: y - height / 2, width, height }),
           { backgroundColor, borderRadius: RADIUS.small, opacity: 0.75 },

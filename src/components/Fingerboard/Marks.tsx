@@ -2,11 +2,12 @@ import { range } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { G, Rect } from "react-native-svg";
-import { type Cell, cellKey, openNote } from "@/lib/instrument";
-import { centreOf, type NeckGeometry } from "@/lib/neckGeometry";
-import { type Overlay, overlayDots, type OverlayLabels, toneOf } from "@/lib/overlay";
-import { pitchClass } from "@/lib/pitch";
-import { nameOf, withSharps } from "@/lib/spelling";
+import { type Cell, cellTag, openNote } from "@/lib/instrument/instrument";
+import { centreOf, type NeckGeometry } from "@/lib/playing/neckGeometry";
+import { overlayDots } from "@/lib/instrument/dots";
+import { type Overlay, type OverlayLabels, toneOf } from "@/lib/theory/overlay";
+import { pitchClass } from "@/lib/theory/pitch";
+import { nameOf, withSharps } from "@/lib/theory/spelling";
 import { usePalette } from "@/themes/tokens";
 import { dotRadius } from "./layout";
 import { SvgLabel } from "./SvgLabel";
@@ -67,7 +68,7 @@ export const Marks = memo(function Marks({ geometry, overlay, labels }: Props): 
       {[...openNames, ...dots].map(({ cell, label, kind }) => {
         const { x, y } = centreOf(geometry.cellRect(cell));
         const look = looks[kind];
-        const key = cellKey(instrument, cell);
+        const key = cellTag(instrument, cell);
         return (
           <G key={key} testID={`${kind}-${key}`}>
             <Rect

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { Text } from "react-native-svg";
-import type { Point } from "@/lib/neckGeometry";
+import type { Point } from "@/lib/playing/neckGeometry";
 import { FONT } from "@/themes/tokens";
 
 interface Props extends Point {

@@ -1,5 +1,5 @@
 import type { ViewStyle } from "react-native";
-import type { NeckGeometry, Rect } from "@/lib/neckGeometry";
+import type { NeckGeometry, Rect } from "@/lib/playing/neckGeometry";
 
 export const placedAt = ({ x, y, width, height }: Rect): ViewStyle => ({
   position: "absolute",

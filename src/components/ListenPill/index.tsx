@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from "react";
-import { startListening, stopListening } from "@/hooks/listening";
+import { player } from "@/player";
 import { t } from "@/i18n";
 import { useLive } from "@/store/live";
 import { Pill } from "../ui/Pill";
@@ -8,7 +8,7 @@ type Props = Omit<ComponentProps<typeof Pill>, "name" | "onPress"> & { onStart?(
 
 /** Listen, or Stop while it plays. */
 export function ListenPill({ onStart, ...rest }: Props): ReactElement {
-  const listening = useLive((live) => live.listening);
+  const listening = useLive((live) => live.performer === "listen");
   if (listening) {
     return (
       <Pill
@@ -16,7 +16,7 @@ export function ListenPill({ onStart, ...rest }: Props): ReactElement {
         name={t("action.stop")}
         icon="stop"
         disabled={false}
-        onPress={stopListening}
+        onPress={() => player.listen.stop()}
       />
     );
   }
@@ -26,7 +26,7 @@ export function ListenPill({ onStart, ...rest }: Props): ReactElement {
       name={t("action.listen")}
       icon="play"
       onPress={() => {
-        startListening();
+        player.listen.start();
         onStart?.();
       }}
     />

@@ -2,9 +2,10 @@ import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { engine } from "@/audio";
+import { player } from "@/player";
 import { t } from "@/i18n";
-import { dismissNotice, useLive } from "@/store/live";
+import { useLive } from "@/store/live";
+import { dismissNotice, useNotices } from "@/store/notices";
 import { RADIUS, TARGET, usePalette } from "@/themes/tokens";
 import { Label } from "../ui/Label";
 import { Pill } from "../ui/Pill";
@@ -28,7 +29,7 @@ function Message({ text, action }: { text: string; action?: ReactElement }): Rea
 export function Notices(): ReactElement | null {
   const inFront = useIsFocused();
   const audioFailed = useLive((live) => live.audioFailed);
-  const notice = useLive((live) => live.notices[0]);
+  const notice = useNotices(({ notices }) => notices[0]);
 
   useEffect(() => {
     if (!notice || !inFront) return;
@@ -37,7 +38,9 @@ export function Notices(): ReactElement | null {
   }, [notice, inFront]);
 
   if (!inFront || !(notice || audioFailed)) return null;
-  const retry = <Pill name={t("action.retry")} look="marked" onPress={() => void engine.start()} />;
+  const retry = (
+    <Pill name={t("action.retry")} look="marked" onPress={() => void player.lifeCycle.retry()} />
+  );
   return (
     <SafeAreaView style={styles.layer}>
       {notice && <Message text={t(`notice.${notice}`)} />}

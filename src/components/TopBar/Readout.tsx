@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/i18n";
-import type { Neck } from "@/lib/instrument";
-import { type Overlay, spellPitch } from "@/lib/overlay";
-import { frequencyHz } from "@/lib/pitch";
-import { useSaved } from "@/store/saved";
+import type { Neck } from "@/lib/instrument/instrument";
+import { type Overlay, spellPitch } from "@/lib/theory/overlay";
+import { frequencyHz } from "@/lib/theory/pitch";
+import { useLive } from "@/store/live";
 import { fretText } from "../noteText";
 import { Label } from "../ui/Label";
 
@@ -15,7 +15,7 @@ interface Props {
 
 /** The last note played. */
 export function Readout({ neck, overlay }: Props): ReactElement {
-  const note = useSaved((state) => state.session.lastNote);
+  const note = useLive((live) => live.lastNote);
   return (
     <View testID="readout" accessible style={styles.readout}>
       {note ? (

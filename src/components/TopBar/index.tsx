@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { t } from "@/i18n";
-import type { Instrument } from "@/lib/instrument";
-import type { Overlay } from "@/lib/overlay";
+import type { Instrument } from "@/lib/instrument/instrument";
+import type { Overlay } from "@/lib/theory/overlay";
 import { useSaved } from "@/store/saved";
 import { ListenPill } from "../ListenPill";
 import { Label } from "../ui/Label";

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { Toggle } from "@/components/ui/Toggle";
 import { ValueSlider } from "@/components/ui/ValueSlider";
 import { t } from "@/i18n";
-import type { EffectAmount, EffectToggle } from "@/lib/effectSettings";
-import { EFFECT_LIMITS } from "@/lib/limits";
+import type { EffectAmount, EffectToggle } from "@/lib/instrument/effectSettings";
+import { EFFECT_LIMITS } from "@/lib/instrument/limits";
 import { updateEffects, useSaved } from "@/store/saved";
 import { RADIUS, usePalette } from "@/themes/tokens";
 

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { Pill } from "@/components/ui/Pill";
 import { Sheet } from "@/components/ui/Sheet";
-import { playPowerChord } from "@/hooks/previews";
+import { player } from "@/player";
 import { t } from "@/i18n";
 import type { ScreenProps } from "@/types";
 import { EffectRow } from "./EffectRow";
@@ -14,7 +14,7 @@ export function EffectsSheet({ navigation }: ScreenProps<"EffectsSheet">): React
       <Label type="title" role="heading" style={styles.title}>
         {t("effects.title")}
       </Label>
-      <Pill name={t("effects.try")} icon="play" onPress={playPowerChord} />
+      <Pill name={t("effects.try")} icon="play" onPress={() => player.previews.playPowerChord()} />
     </>
   );
   return (

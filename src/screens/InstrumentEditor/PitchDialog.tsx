@@ -5,9 +5,9 @@ import { Dialog } from "@/components/ui/Dialog";
 import { Label } from "@/components/ui/Label";
 import { Pill } from "@/components/ui/Pill";
 import { t } from "@/i18n";
-import { OPEN_STRING_MIDI } from "@/lib/limits";
-import { midiOf, OCTAVE, octaveOf, pitchClass } from "@/lib/pitch";
-import { keyName, pitchName } from "@/lib/spelling";
+import { OPEN_STRING_MIDI } from "@/lib/instrument/limits";
+import { midiOf, OCTAVE, octaveOf, pitchClass } from "@/lib/theory/pitch";
+import { pianoKeyName, pitchName } from "@/lib/theory/spelling";
 
 interface Props {
   string: number;
@@ -34,7 +34,7 @@ export function PitchDialog({ string, midi, onChange, onClose }: Props): ReactEl
         options={range(OCTAVE)}
         perRow={OCTAVE / 2}
         value={pitchClass(midi)}
-        textOf={keyName}
+        textOf={pianoKeyName}
         isEnabled={(note) => inRange(withNote(note))}
         onChange={(note) => onChange(withNote(note))}
       />

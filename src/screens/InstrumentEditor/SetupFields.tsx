@@ -6,9 +6,9 @@ import { Segmented } from "@/components/ui/Segmented";
 import { Stepper } from "@/components/ui/Stepper";
 import { Toggle } from "@/components/ui/Toggle";
 import { t } from "@/i18n";
-import { capoLimits, FRET_COUNT, type Limits, STRING_COUNT } from "@/lib/limits";
-import { resizeTuning } from "@/lib/presets";
-import { SOUNDS } from "@/lib/sounds";
+import { capoLimits, FRET_LIMITS, type Limits, STRING_LIMITS } from "@/lib/instrument/limits";
+import { resizeTuning } from "@/lib/instrument/presets";
+import { SOUNDS } from "@/lib/instrument/sounds";
 import { Field } from "./Field";
 import { EDITED, type InstrumentForm } from "./useInstrumentForm";
 
@@ -56,7 +56,7 @@ export function SetupFields({ form }: { form: InstrumentForm }): ReactElement {
       <Count
         field="strings"
         value={stringCount}
-        limits={STRING_COUNT}
+        limits={STRING_LIMITS}
         onChange={(next) => {
           setValue("stringCount", next, EDITED);
           setValue("tuning", resizeTuning(getValues("tuning"), next), EDITED);
@@ -65,7 +65,7 @@ export function SetupFields({ form }: { form: InstrumentForm }): ReactElement {
       <Count
         field="frets"
         value={fretCount}
-        limits={FRET_COUNT}
+        limits={FRET_LIMITS}
         onChange={(next) => {
           setValue("fretCount", next, EDITED);
           setValue("capo", Math.min(capo, capoLimits(next).max), EDITED);

@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import { Pill } from "@/components/ui/Pill";
 import { Stepper } from "@/components/ui/Stepper";
 import { t } from "@/i18n";
-import { OPEN_STRING_MIDI } from "@/lib/limits";
-import { pitchName } from "@/lib/spelling";
+import { OPEN_STRING_MIDI } from "@/lib/instrument/limits";
+import { pitchName } from "@/lib/theory/spelling";
 import { Field } from "./Field";
 
 interface Props {

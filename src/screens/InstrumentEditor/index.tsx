@@ -2,13 +2,12 @@ import { type NavigationAction, usePreventRemove } from "@react-navigation/nativ
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
-import { engine } from "@/audio";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Page } from "@/components/ui/Page";
 import { Pill } from "@/components/ui/Pill";
-import { playOpenString } from "@/hooks/previews";
+import { player } from "@/player";
 import { t } from "@/i18n";
-import { type InstrumentSetup, stringNumber } from "@/lib/instrument";
+import { type InstrumentSetup, stringNumber } from "@/lib/instrument/instrument";
 import { findInstrument, saveInstrument, selectInstrument, useSaved } from "@/store/saved";
 import type { ScreenProps } from "@/types";
 import { NameField } from "./NameField";
@@ -35,7 +34,7 @@ export function InstrumentEditor({
     Keyboard.dismiss();
     setLeaving(data.action);
   });
-  useEffect(() => () => engine.releaseAll(), []);
+  useEffect(() => () => player.previews.silence(), []);
 
   function save(setup: InstrumentSetup): void {
     saved.current = true;
@@ -106,7 +105,7 @@ export function InstrumentEditor({
                   Keyboard.dismiss();
                   setPickingIndex(index);
                 }}
-                onTest={() => playOpenString(form.getValues(), index)}
+                onTest={() => player.previews.playOpenString(form.getValues(), index)}
               />
             ))
             .reverse()}

@@ -3,10 +3,10 @@ import { pick } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
-import type { Instrument, InstrumentSetup } from "@/lib/instrument";
-import { freeCopyName } from "@/lib/names";
-import { STANDARD_GUITAR } from "@/lib/presets";
-import { setupSchema } from "@/lib/schemas";
+import type { Instrument, InstrumentSetup } from "@/lib/instrument/instrument";
+import { freeCopyName } from "@/lib/instrument/names";
+import { STANDARD_GUITAR } from "@/lib/instrument/presets";
+import { setupSchema } from "@/lib/instrument/schemas";
 import { takenNames } from "@/store/saved";
 
 export type InstrumentForm = UseFormReturn<InstrumentSetup>;

@@ -5,14 +5,14 @@ import { Label } from "@/components/ui/Label";
 import { Pill } from "@/components/ui/Pill";
 import { Tappable } from "@/components/ui/Tappable";
 import { t } from "@/i18n";
-import type { Instrument } from "@/lib/instrument";
-import { pitchName } from "@/lib/spelling";
+import type { Instrument } from "@/lib/instrument/instrument";
+import { pitchName } from "@/lib/theory/spelling";
 import { RADIUS, usePalette } from "@/themes/tokens";
 
 export type RowAction = "select" | "duplicate" | "edit" | "delete";
 
 export const ROW_HEIGHT = 52;
-const ROW_GAP = 4;
+const SPACE_BETWEEN_ROWS = 4;
 
 interface Props {
   instrument: Instrument;
@@ -81,8 +81,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
-    height: ROW_HEIGHT - ROW_GAP,
-    marginBottom: ROW_GAP,
+    height: ROW_HEIGHT - SPACE_BETWEEN_ROWS,
+    marginBottom: SPACE_BETWEEN_ROWS,
     paddingRight: 2,
     borderRadius: RADIUS.sheet,
   },

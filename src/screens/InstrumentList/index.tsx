@@ -4,8 +4,8 @@ import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Page } from "@/components/ui/Page";
 import { Pill } from "@/components/ui/Pill";
 import { t } from "@/i18n";
-import type { Instrument } from "@/lib/instrument";
-import { PRESETS } from "@/lib/presets";
+import type { Instrument } from "@/lib/instrument/instrument";
+import { PRESETS } from "@/lib/instrument/presets";
 import {
   activeInstrument,
   deleteInstrument,

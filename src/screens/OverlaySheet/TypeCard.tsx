@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { Tappable } from "@/components/ui/Tappable";
-import type { NoteSet } from "@/lib/noteSet";
+import type { NoteSet } from "@/lib/theory/noteSet";
 import { RADIUS, usePalette } from "@/themes/tokens";
 
 interface Props {

@@ -8,9 +8,9 @@ import { Label } from "@/components/ui/Label";
 import { Segmented } from "@/components/ui/Segmented";
 import { Sheet } from "@/components/ui/Sheet";
 import { t } from "@/i18n";
-import { NOTE_SETS, OVERLAY_LABELS, OVERLAY_MODES, type OverlayMode } from "@/lib/overlay";
-import { OCTAVE } from "@/lib/pitch";
-import { keyName } from "@/lib/spelling";
+import { NOTE_SETS, OVERLAY_LABELS, OVERLAY_MODES, type OverlayMode } from "@/lib/theory/overlay";
+import { OCTAVE } from "@/lib/theory/pitch";
+import { pianoKeyName } from "@/lib/theory/spelling";
 import { updateSession, useOverlay, useSaved } from "@/store/saved";
 import type { ScreenProps } from "@/types";
 import { TypeCard } from "./TypeCard";
@@ -59,7 +59,7 @@ export function OverlaySheet({ navigation }: ScreenProps<"OverlaySheet">): React
         name={t("overlay.root")}
         options={range(OCTAVE)}
         value={root}
-        textOf={keyName}
+        textOf={pianoKeyName}
         onChange={(overlayRoot) => updateSession({ overlayRoot })}
         perRow={wide ? OCTAVE : OCTAVE / 2}
       />

@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { STANDARD_GUITAR } from "@/lib/presets";
-import { DEFAULT_SESSION } from "@/lib/schemas";
+import { STANDARD_GUITAR } from "@/lib/instrument/presets";
+import { DEFAULT_SESSION } from "@/lib/instrument/schemas";
 import { useLive } from "../live";
+import { useNotices } from "../notices";
 import { startPersistence } from "../persistence";
 import * as saved from "../saved";
 import v1 from "./fixtures/v1.json";
@@ -19,7 +20,11 @@ const setAside = () =>
     .map((key) => disk[key]);
 const names = (instruments = useSaved.getState().instruments) =>
   instruments.map(({ name }) => name);
-const notices = () => useLive.getState().notices;
+const notices = () => useNotices.getState().notices;
+const wholeSession = () => ({
+  ...useSaved.getState().session,
+  lastNote: useLive.getState().lastNote,
+});
 const addBass = () => saved.saveInstrument("bass", { ...STANDARD_GUITAR, name: "Bass" });
 const read = async (key) => disk[key] ?? null;
 const write = async (key, text) => void (disk[key] = text);
@@ -29,6 +34,7 @@ async function launch(contents) {
   persistence?.stop();
   useSaved.setState(useSaved.getInitialState());
   useLive.setState(useLive.getInitialState());
+  useNotices.setState(useNotices.getInitialState());
   for (const [key, value] of Object.entries(contents ?? {})) {
     disk[key] = typeof value === "string" ? value : JSON.stringify(value);
   }
@@ -46,7 +52,7 @@ afterEach(() => jest.useRealTimers());
 
 test("data stored in format v1 opens whole, and is not rewritten", async () => {
   await launch(v1);
-  expect(useSaved.getState()).toEqual({
+  expect({ ...useSaved.getState(), session: wholeSession() }).toEqual({
     loaded: true,
     instruments: v1[INSTRUMENTS],
     session: v1[SESSION],
@@ -56,10 +62,7 @@ test("data stored in format v1 opens whole, and is not rewritten", async () => {
 
 test("a session without the optional labels field opens with no complaint", async () => {
   await launch({ [SESSION]: { ...v1[SESSION], overlayLabels: undefined } });
-  expect([useSaved.getState().session, notices()]).toEqual([
-    { ...v1[SESSION], overlayLabels: "notes" },
-    [],
-  ]);
+  expect([wholeSession(), notices()]).toEqual([{ ...v1[SESSION], overlayLabels: "notes" }, []]);
 });
 
 test("a fresh install starts on the defaults, and stores only the player's own instruments", async () => {
@@ -129,7 +132,7 @@ test("a bad session field resets only that field", async () => {
       effects: { ...session.effects, echoTimeMs: 0 },
     },
   });
-  expect(useSaved.getState().session).toEqual({
+  expect(wholeSession()).toEqual({
     ...session,
     overlayRoot: 0,
     lastNote: null,
@@ -142,7 +145,7 @@ test.each(['{"activeInstr', "[]", "null"])(
   "the session %s falls back to the defaults",
   async (damaged) => {
     await launch({ [SESSION]: damaged });
-    expect([useSaved.getState().session, setAside()]).toEqual([DEFAULT_SESSION, [damaged]]);
+    expect([wholeSession(), setAside()]).toEqual([DEFAULT_SESSION, [damaged]]);
   },
 );
 

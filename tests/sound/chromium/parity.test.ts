@@ -3,13 +3,13 @@ import { test } from "node:test";
 import { SampleBank } from "@/audio/sampleBank";
 import { sampleRootFor } from "@/audio/sampleRoots";
 import { SAMPLE_RATE as FILES_SAMPLE_RATE } from "../../../scripts/samples/units";
-import { inChromium } from "../../../tools/browser-engine/open";
-import { playScore } from "../../../tools/browser-engine/score";
-import { perform } from "../../../tools/phone-engine/perform";
-import { decibels, difference, rms } from "../../../tools/signal";
+import { inChromium } from "../../support/browser-engine/open";
+import { playScore } from "../../support/browser-engine/score";
+import { perform } from "../../support/phone-engine/perform";
+import { decibels, difference, rms } from "../../support/signal";
 import { ALL_ON } from "../support/effects";
 
-const PAGE = require.resolve("../../../tools/browser-engine/record.ts");
+const PAGE = require.resolve("../../support/browser-engine/record.ts");
 const CHORD = [40, 47, 52, 56, 59, 64];
 const MELODY = [67, 69, 71, 76];
 const NOTES = [

@@ -1,6 +1,6 @@
-import { DEFAULT_EFFECTS } from "@/lib/effectSettings";
-import { perform, samplesOf } from "../../../tools/phone-engine/perform";
-import { between, decibels, peak } from "../../../tools/signal";
+import { DEFAULT_EFFECTS } from "@/lib/instrument/effectSettings";
+import { perform, samplesOf } from "../../support/phone-engine/perform";
+import { between, decibels, peak } from "../../support/signal";
 
 export const RATE = 48000;
 /** A sample's root, so that made-up waveforms play unshifted. */

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Limits } from "@/lib/limits";
+import type { Limits } from "@/lib/instrument/limits";
 import { Pill } from "../Pill";
 
 interface Props {

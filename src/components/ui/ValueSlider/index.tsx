@@ -2,7 +2,7 @@ import Slider from "@react-native-community/slider";
 import { clamp } from "es-toolkit";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
-import type { Limits } from "@/lib/limits";
+import type { Limits } from "@/lib/instrument/limits";
 import { TARGET, usePalette } from "@/themes/tokens";
 import { Label } from "../Label";
 

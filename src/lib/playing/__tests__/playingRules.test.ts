@@ -1,0 +1,391 @@
+import fc from "fast-check";
+import { SilentEngine } from "@/audio/silentEngine";
+import { later } from "@/player/later";
+import { centreOf, NeckGeometry } from "../neckGeometry";
+import { PlayingRules } from "../playingRules";
+import { pitchName } from "@/lib/theory/spelling";
+import { anyInstrument, guitar } from "@/lib/instrument/__tests__/support";
+
+const STRUM = "strum";
+const SIZE = { width: 726, height: 317 };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** Places are [string number, fret from the nut or STRUM, rows up, points right]. */
+async function player(instrument = guitar()) {
+  const engine = new SilentEngine();
+  await engine.start();
+  const geometry = new NeckGeometry(instrument, SIZE);
+  const rules = new PlayingRules(geometry, engine, later);
+  const places = new Map();
+  const send =
+    (phase) =>
+    (id, string, fret, rowsUp = 0, right = 0) => {
+      if (string !== undefined) {
+        const cell = {
+          stringIndex: instrument.stringCount - string,
+          fret: fret === STRUM ? geometry.strumColumn : fret,
+        };
+        const { x, y } = centreOf(geometry.cellRect(cell));
+        places.set(id, { id, x: x + right, y: y - rowsUp * geometry.rowHeight });
+      }
+      rules[phase](places.get(id), Date.now());
+    };
+  const notes = () => engine.calls.filter(({ name }) => name === "noteOn");
+  return {
+    engine,
+    geometry,
+    rules,
+    down: send("down"),
+    move: send("move"),
+    up: send("up"),
+    cancel: send("cancel"),
+    wait: (ms) => jest.advanceTimersByTime(ms),
+    notes,
+    /** What has sounded since the last look; a legato note has a ~ before it. */
+    heard() {
+      const names = notes().map(
+        ({ midi, options }) => (options.legato ? "~" : "") + pitchName(midi),
+      );
+      engine.calls.length = 0;
+      return names.join(" ");
+    },
+    ringing() {
+      jest.advanceTimersByTime(400);
+      return engine.activeVoices.map(({ midi }) => pitchName(midi)).join(" ");
+    },
+  };
+}
+
+describe("one hand", () => {
+  test("a cell sounds and is held on touch-down, and is released on the lift", async () => {
+    const p = await player();
+    p.down(0, 5, 3);
+    expect(p.heard()).toBe("C3");
+    expect(p.rules.heldCells).toEqual([{ stringIndex: 1, fret: 3 }]);
+    expect(p.ringing()).toBe("C3");
+    p.up(0);
+    expect([p.ringing(), p.rules.heldCells]).toEqual(["", []]);
+  });
+
+  test("with a capo, frets count from it and the cells behind it are silent", async () => {
+    const p = await player(guitar({ capo: 2 }));
+    [0, 1, 2, 5].forEach((fret) => p.down(fret, 6, fret));
+    expect(p.notes().map(({ options }) => options.fret)).toEqual([0, 3]);
+    p.down(9, 5, STRUM);
+    expect(p.heard()).toBe("F♯2 A2 B2");
+  });
+
+  test("a slide is legato, and a finger resting on a fret wire does not flutter", async () => {
+    const p = await player();
+    const wire = p.geometry.fretWidth / 2;
+    p.down(0, 3, 5);
+    for (const jitter of [-2, 2, -3, 4, 0, 3]) p.move(0, 3, 5, 0, wire + jitter);
+    expect(p.heard()).toBe("C4");
+    p.move(0, 3, 6);
+    for (const jitter of [2, -2, 3, -4]) p.move(0, 3, 5, 0, wire + jitter);
+    p.move(0, 3, 7);
+    expect(p.heard()).toBe("~C♯4 ~D4");
+  });
+
+  test("a finger changes string a quarter of a row into the next", async () => {
+    const p = await player();
+    p.down(0, 3, 5);
+    p.move(0, 3, 5, 0.72);
+    expect(p.heard()).toBe("C4");
+    p.move(0, 3, 5, 0.78);
+    expect([p.heard(), p.ringing()]).toEqual(["E4", "E4"]);
+  });
+
+  test("lifting the sounding finger pulls off to a lower fret after 30 ms", async () => {
+    const p = await player();
+    p.down(0, 1, 3);
+    p.down(1, 1, 5);
+    p.up(1);
+    p.wait(29);
+    expect(p.heard()).toBe("G4 A4");
+    p.wait(1);
+    expect([p.heard(), p.ringing()]).toEqual(["~G4", "G4"]);
+  });
+
+  test("fingers that lift together make no pull-off", async () => {
+    const p = await player();
+    p.down(0, 1, 3);
+    p.down(1, 1, 5);
+    p.up(1);
+    p.wait(20);
+    p.up(0);
+    expect([p.ringing(), p.heard()]).toEqual(["", "G4 A4"]);
+  });
+
+  test("lifting the lower of two fingers makes no note, and a strum sounds the higher", async () => {
+    const p = await player();
+    p.down(0, 1, 3);
+    p.down(1, 1, 5);
+    p.heard();
+    p.up(0);
+    expect([p.ringing(), p.heard()]).toEqual(["A4", ""]);
+    p.down(2, 1, STRUM);
+    expect(p.heard()).toBe("A4");
+  });
+
+  test("a cell under two fingers sounds until both have lifted", async () => {
+    const p = await player();
+    p.down(0, 1, 3);
+    p.down(1, 1, 3);
+    p.up(1);
+    expect(p.ringing()).toBe("G4");
+    p.up(0);
+    expect([p.ringing(), p.rules.heldCells]).toEqual(["", []]);
+  });
+
+  test("a lick of eight overlapping notes a second sounds exactly its notes", async () => {
+    const p = await player();
+    const lick = [
+      [3, 5],
+      [3, 7],
+      [2, 5],
+      [2, 8],
+      [1, 5],
+      [1, 8],
+      [1, 5],
+      [2, 8],
+      [2, 5],
+      [3, 7],
+      [3, 5],
+      [4, 7],
+    ];
+    lick.forEach((place, i) => {
+      p.down(i % 2, ...place);
+      p.wait(40);
+      if (i > 0) p.up((i - 1) % 2);
+      p.wait(85);
+    });
+    expect([p.ringing(), p.heard()]).toEqual(["A3", "C4 D4 E4 G4 A4 C5 A4 G4 E4 D4 C4 A3"]);
+  });
+
+  test.each([
+    [0, 1],
+    [1, 0],
+  ])("a finger dragged off the board strands nothing (lifting %i, %i)", async (a, b) => {
+    const p = await player();
+    p.down(0, 4, 2);
+    p.down(1, 4, 5);
+    for (const place of [
+      [4, 6],
+      [3, 7],
+      [1, 9],
+      [1, 9, 3],
+    ])
+      p.move(1, ...place);
+    p.up(a);
+    p.up(b);
+    expect([p.ringing(), p.rules.heldCells]).toEqual(["", []]);
+  });
+
+  test("a finger that slides into the strum zone has left the frets", async () => {
+    const p = await player();
+    p.down(0, 1, 12);
+    p.move(0, 1, STRUM);
+    p.move(0, 6, STRUM);
+    expect([p.ringing(), p.heard()]).toEqual(["", "E5"]);
+  });
+});
+
+describe("two hands", () => {
+  test("a tap plucks the highest held fret or the open string, and its lift damps nothing", async () => {
+    const p = await player();
+    p.down(0, 1, 5);
+    for (const string of [1, 2]) {
+      p.down(1, string, STRUM);
+      p.up(1);
+      p.cancel(1);
+    }
+    expect([p.heard(), p.ringing()]).toEqual(["A4 A4 B3", "A4 B3"]);
+    expect(p.rules.heldCells).toEqual([{ stringIndex: 5, fret: 5 }]);
+  });
+
+  test("one move from string 6 to string 1, and one back, pluck six notes each, spread in time", async () => {
+    const p = await player();
+    p.down(0, 6, STRUM);
+    p.wait(20);
+    p.move(0, 1, STRUM);
+    expect(p.notes().map(({ options }) => Math.round(options.at * 1000))).toEqual([
+      0, 20, 24, 28, 32, 36,
+    ]);
+    expect(p.heard()).toBe("E2 A2 D3 G3 B3 E4");
+    p.wait(20);
+    p.move(0, 6, STRUM);
+    expect(p.heard()).toBe("E4 B3 G3 D3 A2 E2");
+  });
+
+  test("moves that arrive bunched still sound in order", async () => {
+    const p = await player();
+    p.down(0, 6, STRUM);
+    p.wait(30);
+    p.move(0, 3, STRUM);
+    p.move(0, 1, STRUM);
+    p.wait(100);
+    const attacks = p.engine.voiceChanges.filter(({ state }) => state === "attack");
+    const byStart = attacks.sort((a, b) => a.startedAt - b.startedAt || b.id - a.id);
+    expect(byStart.map(({ stringIndex }) => stringIndex)).toEqual([0, 1, 2, 3, 4, 5]);
+  });
+
+  test.each([-0.45, 0, 0.45])(
+    "the string that a finger lands on (%f rows off) is plucked once",
+    async (off) => {
+      const p = await player();
+      p.down(0, 4, STRUM, off);
+      p.move(0, 4, STRUM, off - 0.04);
+      for (let rows = off; rows <= 1; rows += 0.05) p.move(0, 4, STRUM, rows);
+      expect(p.heard()).toBe("D3 G3");
+    },
+  );
+
+  test("a stroke can begin and end outside the strings, and drift over the frets", async () => {
+    const p = await player();
+    p.down(0, 1, STRUM, 0.9);
+    p.move(0, 3, 11);
+    p.move(0, 6, 9, -2);
+    for (const rows of [-1.5, -2, -1.5]) p.move(0, 6, 9, rows);
+    expect([p.heard(), p.rules.heldCells]).toEqual(["E4 B3 G3 D3 A2 E2", []]);
+  });
+
+  test("going back by a quarter of a row plucks again, and less does not", async () => {
+    const p = await player();
+    p.down(0, 2, STRUM);
+    for (const rows of [0.3, 0.1, 0.3]) p.move(0, 2, STRUM, rows);
+    expect(p.heard()).toBe("B3");
+    for (const rows of [0, 0.3, 0, 0.3]) p.move(0, 2, STRUM, rows);
+    expect(p.heard()).toBe("B3 B3 B3 B3");
+  });
+
+  test("faster is louder", async () => {
+    const strengths = [];
+    for (const msPerString of [48, 32, 16]) {
+      const p = await player();
+      p.down(0, 6, STRUM);
+      p.wait(msPerString);
+      p.move(0, 5, STRUM);
+      strengths.push(p.notes()[1].options.strength);
+    }
+    expect(strengths[0]).toBeLessThan(strengths[1]);
+    expect(strengths[1]).toBeLessThan(strengths[2]);
+    expect(strengths[2]).toBe(1);
+  });
+
+  test("for 1.5 s after a strum, a landing finger is a hammer-on 12 dB down", async () => {
+    const p = await player();
+    p.down(0, 6, STRUM);
+    p.wait(1490);
+    p.down(1, 3, 2);
+    p.wait(20);
+    p.down(2, 2, 3);
+    const [, soft, full] = p.notes().map(({ options }) => options.strength);
+    expect(20 * Math.log10(soft / full)).toBeCloseTo(-12, 0);
+  });
+
+  test("strumming G, C and D sounds exactly their notes", async () => {
+    const p = await player();
+    for (const [shape, lowest, fretted, strummed] of [
+      [
+        [
+          [6, 3],
+          [5, 2],
+          [1, 3],
+        ],
+        6,
+        "G2 B2 G4",
+        "G2 B2 D3 G3 B3 G4",
+      ],
+      [
+        [
+          [5, 3],
+          [4, 2],
+          [2, 1],
+        ],
+        5,
+        "C3 E3 C4",
+        "C3 E3 G3 C4 E4",
+      ],
+      [
+        [
+          [3, 2],
+          [2, 3],
+          [1, 2],
+        ],
+        4,
+        "A3 D4 F♯4",
+        "D3 A3 D4 F♯4",
+      ],
+    ]) {
+      shape.forEach((place, id) => p.down(id, ...place));
+      p.wait(150);
+      expect(p.heard()).toBe(fretted);
+      p.down(9, lowest, STRUM);
+      for (let rows = 0; rows <= lowest; rows += 0.7) {
+        p.wait(16);
+        p.move(9, lowest, STRUM, rows);
+      }
+      p.up(9);
+      expect(p.ringing()).toContain(strummed);
+      shape.forEach((_, id) => p.up(id));
+      p.wait(100);
+      expect(p.heard()).toBe(strummed);
+    }
+  });
+});
+
+test("a cancel leaves nothing held or sounding and makes no pull-off; its ids play again", async () => {
+  const p = await player();
+  const ids = [0, 1, 2, 3, 4, 5, 6, 7];
+  ids.forEach((id) => p.down(id, 1 + (id % 4), 2 + id));
+  p.up(7);
+  p.heard();
+  [...ids, ...ids].forEach((id) => p.cancel(id));
+  expect([p.ringing(), p.heard(), p.rules.heldCells]).toEqual(["", "", []]);
+  p.down(0, 1, 5);
+  expect(p.ringing()).toBe("A4");
+});
+
+test("any run of touches stays on the neck, within 16 voices, and ends with nothing held", async () => {
+  const event = fc.record({
+    phase: fc.constantFrom("down", "down", "move", "move", "move", "up", "up", "cancel"),
+    id: fc.integer({ min: -1, max: 11 }),
+    x: fc.integer({ min: -40, max: SIZE.width + 40 }),
+    y: fc.integer({ min: -40, max: SIZE.height + 40 }),
+    waitMs: fc.constantFrom(0, 0, 0, 8, 40),
+  });
+  const run = fc.array(event, { minLength: 20, maxLength: 150, size: "max" });
+  const property = fc.asyncProperty(anyInstrument, run, async (instrument, events) => {
+    const p = await player(instrument);
+    const last = new Map();
+    let mostActive = 0;
+    p.engine.onVoice(() => (mostActive = Math.max(mostActive, p.engine.activeVoices.length)));
+    for (const { phase, waitMs, ...touch } of events) {
+      p.rules[phase](touch, Date.now());
+      last.set(touch.id, touch);
+      p.wait(waitMs);
+      const strings = p.engine.activeVoices
+        .filter(({ state }) => state !== "release")
+        .map((voice) => voice.stringIndex);
+      expect(new Set(strings).size).toBe(strings.length);
+    }
+    for (const touch of last.values()) p.rules.up(touch, Date.now());
+    p.wait(1500);
+
+    expect(p.rules.heldCells).toEqual([]);
+    expect(mostActive).toBeLessThanOrEqual(16);
+    // Only strummed open strings may still ring, and they die by themselves.
+    expect(p.engine.activeVoices.filter(({ fret }) => fret > 0)).toEqual([]);
+    for (const { stringIndex, midi, options } of p.notes()) {
+      expect(midi).toBe(instrument.tuning[stringIndex] + instrument.capo + options.fret);
+      expect(options.fret).toBeGreaterThanOrEqual(0);
+      expect(instrument.capo + options.fret).toBeLessThanOrEqual(instrument.fretCount);
+    }
+    p.wait(4000);
+    expect(p.engine.activeVoices).toEqual([]);
+  });
+  await fc.assert(property, { seed: 2027, numRuns: 300 });
+});

@@ -1,0 +1,93 @@
+import { clamp } from "es-toolkit";
+import type { Cell, InstrumentSetup } from "@/lib/instrument/instrument";
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export type Rect = Point & Size;
+
+/** Room for the fret numbers and position marks above the board. */
+export const RULER_HEIGHT = 28;
+/** Further apart than this, strings are too far to strum. */
+const MAX_ROW_HEIGHT = 88;
+const MIN_STRUM_SHARE = 0.16;
+
+/**
+ * Where the neck lies in its area, for both drawing and touch.
+ * Column 0 is the open strings, 1 to `fretCount` are the frets, and the next is the strum zone.
+ */
+export class NeckGeometry {
+  readonly strumColumn: number;
+  readonly rowHeight: number;
+  readonly fretWidth: number;
+  readonly top: number;
+  readonly boardHeight: number;
+  private readonly openWidth: number;
+
+  constructor(
+    readonly instrument: InstrumentSetup,
+    readonly size: Size,
+  ) {
+    const { stringCount, fretCount } = instrument;
+    const { width, height } = size;
+    this.strumColumn = fretCount + 1;
+    this.rowHeight = Math.min((height - RULER_HEIGHT) / stringCount, MAX_ROW_HEIGHT);
+    this.boardHeight = this.rowHeight * stringCount;
+    this.top = RULER_HEIGHT + (height - RULER_HEIGHT - this.boardHeight) / 2;
+    this.openWidth = clamp(width * 0.055, 34, 72);
+    const neckWidth = width - this.openWidth;
+    const strumWidth = Math.max(width * MIN_STRUM_SHARE, neckWidth / this.strumColumn);
+    this.fretWidth = (neckWidth - strumWidth) / fretCount;
+  }
+
+  /** The x of a column's edge on the nut's side. */
+  edgeX(column: number): number {
+    if (column > this.strumColumn) return this.mirror(this.size.width);
+    return this.mirror(column === 0 ? 0 : this.openWidth + (column - 1) * this.fretWidth);
+  }
+
+  /** Whole columns, from `first` to `last`, over the height of the board. */
+  columnsRect(first: number, last = first): Rect {
+    const [from, to] = [this.edgeX(first), this.edgeX(last + 1)];
+    return {
+      x: Math.min(from, to),
+      y: this.top,
+      width: Math.abs(to - from),
+      height: this.boardHeight,
+    };
+  }
+
+  cellRect({ stringIndex, fret }: Cell): Rect {
+    const y = this.top + this.boardHeight - (stringIndex + 1) * this.rowHeight;
+    return { ...this.columnsRect(fret), y, height: this.rowHeight };
+  }
+
+  /** Negative before the open column; the strum zone has no far end. */
+  columnAt(x: number): number {
+    const fromHead = this.mirror(x);
+    if (fromHead < this.openWidth) return fromHead < 0 ? -1 : 0;
+    return Math.min(1 + Math.floor((fromHead - this.openWidth) / this.fretWidth), this.strumColumn);
+  }
+
+  /** In rows up from the board's lower edge: string `i` lies at `i + 0.5`. */
+  rowsAt(y: number): number {
+    return (this.top + this.boardHeight - y) / this.rowHeight;
+  }
+
+  /** The only place that knows about left-handed play. */
+  private mirror(x: number): number {
+    return this.instrument.leftHanded ? this.size.width - x : x;
+  }
+}
+
+export const centreOf = ({ x, y, width, height }: Rect): Point => ({
+  x: x + width / 2,
+  y: y + height / 2,
+});

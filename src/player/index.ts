@@ -1,0 +1,4 @@
+import { engine } from "@/audio";
+import { Player } from "./player";
+
+export const player = new Player(engine);

@@ -1,0 +1,33 @@
+import type { AudioEngine } from "@/audio/types";
+import { DEFAULT_EFFECTS, type EffectSettings } from "@/lib/instrument/effectSettings";
+import type { Sound } from "@/lib/instrument/sounds";
+import type { At } from "../phone-engine/render";
+
+export type Step = { seconds: number } & (
+  | { stringIndex: number; midi: number }
+  | { stringIndex: number; midi?: undefined }
+  | { effects: Partial<EffectSettings> }
+);
+
+/** A performance as plain data, so that it can be sent to a page. */
+export interface Score {
+  seconds: number;
+  sampleRate: number;
+  sound: Sound;
+  /** The notes to decode beforehand. */
+  midis: number[];
+  effects: Partial<EffectSettings>;
+  /** A step with a string but no note lets that string go. */
+  steps: Step[];
+}
+
+export function playScore(score: Score, engine: AudioEngine, at: At): void {
+  let settings = { ...DEFAULT_EFFECTS, ...score.effects };
+  for (const step of score.steps) {
+    at(step.seconds, () => {
+      if ("effects" in step) engine.setEffects((settings = { ...settings, ...step.effects }));
+      else if (step.midi === undefined) engine.noteOff(step.stringIndex);
+      else engine.noteOn(step.stringIndex, step.midi);
+    });
+  }
+}
