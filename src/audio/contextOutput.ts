@@ -34,6 +34,7 @@ export function createContextOutput(context: AudioContext, samples: SampleBank):
     keepOnly: (sound, midis) => samples.keepOnly(context, sound, midis),
     load: ({ sound, midi }) => samples.load(context, sound, midi),
     isLoaded: ({ sound, midi }) => samples.get(context, sound, midi) !== undefined,
+    anticipate() {},
     play(note, at) {
       sampler ??= new Sampler(rack().input);
       return sampler.play(samples.get(context, note.sound, note.midi)!, note, at);

@@ -1,6 +1,6 @@
 import { DEFAULT_EFFECTS, type EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Sound } from "@/lib/instrument/sounds";
-import type { AudioEngine, AudioOutput, Note, NoteOptions, Voice } from "./types";
+import type { AudioEngine, AudioOutput, Fingering, Note, NoteOptions, Voice } from "./types";
 import { VoicePool } from "./voicePool";
 import { WaitingNotes } from "./waitingNotes";
 
@@ -81,6 +81,29 @@ export class GuitarEngine implements AudioEngine {
     this.reportAfter(0);
   }
 
+  retune(stringIndex: number, midi: number, fingering?: Fingering): void {
+    const pitch = { ...fingering, midi };
+    this.waiting.retune(stringIndex, pitch);
+    this.running()?.pool.retune(stringIndex, pitch, this.now());
+  }
+
+  mute(stringIndex: number): void {
+    this.waiting.drop(stringIndex);
+    this.running()?.pool.mute(stringIndex, this.now());
+    this.reportAfter(0);
+  }
+
+  isRinging(stringIndex: number): boolean {
+    if (this.waiting.isRinging(stringIndex)) return true;
+    return this.running()?.pool.isRinging(stringIndex, this.now()) ?? false;
+  }
+
+  anticipate(stringIndex: number, midi: number, fingering?: Fingering): void {
+    const note = { ...fingering, stringIndex, midi, sound: this.sound, strength: 1 };
+    const output = this.running()?.output;
+    if (output?.isLoaded(note)) output.anticipate(note);
+  }
+
   releaseAll(): void {
     this.waiting.clear();
     this.running()?.pool.releaseAll(this.now());
@@ -90,6 +113,14 @@ export class GuitarEngine implements AudioEngine {
   setEffects(settings: EffectSettings): void {
     this.effects = settings;
     this.running()?.output.setEffects(settings);
+  }
+
+  report(): void {
+    if (!this.connection?.hasRun) return;
+    if (!this.isRunning()) return this.disconnect();
+    const now = this.now();
+    const next = this.connection.pool.advance(now);
+    if (next < Infinity) this.reportAfter(Math.min(Math.ceil((next - now) * 1000), WATCH_MS));
   }
 
   onVoice(listener: (voice: Voice) => void): () => void {
@@ -174,12 +205,6 @@ export class GuitarEngine implements AudioEngine {
   /** Always on a timer, so that a whole chord sounds before any listener draws or stores. */
   private reportAfter(delayMs: number): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => {
-      if (!this.connection?.hasRun) return;
-      if (!this.isRunning()) return this.disconnect();
-      const now = this.now();
-      const next = this.connection.pool.advance(now);
-      if (next < Infinity) this.reportAfter(Math.min(Math.ceil((next - now) * 1000), WATCH_MS));
-    }, delayMs);
+    this.timer = setTimeout(() => this.report(), delayMs);
   }
 }

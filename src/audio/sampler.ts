@@ -31,7 +31,10 @@ export class Sampler {
     const source = context.createBufferSource();
     const level = new GainNode(context, { gain: 0, channelCount: 1 });
     source.buffer = buffer;
-    source.detune.value = (note.midi - sampleRootFor(note.midi)) * 100;
+    const retune = ({ midi, bendCents = 0 }: Note): void => {
+      source.detune.value = (midi - sampleRootFor(note.midi)) * 100 + bendCents;
+    };
+    retune(note);
     level.gain.setTargetAtTime(note.strength, start, onset.timeConstant);
     // Ends the curve, which the phone engine would otherwise compute for the whole note.
     const settled = start + SETTLE_TIME_CONSTANTS * onset.timeConstant;
@@ -51,6 +54,7 @@ export class Sampler {
     };
 
     return {
+      retune,
       fade(from, { timeConstant, seconds }) {
         const fadeStart = from + LEAD_SECONDS;
         level.gain.cancelScheduledValues(fadeStart);

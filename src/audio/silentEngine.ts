@@ -27,7 +27,8 @@ function silentOutput(driver: Driver): AudioOutput {
     keepOnly: async () => {},
     load: async () => {},
     isLoaded: () => true,
-    play: () => ({ fade() {}, cancel() {} }),
+    play: () => ({ retune() {}, fade() {}, cancel() {} }),
+    anticipate() {},
     setEffects() {},
   };
 }

@@ -1,9 +1,15 @@
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Sound } from "@/lib/instrument/sounds";
 
-export interface NoteOptions {
+/** How a string is held. */
+export interface Fingering {
   /** Counted from the capo. Left out for a note that is not on the drawn neck. */
   fret?: number;
+  /** Above the note's own pitch. */
+  bendCents?: number;
+}
+
+export interface NoteOptions extends Fingering {
   /** Linear level, where 1 is the hardest pluck. */
   strength?: number;
   /** Carries on without a fresh pluck, as a slide or a pull-off does. */
@@ -48,10 +54,20 @@ export interface AudioEngine {
   /** Seconds on the audio clock. */
   now(): number;
   noteOn(stringIndex: number, midi: number, options?: NoteOptions): void;
+  /** Moves a ringing string to another pitch, keeping its voice, its age and its level. */
+  retune(stringIndex: number, midi: number, fingering?: Fingering): void;
   noteOff(stringIndex: number, at?: number): void;
+  /** Damps a string within 0.1 s, even in its release, and drops its queued notes. */
+  mute(stringIndex: number): void;
+  /** Whether the string was plucked, and has been neither released nor stolen nor died away. */
+  isRinging(stringIndex: number): boolean;
+  /** Says which note a strum would pluck next on a string, so that it can be made ready. */
+  anticipate(stringIndex: number, midi: number, fingering?: Fingering): void;
   releaseAll(): void;
   setEffects(settings: EffectSettings): void;
-  /** Reports each change of a voice's state as it becomes audible. Returns the unsubscribe. */
+  /** Reports what is due now, without waiting for the engine's own timer. */
+  report(): void;
+  /** Reports each change of a voice's state or note as it becomes audible. Returns the unsubscribe. */
   onVoice(listener: (voice: Voice) => void): () => void;
   /** Reports the error when the output fails, and null once it works. */
   onError(listener: (error: unknown) => void): () => void;
@@ -65,6 +81,7 @@ export interface Fade {
 
 /** The sound of one voice. */
 export interface Playback {
+  retune(note: Note, at: number): void;
   fade(at: number, fade: Fade): void;
   /** For a note that has not started. */
   cancel(): void;
@@ -80,6 +97,7 @@ export interface AudioOutput {
   keepOnly(sound: Sound, midis: number[]): Promise<unknown>;
   load(note: Note): Promise<unknown>;
   isLoaded(note: Note): boolean;
+  anticipate(note: Note): void;
   play(note: Note, at: number): Playback;
   setEffects(settings: EffectSettings): void;
 }

@@ -1,6 +1,6 @@
 import { RING_SECONDS } from "@/lib/instrument/sounds";
 import { ATTACK_SECONDS, FADES } from "./envelope";
-import type { AudioOutput, Fade, Note, Playback, Voice, VoiceState } from "./types";
+import type { AudioOutput, Fade, Fingering, Note, Playback, Voice, VoiceState } from "./types";
 
 export const MAX_VOICES = 16;
 
@@ -63,6 +63,23 @@ export class VoicePool {
     }
   }
 
+  retune(stringIndex: number, pitch: Fingering & { midi: number }, at: number): void {
+    for (const slot of this.ringing(stringIndex, at)) {
+      const isNewNote = pitch.midi !== slot.note.midi;
+      slot.note = { ...slot.note, bendCents: 0, ...pitch };
+      slot.playback.retune(slot.note, Math.max(at, slot.start));
+      if (isNewNote && slot.reported) this.announce(slot, slot.reported);
+    }
+  }
+
+  mute(stringIndex: number, at: number): void {
+    this.silence(this.onString(stringIndex), at);
+  }
+
+  isRinging(stringIndex: number, at: number): boolean {
+    return this.ringing(stringIndex, at).length > 0;
+  }
+
   releaseAll(at: number): void {
     this.silence(this.slots, at);
   }
@@ -83,6 +100,10 @@ export class VoicePool {
 
   private onString(stringIndex: number): Slot[] {
     return this.slots.filter((slot) => slot.note.stringIndex === stringIndex);
+  }
+
+  private ringing(stringIndex: number, at: number): Slot[] {
+    return this.onString(stringIndex).filter((slot) => at < Math.min(slot.release, slot.end));
   }
 
   /** Fades what has started by `at`, and cancels what has not. */

@@ -1,4 +1,4 @@
-import type { Note } from "./types";
+import type { Fingering, Note } from "./types";
 
 interface WaitingNote {
   note: Note;
@@ -21,6 +21,15 @@ export class WaitingNotes {
   release(stringIndex: number): void {
     const waiting = this.byString.get(stringIndex);
     if (waiting) Object.assign(waiting, { released: true, touchedAtMs: Date.now() });
+  }
+
+  retune(stringIndex: number, pitch: Fingering & { midi: number }): void {
+    const waiting = this.byString.get(stringIndex);
+    if (waiting) waiting.note = { ...waiting.note, ...pitch };
+  }
+
+  isRinging(stringIndex: number): boolean {
+    return this.byString.get(stringIndex)?.released === false;
   }
 
   drop(stringIndex: number): void {

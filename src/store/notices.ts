@@ -2,6 +2,7 @@ import { create } from "zustand";
 
 export type Notice =
   | "muted"
+  | "tryTwoHands"
   | "nothingToListenTo"
   | "instrumentsUnreadable"
   | "sessionUnreadable"

@@ -11,6 +11,7 @@ import {
   PLAYABLE_MIDI,
   STRING_LIMITS,
 } from "./limits";
+import { HANDS } from "./hands";
 import { characters, isNameTaken, nameKey } from "./names";
 import { OVERLAY_LABELS, OVERLAY_MODES } from "@/lib/theory/overlay";
 import { OCTAVE } from "@/lib/theory/pitch";
@@ -75,6 +76,11 @@ export const sessionSchema = z.object({
   overlayRoot: z.catch(integer({ min: 0, max: OCTAVE - 1 }), 0),
   overlayTypeId: z.catch(z.nullable(z.string()), null),
   overlayLabels: z.catch(z.enum(OVERLAY_LABELS), "notes"),
+  hands: z.catch(z.enum(HANDS), "one"),
+  twoHandsHintShown: z.catch(z.boolean(), false),
+  /** What Scale and Chord return to. The type on show is `overlayTypeId`. */
+  lastScaleId: z.catch(z.string(), "major"),
+  lastChordId: z.catch(z.string(), "major"),
   effects: z.catch(effectsSchema, DEFAULT_EFFECTS),
   lastNote: z.catch(z.nullable(lastNoteSchema), null),
 });

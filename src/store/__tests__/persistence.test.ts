@@ -10,6 +10,13 @@ import v1 from "./fixtures/v1.json";
 const [INSTRUMENTS, SESSION] = Object.keys(v1);
 const [tenor, guitarron] = v1[INSTRUMENTS];
 const { useSaved } = saved;
+/** What a session that lacks these fields means. */
+const LATER_FIELDS = {
+  hands: "one",
+  twoHandsHintShown: false,
+  lastScaleId: "major",
+  lastChordId: "major",
+};
 
 let disk, persistence;
 const wait = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
@@ -55,14 +62,17 @@ test("data stored in format v1 opens whole, and is not rewritten", async () => {
   expect({ ...useSaved.getState(), session: wholeSession() }).toEqual({
     loaded: true,
     instruments: v1[INSTRUMENTS],
-    session: v1[SESSION],
+    session: { ...LATER_FIELDS, ...v1[SESSION] },
   });
   expect([notices(), AsyncStorage.setItem.mock.calls]).toEqual([[], []]);
 });
 
 test("a session without the optional labels field opens with no complaint", async () => {
   await launch({ [SESSION]: { ...v1[SESSION], overlayLabels: undefined } });
-  expect([wholeSession(), notices()]).toEqual([{ ...v1[SESSION], overlayLabels: "notes" }, []]);
+  expect([wholeSession(), notices()]).toEqual([
+    { ...LATER_FIELDS, ...v1[SESSION], overlayLabels: "notes" },
+    [],
+  ]);
 });
 
 test("a fresh install starts on the defaults, and stores only the player's own instruments", async () => {
@@ -133,6 +143,7 @@ test("a bad session field resets only that field", async () => {
     },
   });
   expect(wholeSession()).toEqual({
+    ...LATER_FIELDS,
     ...session,
     overlayRoot: 0,
     lastNote: null,
