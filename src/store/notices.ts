@@ -4,6 +4,7 @@ export type Notice =
   | "muted"
   | "tryTwoHands"
   | "nothingToListenTo"
+  | "storageSlow"
   | "instrumentsUnreadable"
   | "sessionUnreadable"
   | "writeFailed";

@@ -1,5 +1,4 @@
-import { omit } from "es-toolkit";
-import { randomUUID } from "expo-crypto";
+import { omit, randomInt } from "es-toolkit";
 import { useMemo } from "react";
 import { create } from "zustand";
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
@@ -63,6 +62,12 @@ export const takenNames = (id?: string): string[] =>
     .instruments.filter((instrument) => instrument.id !== id)
     .map(({ name }) => name);
 
+/** A version 4 UUID. Browsers offer `randomUUID` only over https, and an id needs no secrecy. */
+export const newInstrumentId = (): string =>
+  "xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx".replace(/[xy]/g, (digit) =>
+    (digit === "x" ? randomInt(16) : randomInt(8, 12)).toString(16),
+  );
+
 /** Adds the instrument, or replaces the one with this id. */
 export function saveInstrument(id: string, setup: InstrumentSetup): void {
   const { instruments } = useSaved.getState();
@@ -78,7 +83,7 @@ export function saveInstrument(id: string, setup: InstrumentSetup): void {
 }
 
 export function duplicateInstrument(instrument: Instrument): void {
-  saveInstrument(randomUUID(), {
+  saveInstrument(newInstrumentId(), {
     ...instrument,
     name: freeCopyName(instrument.name, takenNames()),
   });
