@@ -55,6 +55,9 @@ export const allCells = ({ stringCount, fretCount }: Neck): Cell[] =>
 export const playableNotes = (neck: Neck): CellNote[] =>
   allCells(neck).flatMap((cell) => noteAt(neck, cell) ?? []);
 
+export const cellsOfPitch = (neck: Neck, midi: number): Cell[] =>
+  playableNotes(neck).flatMap((note) => (note.midi === midi ? [note.cell] : []));
+
 /** The number that players use: string 1 is drawn on top. */
 export const stringNumber = (neck: Pick<Neck, "stringCount">, stringIndex: number): number =>
   neck.stringCount - stringIndex;
