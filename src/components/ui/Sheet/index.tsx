@@ -13,6 +13,8 @@ interface Props {
   header: ReactNode;
   /** Keeps its height, and so its header's place, while its content changes. */
   tall?: boolean;
+  /** False for content that scrolls a part of itself. */
+  scrolls?: boolean;
   children: ReactNode;
   onClose(): void;
 }
@@ -23,12 +25,14 @@ const DISMISS_POINTS = 80;
 const SETTLE = { duration: 160 };
 
 /** A panel over the Play screen. It closes by its button, a drag down or a touch outside. */
-export function Sheet({ name, header, tall, children, onClose }: Props): ReactElement {
+export function Sheet(props: Props): ReactElement {
+  const { name, header, tall, scrolls = true, children, onClose } = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const drop = useSharedValue(RISE_POINTS);
   useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
-  const dropStyle = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  // Not a transform: Android animates those outside the tree that presses are tested against.
+  const dropStyle = useAnimatedStyle(() => ({ top: drop.get() }));
   const drag = useMemo(
     () =>
       Gesture.Pan()
@@ -65,11 +69,15 @@ export function Sheet({ name, header, tall, children, onClose }: Props): ReactEl
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, 12) }]}
-        >
-          {children}
-        </ScrollView>
+        {scrolls ? (
+          <ScrollView
+            contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, 12) }]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.fill]}>{children}</View>
+        )}
       </Animated.View>
     </View>
   );
@@ -85,6 +93,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
     borderCurve: "continuous",
   },
+  fill: { flex: 1 },
   tall: { height: 400 },
   top: { paddingHorizontal: SIDE_PADDING, paddingVertical: 5, gap: 4 },
   handle: { alignSelf: "center", width: 36, height: 4, borderRadius: RADIUS.pill },
