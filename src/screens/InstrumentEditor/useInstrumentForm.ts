@@ -1,13 +1,12 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { pick } from "es-toolkit";
-import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import type { Instrument, InstrumentSetup } from "@/lib/instrument/instrument";
 import { freeCopyName } from "@/lib/instrument/names";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { setupSchema } from "@/lib/instrument/schemas";
-import { takenNames } from "@/store/saved";
+import { newInstrumentId, takenNames } from "@/store/saved";
 
 export type InstrumentForm = UseFormReturn<InstrumentSetup>;
 
@@ -22,7 +21,7 @@ function startingSetup(source?: Instrument): InstrumentSetup {
 
 /** The id is fixed for the editor's life, so that saving twice still makes one instrument. */
 export function useInstrumentForm(source?: Instrument): { id: string; form: InstrumentForm } {
-  const [id] = useState(() => (source && !source.builtIn ? source.id : randomUUID()));
+  const [id] = useState(() => (source && !source.builtIn ? source.id : newInstrumentId()));
   const [defaultValues] = useState(() => startingSetup(source));
   const form = useForm<InstrumentSetup>({
     defaultValues,
