@@ -12,3 +12,14 @@ export function sampleRootFor(midi: number): number {
   const steps = Math.round((midi - LOWEST_ROOT) / ROOT_SPACING);
   return clamp(LOWEST_ROOT + steps * ROOT_SPACING, LOWEST_ROOT, HIGHEST_ROOT);
 }
+
+/** Shifted up any further, a sample runs out before its note ends. */
+export const HIGHEST_SHIFT = 2;
+
+/** The two samples that take turns when a note is repeated, the nearest first. */
+export function takesFor(midi: number): number[] {
+  const nearest = sampleRootFor(midi);
+  const below = nearest - ROOT_SPACING;
+  const isBelowFit = below >= LOWEST_ROOT && midi - below <= HIGHEST_SHIFT;
+  return [nearest, isBelowFit || nearest === HIGHEST_ROOT ? below : nearest + ROOT_SPACING];
+}

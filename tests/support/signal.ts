@@ -72,18 +72,33 @@ export function peakHz({ power, binHz }: Spectrum, nearHz: number, semitones = 3
   return (top + (0.5 * (below - above)) / (below - 2 * at + above)) * binHz;
 }
 
+/** A second-order filter, whose coefficients are already divided by a0. */
+export function biquad(
+  samples: Float32Array,
+  { forward: [b0, b1, b2], back: [a1, a2] }: { forward: number[]; back: number[] },
+): Float32Array {
+  const output = new Float32Array(samples.length);
+  let [x1, x2, y1, y2] = [0, 0, 0, 0];
+  for (let i = 0; i < samples.length; i++) {
+    const y = b0 * samples[i] + b1 * x1 + b2 * x2 - a1 * y1 - a2 * y2;
+    x2 = x1;
+    x1 = samples[i];
+    y2 = y1;
+    output[i] = y1 = y;
+  }
+  return output;
+}
+
 /** An eighth-order Butterworth high-pass: what is left of a low tone above it is a click. */
 export function highPass(samples: Float32Array, sampleRate: number, hz: number): Float32Array {
   const angle = (2 * Math.PI * hz) / sampleRate;
   const cosine = Math.cos(angle);
   return [1, 3, 5, 7].reduce((input, pole) => {
     const alpha = Math.sin(angle) * Math.cos((pole * Math.PI) / 16);
-    let [x1, x2, y1, y2] = [0, 0, 0, 0];
-    return input.map((x) => {
-      const forward = ((1 + cosine) / 2) * (x - 2 * x1 + x2);
-      const y = (forward + 2 * cosine * y1 - (1 - alpha) * y2) / (1 + alpha);
-      [x1, x2, y1, y2] = [x, x1, y, y1];
-      return y;
+    const gain = (1 + cosine) / 2 / (1 + alpha);
+    return biquad(input, {
+      forward: [gain, -2 * gain, gain],
+      back: [(-2 * cosine) / (1 + alpha), (1 - alpha) / (1 + alpha)],
     });
   }, samples);
 }
