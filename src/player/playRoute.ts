@@ -1,8 +1,10 @@
+import { uniq } from "es-toolkit";
 import type { Dot } from "@/lib/instrument/dots";
 import type { AudioEngine } from "@/audio/types";
 
 /** 120 notes per minute. */
 const BEAT_SECONDS = 0.5;
+const LAST_NOTE_BEATS = 2;
 const QUEUE_AHEAD_SECONDS = 0.25;
 const FIRST_NOTE_SECONDS = 0.06;
 const REFILL_MS = 25;
@@ -10,7 +12,7 @@ const ROOT_STRENGTH = 1;
 const OTHER_STRENGTH = 0.65;
 
 interface ListenOptions {
-  /** A chord's notes ring on; a scale's end with their beat. */
+  /** A chord's notes ring on until the route ends; a scale's end with their beat. */
   ringOn: boolean;
   /** Called when the route ends or the output stops, but not by the returned stop. */
   onEnd(): void;
@@ -22,6 +24,24 @@ export function playRoute(engine: AudioEngine, route: Dot[], options: ListenOpti
   let stopped = false;
   let queued = 0;
   let nextAt = 0;
+  const strings = uniq(route.map(({ cell }) => cell.stringIndex));
+
+  function queueNext(): void {
+    const { cell, midi, fretFromCapo, isRoot } = route[queued++];
+    engine.noteOn(cell.stringIndex, midi, {
+      fret: fretFromCapo,
+      strength: isRoot ? ROOT_STRENGTH : OTHER_STRENGTH,
+      highlight: true,
+      at: nextAt,
+    });
+    if (queued < route.length) {
+      nextAt += BEAT_SECONDS;
+      if (!options.ringOn) engine.noteOff(cell.stringIndex, nextAt);
+    } else {
+      nextAt += LAST_NOTE_BEATS * BEAT_SECONDS;
+      for (const stringIndex of strings) engine.noteOff(stringIndex, nextAt);
+    }
+  }
 
   function refill(): void {
     const now = engine.now();
@@ -30,18 +50,7 @@ export function playRoute(engine: AudioEngine, route: Dot[], options: ListenOpti
     if (stopped) return options.onEnd();
     // After a stall longer than the queue, carry on from here rather than rush to catch up.
     if (nextAt < now) nextAt = now + FIRST_NOTE_SECONDS;
-    for (; queued < route.length && nextAt <= now + QUEUE_AHEAD_SECONDS; queued++) {
-      const { cell, midi, fretFromCapo, isRoot } = route[queued];
-      const strength = isRoot ? ROOT_STRENGTH : OTHER_STRENGTH;
-      engine.noteOn(cell.stringIndex, midi, {
-        fret: fretFromCapo,
-        strength,
-        highlight: true,
-        at: nextAt,
-      });
-      nextAt += BEAT_SECONDS;
-      if (!options.ringOn) engine.noteOff(cell.stringIndex, nextAt);
-    }
+    while (queued < route.length && nextAt <= now + QUEUE_AHEAD_SECONDS) queueNext();
     timer = setTimeout(refill, REFILL_MS);
   }
 

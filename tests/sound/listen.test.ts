@@ -1,66 +1,128 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { playRoute } from "@/player/playRoute";
+import { maxBy, range } from "es-toolkit";
+import { STANDARD_GUITAR } from "@/lib/instrument/presets";
+import { SOUNDS } from "@/lib/instrument/sounds";
 import { listenRoute } from "@/lib/playing/listenRoute";
 import { findOverlay } from "@/lib/theory/overlay";
 import { frequencyHz } from "@/lib/theory/pitch";
-import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { SCALES } from "@/lib/theory/scales";
-import { SOUNDS } from "@/lib/instrument/sounds";
-import { perform, renderNote } from "../support/phone-engine/perform";
-import { between, cents, highPass, peak, peakHz, spectrum } from "../support/signal";
+import { playRoute } from "@/player/playRoute";
+import { perform } from "../support/phone-engine/perform";
+import { between, cents, decibels, highPass, peak, peakHz, rms, spectrum } from "../support/signal";
 
 const RATE = 48000;
+const BEAT = RATE / 2;
+const frames = (ms) => Math.round((ms * RATE) / 1000);
 
-const SEARCH_FRAMES = 480;
-/** Most of the last note's tail lies below this. */
+/** Most of the previous note's tail lies below this. */
 const PLUCK_HZ = 1000;
+const PLUCK_FRAMES = frames(25);
+const SEARCH_FRAMES = frames(8);
+/** A whole number of blocks, in which a lone pluck is muted and dies. */
+const LONE_SECONDS = 0.2;
+
+const treble = (sound, from, to) => highPass(sound.subarray(from, to), RATE, PLUCK_HZ);
 
 /**
- * The frame near `around` that best matches silence and then a lone pluck.
- * The silence tells the pluck's first period from its second.
+ * The start of each of the route's notes, with silence around it. They are played in the same
+ * order, so that they take the same turns among the samples.
  */
-function findPluck(samples, pluck, around) {
-  let best = { frame: 0, match: -Infinity };
-  for (let frame = around - SEARCH_FRAMES; frame <= around + SEARCH_FRAMES; frame++) {
+async function lonePlucks(route, sound) {
+  const { left } = await perform({ seconds: route.length * LONE_SECONDS, sound }, (engine, at) =>
+    route.forEach(({ cell, midi, fretFromCapo }, i) => {
+      at(i * LONE_SECONDS, () => engine.noteOn(cell.stringIndex, midi, { fret: fretFromCapo }));
+      at(i * LONE_SECONDS + 0.03, () => engine.releaseAll());
+    }),
+  );
+  return route.map((_, i) => {
+    const from = Math.round(i * LONE_SECONDS * RATE);
+    return treble(left, from, from + PLUCK_FRAMES);
+  });
+}
+
+/**
+ * How many frames after `due` the sound best matches silence and then the pluck, and how well,
+ * from 0 to 1. The silence tells the pluck's first period from its second.
+ */
+function findPluck(sound, pluck, due) {
+  const lead = 4 * SEARCH_FRAMES;
+  const highs = treble(sound, due - lead, due + SEARCH_FRAMES + pluck.length);
+  const pluckEnergy = rms(pluck) ** 2 * pluck.length;
+  const candidates = range(-SEARCH_FRAMES, SEARCH_FRAMES).map((late) => {
     let [product, energy] = [0, 1e-12];
     for (let i = -SEARCH_FRAMES; i < pluck.length; i++) {
-      if (i >= 0) product += pluck[i] * samples[frame + i];
-      energy += samples[frame + i] ** 2;
+      const sample = highs[lead + late + i];
+      if (i >= 0) product += pluck[i] * sample;
+      energy += sample * sample;
     }
-    const match = product / Math.sqrt(energy);
-    if (match > best.match) best = { frame, match };
-  }
-  return best.frame;
+    return { late, match: Math.abs(product) / Math.sqrt(energy * pluckEnergy) };
+  });
+  return maxBy(candidates, ({ match }) => match);
+}
+
+/** Checks each note's beat and pitch, and the end. Returns how far apart the beats' errors lie. */
+function checkRoute(sound, { midis, plucks }) {
+  const first = sound.findIndex((sample) => sample !== 0);
+  assert.ok(first >= 0, "nothing sounds");
+  const offsetsMs = midis.map((midi, i) => {
+    const due = first + i * BEAT;
+    const { late, match } = findPluck(sound, plucks[i], due);
+    assert.ok(match > 0.3, `note ${i} is not plucked near its beat`);
+    const heard = spectrum(sound.subarray(due + frames(150), due + BEAT), RATE);
+    const error = cents(peakHz(heard, frequencyHz(midi)), frequencyHz(midi));
+    assert.ok(Math.abs(error) < 3, `note ${i} is ${error} cents off`);
+    return (late / RATE) * 1000;
+  });
+  const spreadMs = Math.max(...offsetsMs) - Math.min(...offsetsMs);
+  assert.ok(spreadMs <= 1, `uneven beat, in ms: ${offsetsMs}`);
+
+  const last = sound.subarray(first + (midis.length - 1) * BEAT);
+  const levelDb = (from, to) => decibels(rms(between(last, RATE, from, to)));
+  assert.ok(levelDb(0.9, 1) > levelDb(0.4, 0.5) - 20, "the last note does not ring for two beats");
+  assert.equal(peak(between(last, RATE, 1.35, Infinity)), 0);
+  return spreadMs;
+}
+
+async function listen(overlay, sound) {
+  const route = listenRoute(STANDARD_GUITAR, overlay);
+  const midis = route.map(({ midi }) => midi);
+  let ended = false;
+  const { left } = await perform({ seconds: route.length / 2 + 1.4, sound }, (engine, at) => {
+    // The search for the first pluck needs some silence before it.
+    at(0.25, () => {
+      playRoute(engine, route, { ringOn: false, onEnd: () => (ended = true) });
+      return engine.start();
+    });
+  });
+  assert.ok(ended);
+  return { left, midis, plucks: await lonePlucks(route, sound) };
 }
 
 SCALES.forEach((scale, index) => {
   const [root, sound] = [index % 12, SOUNDS[index % 3]];
   test(`Listen plays the ${scale.name} scale in tune, a note each 500 ms`, async (t) => {
-    const route = listenRoute(STANDARD_GUITAR, findOverlay("scale", root, scale.id));
-    let ended = false;
-    const { left } = await perform({ seconds: route.length / 2 + 0.6, sound }, async (engine) => {
-      playRoute(engine, route, { ringOn: false, onEnd: () => (ended = true) });
-      await engine.start();
-    });
-    const first = left.findIndex((sample) => sample !== 0);
-    const highs = highPass(left, RATE, PLUCK_HZ);
-    const offsetsMs = [];
-    for (const [i, { midi }] of route.entries()) {
-      assert.ok(scale.intervals.includes((midi - root) % 12));
-      const due = first + (i * RATE) / 2;
-      const heard = spectrum(left.subarray(due + 0.15 * RATE, due + RATE / 2), RATE);
-      const error = cents(peakHz(heard, frequencyHz(midi)), frequencyHz(midi));
-      assert.ok(Math.abs(error) < 3, `note ${i} is ${error} cents off`);
-      const pluck = await renderNote(sound, midi, { seconds: 0.04 });
-      offsetsMs.push(
-        ((findPluck(highs, highPass(pluck, RATE, PLUCK_HZ), due) - due) / RATE) * 1000,
-      );
-    }
-    const spreadMs = Math.max(...offsetsMs) - Math.min(...offsetsMs);
-    t.diagnostic(`${route.length} notes within ${spreadMs.toFixed(2)} ms of the beat`);
-    assert.ok(spreadMs <= 1, `offsets from the beat: ${offsetsMs}`);
-    assert.ok(ended);
-    assert.equal(peak(between(left, RATE, route.length / 2 + 0.4, Infinity)), 0);
+    const { left, midis, plucks } = await listen(findOverlay("scale", root, scale.id), sound);
+    const spreadMs = checkRoute(left, { midis, plucks });
+    const falls = midis.some((midi, i) => midi < midis[i - 1]);
+    t.diagnostic(
+      `${midis.length} notes${falls ? ", with a fall," : ""} within ${spreadMs.toFixed(2)} ms of the beat`,
+    );
   });
+});
+
+test("the check fails on silence, a late fall, a missing note and a short last note", async () => {
+  const { left, midis, plucks } = await listen(findOverlay("scale", 9, "pentatonic"), "acoustic");
+  checkRoute(left, { midis, plucks });
+  const beat = (i) => left.findIndex((sample) => sample !== 0) + i * BEAT;
+  const fall = beat(midis.indexOf(40));
+  const faults = [
+    [/nothing sounds/, (sound) => sound.fill(0)],
+    [/uneven beat/, (sound) => sound.copyWithin(fall + frames(2), fall - frames(1))],
+    [/note 14 is not plucked/, (sound) => sound.fill(0, fall, fall + BEAT)],
+    [/two beats/, (sound) => sound.fill(0, beat(midis.length) + frames(300))],
+  ];
+  for (const [message, damage] of faults) {
+    assert.throws(() => checkRoute(damage(left.slice()), { midis, plucks }), message);
+  }
 });

@@ -2,6 +2,7 @@ import { listenRoute } from "@/lib/playing/listenRoute";
 import { findOverlay } from "@/lib/theory/overlay";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { playRoute } from "../playRoute";
+import { FADES } from "@/audio/envelope";
 import { SilentEngine } from "@/audio/silentEngine";
 
 beforeEach(() => jest.useFakeTimers());
@@ -19,7 +20,7 @@ function listen(mode, id) {
 
 test("plays every note half a second apart, with the roots accented, and then ends", async () => {
   const { route, onEnd, attacks } = listen("scale", "pentatonic");
-  await wait(route.length * 500);
+  await wait((route.length + 1) * 500);
   expect(onEnd).not.toHaveBeenCalled();
   await wait(100);
   expect(onEnd).toHaveBeenCalledTimes(1);
@@ -39,6 +40,20 @@ test("a scale's notes do not pile up, and a chord's ring on", async () => {
   expect(scale.engine.activeVoices).toHaveLength(1);
   expect(chord.engine.activeVoices.length).toBeGreaterThanOrEqual(3);
 });
+
+test.each(["scale", "chord"])(
+  "a %s's last note rings for two beats, and then nothing does",
+  async (mode) => {
+    const { engine, route, attacks } = listen(mode, "major");
+    await wait((route.length + 1) * 500 + 400);
+    const last = attacks().at(-1);
+    const release = engine.voiceChanges.find(
+      ({ id, state }) => id === last.id && state === "release",
+    );
+    expect(release.endsAt - FADES.release.seconds * 1000 - last.startedAt).toBeCloseTo(1000);
+    expect(engine.activeVoices).toEqual([]);
+  },
+);
 
 test("stopping silences the queued note too", async () => {
   const { engine, stop, attacks } = listen("scale", "major");
