@@ -1,15 +1,33 @@
-module.exports = {
-  preset: "jest-expo",
+const project = (platform, testMatch) => ({
+  preset: `jest-expo/${platform}`,
   roots: ["src"],
-  testMatch: ["**/__tests__/*.test.ts?(x)"],
+  testMatch: [...testMatch, `**/__tests__/*.test.${platform}.ts?(x)`],
   setupFilesAfterEnv: ["./tests/support/jest/setup.js"],
   resolver: "react-native-worklets/jest/resolver.js",
   moduleNameMapper: {
     "\\.flac$": "<rootDir>/tests/support/jest/assetStub.js",
     "^@/(.*)$": "<rootDir>/src/$1",
   },
+  // The platform presets name no Babel preset, and the project has no Babel config.
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      {
+        presets: ["expo/internal/babel-preset"],
+        caller: { name: "metro", bundler: "jest", platform },
+      },
+    ],
+  },
   transformIgnorePatterns: [
     "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation))",
+  ],
+});
+
+module.exports = {
+  // The interface's tests, in .tsx files, run as both platforms.
+  projects: [
+    project("ios", ["**/__tests__/*.test.ts?(x)"]),
+    project("android", ["**/__tests__/*.test.tsx"]),
   ],
   // The first test of a screen also compiles React Native.
   testTimeout: 60_000,
