@@ -1,12 +1,5 @@
-import { setAudioModeAsync, setIsAudioActiveAsync } from "expo-audio";
-import { AudioManager } from "react-native-audio-api";
-
 /**
- * expo-audio owns the session: it plays through the iPhone's silent switch, and mixes with other
- * apps so that one can play along. It must create no player, since one that ends deactivates it.
+ * Only iOS has a session to set up. Android mixes with other apps as long as nobody asks for audio
+ * focus, and there expo-audio's `setAudioModeAsync` would switch the speakerphone on.
  */
-export async function activateSession(): Promise<void> {
-  AudioManager.disableSessionManagement();
-  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" });
-  await setIsAudioActiveAsync(true);
-}
+export async function activateSession(): Promise<void> {}

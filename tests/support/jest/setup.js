@@ -12,6 +12,7 @@ jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").rando
 jest.mock("expo-glass-effect", () => ({ isLiquidGlassAvailable: () => false }));
 // Sound itself is tested on the phone engine, in tests/sound.
 jest.mock("react-native-audio-api", () => ({
+  AudioContext: jest.fn(),
   AudioManager: {
     disableSessionManagement: jest.fn(),
     observeVolumeChanges: jest.fn(),
@@ -21,5 +22,8 @@ jest.mock("react-native-audio-api", () => ({
 jest.mock("expo-audio", () => ({
   setAudioModeAsync: jest.fn(async () => {}),
   setIsAudioActiveAsync: jest.fn(async () => {}),
+}));
+jest.mock("../../../modules/output-buffer", () => ({
+  preferOutputBuffer: jest.fn(async () => {}),
 }));
 jest.mock("@/audio", () => ({ engine: new (require("@/audio/silentEngine").SilentEngine)() }));
