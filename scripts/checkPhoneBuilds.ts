@@ -16,6 +16,12 @@ const BUNDLES = "build/phones";
 const PREBUILD_INPUTS = ["app.json", "package.json", "assets/icon", "modules", "plugins"];
 /** Every permission that the app's own manifests may ask for in a release build. */
 const RELEASE_PERMISSIONS = ["MODIFY_AUDIO_SETTINGS", "VIBRATE"];
+const LOCAL_MODULES = {
+  apple: ["MediaVolumeModule", "OutputBufferModule"],
+  android: ["MediaVolumeModule"],
+};
+/** React Native's Hermes compiler for Linux is built for x64 alone. */
+const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";
 
 function run(cwd: string, command: string): string {
   const [program, ...args] = command.split(" ");
@@ -33,28 +39,36 @@ const captures = (text: string, pattern: RegExp): string[] =>
   [...text.matchAll(pattern)].map((match) => match[1]);
 
 function checkBundles(): void {
-  run(
-    ROOT,
-    `expo export --platform ios --platform android --no-bytecode --max-workers 2 --output-dir ${BUNDLES}`,
-  );
+  const command = `expo export --platform ios --platform android --max-workers 2 --output-dir ${BUNDLES}`;
+  run(ROOT, HAS_HERMES_COMPILER ? command : `${command} --no-bytecode`);
   const { fileMetadata }: ExportMetadata = JSON.parse(read(ROOT, BUNDLES, "metadata.json"));
   const sampleCount = fs.readdirSync(path.join(ROOT, "assets/samples")).length;
   for (const platform of ["ios", "android"] as const) {
-    const samples = fileMetadata[platform].assets.filter(({ ext }) => ext === "flac");
+    const { bundle, assets } = fileMetadata[platform];
+    assert.equal(path.extname(bundle), HAS_HERMES_COMPILER ? ".hbc" : ".js");
+    const samples = assets.filter(({ ext }) => ext === "flac");
     assert.equal(samples.length, sampleCount, `The ${platform} bundle must hold every sample`);
   }
-  console.log(`Bundles: iOS and Android export, each with ${sampleCount} samples`);
+  const form = HAS_HERMES_COMPILER ? "Hermes bytecode" : "JavaScript (no Hermes compiler here)";
+  console.log(`Bundles: iOS and Android export as ${form}, each with ${sampleCount} samples`);
 }
 
 function checkIos(project: string): void {
-  const plist = read(project, "ios/ConfigurableGuitar/Info.plist");
+  const sources = path.join(project, "ios/ConfigurableGuitar");
+  const plist = read(sources, "Info.plist");
+  assert.match(plist, /EXExpoAppSceneDelegate/, "With no scene, iOS 27 stops the app at launch");
+  const appDelegate = read(sources, "AppDelegate.swift");
+  assert.match(appDelegate, /ExpoReactNativeFactoryProvider/, "The scene needs the app's factory");
+  assert.doesNotMatch(appDelegate, /startReactNative/, "Only the scene may start React Native");
   // Across the whole file, so that a list for the iPad alone counts too.
   const orientations = new Set(captures(plist, /<string>UIInterfaceOrientation(\w+)</g));
   assert.deepEqual(orientations, new Set(["LandscapeLeft", "LandscapeRight"]));
   assert.match(plist, /<key>UIRequiresFullScreen<\/key>\s*<true\/>/, "iPads would gain portrait");
+  // The layout follows the app's language, and these keys would let it take the phone's.
+  assert.doesNotMatch(plist, /CFBundle(AllowMixed)?Localizations/, "iOS could mirror the layout");
   assert.doesNotMatch(plist, /NSMicrophoneUsageDescription/, "iOS must not ask for a microphone");
   assert.doesNotMatch(plist, /UIBackgroundModes/, "iOS must not run in the background");
-  console.log("iOS: landscape only, no microphone, no background mode");
+  console.log("iOS: a scene, landscape only, left to right, no microphone, no background mode");
 }
 
 function checkAndroid(project: string): void {
@@ -68,6 +82,7 @@ function checkAndroid(project: string): void {
     /ALLOW_RESTRICTED_RESIZABILITY" android:value="true"/,
     "Android 16 tablets would gain portrait",
   );
+  assert.deepEqual(captures(manifests, /android:supportsRtl="(\w+)"/g), ["false"]);
   assert.doesNotMatch(manifests, /<service\b/, "Android must declare no service");
 
   const named = captures(manifests, /<uses-permission [^>]*name="[\w.]*\.(\w+)"/g);
@@ -77,15 +92,20 @@ function checkAndroid(project: string): void {
   for (const name of ["INTERNET", "RECORD_AUDIO"]) {
     assert(removed.includes(name), `Android release builds must remove ${name}`);
   }
-  console.log("Android: landscape only, no microphone, no service, no INTERNET in release");
+  console.log(
+    "Android: landscape only, left to right, no microphone, no service, no INTERNET in release",
+  );
 }
 
-function checkVolumeModule(project: string): void {
-  for (const platform of ["apple", "android"]) {
+function checkLinkedModules(project: string): void {
+  for (const [platform, modules] of Object.entries(LOCAL_MODULES)) {
     const linked = run(project, `expo-modules-autolinking resolve --platform ${platform} --json`);
-    assert(linked.includes('MediaVolumeModule"'), `media-volume is not linked for ${platform}`);
+    for (const name of modules) {
+      assert(linked.includes(`${name}"`), `${name} is not linked for ${platform}`);
+    }
+    assert(!linked.includes('"expo-dev-menu"'), "Expo's menu would open on a three-finger chord");
   }
-  console.log("media-volume: autolinked on both platforms");
+  console.log("Modules: the local ones are linked, and Expo's developer menu is not");
 }
 
 function checkNativeProjects(): void {
@@ -99,7 +119,7 @@ function checkNativeProjects(): void {
     run(project, "expo prebuild --no-install");
     checkIos(project);
     checkAndroid(project);
-    checkVolumeModule(project);
+    checkLinkedModules(project);
   } finally {
     fs.rmSync(project, { recursive: true });
   }
