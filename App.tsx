@@ -1,15 +1,23 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DarkTheme,
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { Notices } from "@/components/Notices";
+import { ScreenFrame } from "@/components/ScreenFrame";
 import { useLandscape } from "@/hooks/useLandscape";
 import { usePersistence } from "@/hooks/usePersistence";
 import { usePlayer } from "@/hooks/usePlayer";
 import { t } from "@/i18n";
 import { EffectsSheet } from "@/screens/EffectsSheet";
+import { Failure } from "@/screens/Failure";
 import { InstrumentEditor } from "@/screens/InstrumentEditor";
 import { InstrumentList } from "@/screens/InstrumentList";
 import { OverlaySheet } from "@/screens/OverlaySheet";
@@ -20,12 +28,19 @@ import type { Routes } from "@/types";
 
 const Stack = createNativeStackNavigator<Routes>();
 
-const withNotices = ({ children }: { children: ReactElement }): ReactElement => (
-  <>
-    {children}
-    <Notices />
-  </>
-);
+const framedAs =
+  (kind: ComponentProps<typeof ScreenFrame>["kind"]) =>
+  ({ children }: { children: ReactElement }): ReactElement => (
+    <ScreenFrame kind={kind}>{children}</ScreenFrame>
+  );
+
+/** A browser's Back goes back one screen, as Android's does. The address never changes. */
+const BROWSER_HISTORY: LinkingOptions<Routes> = {
+  enabled: Platform.OS === "web",
+  prefixes: [],
+  getPathFromState: () => location.pathname + location.search,
+  getStateFromPath: () => ({ routes: [{ name: "Play" }] }),
+};
 
 /** Mounted once the saved state is read, so that only the stored instrument's sound is decoded. */
 function Audio(): null {
@@ -39,17 +54,26 @@ function Screens(): ReactElement {
   return (
     <NavigationContainer
       theme={{ ...theme, colors: { ...theme.colors, background } }}
+      linking={BROWSER_HISTORY}
       documentTitle={{ formatter: () => t("appName") }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withNotices}>
-        <Stack.Screen name="Play" component={Play} options={{ autoHideHomeIndicator: true }} />
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={framedAs("page")}>
+        <Stack.Screen
+          name="Play"
+          component={Play}
+          layout={framedAs("stage")}
+          options={{ autoHideHomeIndicator: true }}
+        />
         <Stack.Screen name="InstrumentList" component={InstrumentList} />
         <Stack.Screen
           name="InstrumentEditor"
           component={InstrumentEditor}
           options={{ fullScreenGestureEnabled: false }}
         />
-        <Stack.Group screenOptions={{ presentation: "transparentModal", animation: "fade" }}>
+        <Stack.Group
+          screenLayout={framedAs("sheet")}
+          screenOptions={{ presentation: "transparentModal", animation: "fade" }}
+        >
           <Stack.Screen name="OverlaySheet" component={OverlaySheet} />
           <Stack.Screen name="EffectsSheet" component={EffectsSheet} />
         </Stack.Group>
@@ -67,7 +91,11 @@ export default function App(): ReactElement {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
       <StatusBar />
       {stateLoaded && <Audio />}
-      <SafeAreaProvider>{stateLoaded && fontsLoaded && <Screens />}</SafeAreaProvider>
+      <SafeAreaProvider>
+        <ErrorBoundary FallbackComponent={Failure}>
+          {stateLoaded && fontsLoaded && <Screens />}
+        </ErrorBoundary>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

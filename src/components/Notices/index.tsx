@@ -1,70 +1,59 @@
-import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
-import { player } from "@/player";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/i18n";
 import { useLive } from "@/store/live";
 import { dismissNotice, useNotices } from "@/store/notices";
-import { RADIUS, TARGET, usePalette } from "@/themes/tokens";
-import { Label } from "../ui/Label";
-import { Pill } from "../ui/Pill";
+import { AudioFailure } from "./AudioFailure";
+import { Message } from "./Message";
 
 const NOTICE_MS = 5000;
+const MARGIN = 8;
 
-function Message({ text, action }: { text: string; action?: ReactElement }): ReactElement {
-  const backgroundColor = usePalette().selected;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+interface Props {
+  /** Above and below a screen they take room of their own, and so cover nothing. */
+  place: "overTopBar" | "above" | "below";
+}
+
+export function Notices({ place }: Props): ReactElement | null {
+  const audioFailed = useLive((live) => live.audioFailed);
+  const notice = useNotices(({ notices }) => notices[0]);
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!notice) return;
+    const timer = setTimeout(dismissNotice, NOTICE_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  if (!notice && !audioFailed) return null;
+  const margins = {
+    paddingLeft: Math.max(insets.left, MARGIN),
+    paddingRight: Math.max(insets.right, MARGIN),
+    paddingTop: place === "below" ? 2 : insets.top + 2,
+    paddingBottom: place === "below" ? Math.max(insets.bottom, MARGIN) : 0,
+  };
+  // The right half of the top bar has its buttons. A second message lies over the fret numbers.
+  const maxWidth = place === "overTopBar" ? width / 2 - margins.paddingLeft : undefined;
   return (
-    <View role="alert" style={[styles.message, !action && styles.passive, { backgroundColor }]}>
-      <Label type="control" tone="onSelected" style={styles.text}>
-        {text}
-      </Label>
-      {action}
+    <View style={[styles.strip, place === "overTopBar" && styles.overTopBar, margins]}>
+      {audioFailed && <AudioFailure maxWidth={maxWidth} />}
+      {notice && (
+        <Message text={t(`notice.${notice}`)} maxWidth={audioFailed ? undefined : maxWidth} />
+      )}
     </View>
   );
 }
 
-/** Messages over the screen in front. Touches pass through those that have no button. */
-export function Notices(): ReactElement | null {
-  const inFront = useIsFocused();
-  const audioFailed = useLive((live) => live.audioFailed);
-  const notice = useNotices(({ notices }) => notices[0]);
-
-  useEffect(() => {
-    if (!notice || !inFront) return;
-    const timer = setTimeout(dismissNotice, NOTICE_MS);
-    return () => clearTimeout(timer);
-  }, [notice, inFront]);
-
-  if (!inFront || !(notice || audioFailed)) return null;
-  const retry = (
-    <Pill name={t("action.retry")} look="marked" onPress={() => void player.lifeCycle.retry()} />
-  );
-  return (
-    <SafeAreaView style={styles.layer}>
-      {notice && <Message text={t(`notice.${notice}`)} />}
-      {audioFailed && <Message text={t("notice.audioFailed")} action={retry} />}
-    </SafeAreaView>
-  );
-}
-
 const styles = StyleSheet.create({
-  layer: {
-    ...StyleSheet.absoluteFill,
-    alignItems: "center",
-    justifyContent: "flex-end",
-    gap: 6,
-    padding: 10,
-    pointerEvents: "box-none",
+  strip: { alignItems: "center", gap: 2, pointerEvents: "box-none" },
+  overTopBar: {
+    position: "absolute",
+    top: 0,
+    width: "100%",
+    minHeight: 50,
+    alignItems: "flex-start",
+    justifyContent: "center",
   },
-  message: {
-    flexDirection: "row",
-    alignItems: "center",
-    minHeight: TARGET,
-    padding: 4,
-    borderRadius: RADIUS.sheet,
-  },
-  passive: { pointerEvents: "none" },
-  text: { flexShrink: 1, paddingHorizontal: 14 },
 });

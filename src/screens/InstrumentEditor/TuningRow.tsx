@@ -34,7 +34,12 @@ export function TuningRow({ string, midi, onChange, onPick, onTest }: Props): Re
           style={styles.pitch}
         />
       </Stepper>
-      <Pill name={t("editor.testString", { string })} text={t("editor.test")} onPress={onTest} />
+      <Pill
+        name={t("editor.testString", { string })}
+        text={t("editor.test")}
+        repeatable
+        onPress={onTest}
+      />
     </Field>
   );
 }

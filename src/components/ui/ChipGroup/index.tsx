@@ -29,6 +29,7 @@ export function ChipGroup<T extends string | number>(props: Props<T>): ReactElem
             <Pill
               key={option}
               role="radio"
+              repeatable
               aria-checked={option === value}
               name={props.textOf(option)}
               look={option === value ? "selected" : "plain"}

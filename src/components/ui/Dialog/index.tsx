@@ -1,8 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useRef } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { useModalKeys } from "@/hooks/useModalKeys";
 import { RADIUS, usePalette } from "@/themes/tokens";
 import { Label } from "../Label";
+import { Scrim } from "../Scrim";
+import { ScrollCue } from "../ScrollCue";
 
 interface Props {
   title: string;
@@ -14,26 +17,27 @@ interface Props {
 /** Drawn within its screen: `Alert` does nothing in browsers. */
 export function Dialog({ title, children, actions, onDismiss }: Props): ReactElement {
   const palette = usePalette();
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  const card = useRef<View>(null);
+  useModalKeys(card, onDismiss);
 
   return (
     <SafeAreaView style={[styles.backdrop, { backgroundColor: palette.scrim }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+      <Scrim onPress={onDismiss} />
       <View
+        ref={card}
         role="dialog"
         aria-modal
         aria-label={title}
         style={[styles.card, { backgroundColor: palette.sheet }]}
       >
         <Label type="title">{title}</Label>
-        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        <ScrollCue>
+          {(watchers) => (
+            <ScrollView {...watchers} contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+        </ScrollCue>
         <View style={styles.actions}>{actions}</View>
       </View>
     </SafeAreaView>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { coveredIf } from "../covered";
 import { Label } from "../Label";
 
 interface Props {
@@ -14,12 +15,10 @@ interface Props {
 
 /** A full screen under a header, clear of notches and system bars. */
 export function Page({ title, leading, trailing, dialog, children }: Props): ReactElement {
-  // A browser's keyboard would otherwise still reach the covered controls.
-  const covered = dialog ? { "aria-hidden": true, inert: true } : {};
   return (
     <View style={styles.fill}>
       <SafeAreaView style={styles.fill}>
-        <View style={styles.column} {...covered}>
+        <View style={styles.column} {...coveredIf(!!dialog)}>
           <View style={styles.header}>
             {leading}
             <Label type="title" role="heading" numberOfLines={1} style={styles.fill}>

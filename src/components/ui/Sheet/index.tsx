@@ -1,11 +1,14 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useModalKeys } from "@/hooks/useModalKeys";
 import { t } from "@/i18n";
 import { RADIUS, usePalette } from "@/themes/tokens";
 import { Pill } from "../Pill";
+import { Scrim } from "../Scrim";
+import { ScrollCue } from "../ScrollCue";
 
 interface Props {
   name: string;
@@ -29,6 +32,8 @@ export function Sheet(props: Props): ReactElement {
   const { name, header, tall, scrolls = true, children, onClose } = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const panel = useRef<View>(null);
+  useModalKeys(panel, onClose);
   const drop = useSharedValue(RISE_POINTS);
   useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
   // Not a transform: Android animates those outside the tree that presses are tested against.
@@ -52,9 +57,10 @@ export function Sheet(props: Props): ReactElement {
     paddingRight: Math.max(0, insets.right - SIDE_PADDING),
   };
   return (
-    <View style={[styles.backdrop, margins, { backgroundColor: palette.scrim }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+    <View style={[styles.backdrop, margins]}>
+      <Scrim onPress={onClose} />
       <Animated.View
+        ref={panel}
         role="dialog"
         aria-modal
         aria-label={name}
@@ -70,11 +76,19 @@ export function Sheet(props: Props): ReactElement {
           </View>
         </GestureDetector>
         {scrolls ? (
-          <ScrollView
-            contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, 12) }]}
-          >
-            {children}
-          </ScrollView>
+          <ScrollCue>
+            {(watchers) => (
+              <ScrollView
+                {...watchers}
+                contentContainerStyle={[
+                  styles.content,
+                  { paddingBottom: Math.max(insets.bottom, 12) },
+                ]}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </ScrollCue>
         ) : (
           <View style={[styles.content, styles.fill]}>{children}</View>
         )}

@@ -20,6 +20,7 @@ export function Stepper({ value, limits, onChange, ...props }: Props): ReactElem
         name={props.decreaseName}
         text={null}
         icon="minus"
+        repeatable
         disabled={value <= limits.min}
         onPress={() => onChange(value - 1)}
       />
@@ -28,6 +29,7 @@ export function Stepper({ value, limits, onChange, ...props }: Props): ReactElem
         name={props.increaseName}
         text={null}
         icon="plus"
+        repeatable
         disabled={value >= limits.max}
         onPress={() => onChange(value + 1)}
       />

@@ -1,28 +1,55 @@
 import { selectionAsync } from "expo-haptics";
 import type { ReactElement } from "react";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import type { Point } from "@/lib/playing/neckGeometry";
 import { TARGET } from "@/themes/tokens";
+import { isShielded, raiseShield } from "../TapShield";
+import { ExtraFinger } from "./ExtraFinger";
+import { severalFingers } from "./fingers";
 
 export interface TappableProps extends Omit<PressableProps, "style" | "onPress"> {
   onPress(): void;
+  /** A press leaves this same control under the finger, so a second one counts at once. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a full-size target that answers a press by sight and by feel. */
-export function Tappable({ onPress, style, disabled, ...rest }: TappableProps): ReactElement {
+export function Tappable(props: TappableProps): ReactElement {
+  const { onPress, repeatable, style, disabled, ...rest } = props;
+
+  /** A press by keyboard or screen reader has no place. */
+  function press(place?: Point): void {
+    if (disabled || (place && isShielded(place))) return;
+    if (place && !repeatable) raiseShield(place);
+    onPress();
+    void selectionAsync();
+  }
+
+  function pressAlone(event?: GestureResponderEvent): void {
+    const { touches, pageX = 0, pageY = 0 } = event?.nativeEvent ?? {};
+    if (touches && severalFingers()) return;
+    press(pageX || pageY ? { x: pageX, y: pageY } : undefined);
+  }
+
   return (
-    <Pressable
-      role="button"
-      {...rest}
-      disabled={disabled}
-      onPress={() => {
-        onPress();
-        void selectionAsync();
-      }}
-      style={({ pressed }) => [
-        { minWidth: TARGET, minHeight: TARGET, opacity: disabled ? 0.35 : pressed ? 0.6 : 1 },
-        style,
-      ]}
-    />
+    <ExtraFinger onTap={press}>
+      <Pressable
+        role="button"
+        {...rest}
+        disabled={disabled}
+        onPress={pressAlone}
+        style={({ pressed }) => [
+          { minWidth: TARGET, minHeight: TARGET, opacity: disabled ? 0.35 : pressed ? 0.6 : 1 },
+          style,
+        ]}
+      />
+    </ExtraFinger>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, Switch } from "react-native";
-import { TARGET, usePalette } from "@/themes/tokens";
+import { Platform, StyleSheet, Switch, View } from "react-native";
+import { usePalette } from "@/themes/tokens";
 import { Label } from "../Label";
+import { Tappable } from "../Tappable";
 
 interface Props {
   name: string;
@@ -15,16 +16,29 @@ export function Toggle({ name, value, onChange }: Props): ReactElement {
   // Browsers colour the thumb of a switch that is on by a property of their own.
   const thumb = { thumbColor: palette.thumb, activeThumbColor: palette.thumb };
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)} style={styles.row}>
+    <Tappable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      repeatable
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <Label type="heading">{name}</Label>
-      <Switch
-        aria-label={name}
-        value={value}
-        onValueChange={onChange}
-        trackColor={{ false: palette.track, true: palette.accent }}
-        {...thumb}
-      />
-    </Pressable>
+      <View style={styles.switch}>
+        <Switch
+          {...Platform.select({
+            // The switch's click, also by keyboard, reaches the row.
+            web: { "aria-label": name },
+            // Only View translates aria props. TalkBack flips the switch itself.
+            default: { accessibilityLabel: name, onValueChange: onChange },
+          })}
+          value={value}
+          trackColor={{ false: palette.track, true: palette.accent }}
+          {...thumb}
+        />
+      </View>
+    </Tappable>
   );
 }
 
@@ -34,6 +48,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     gap: 8,
-    minHeight: TARGET,
   },
+  // On phones a touch that reached both the switch and the row would flip it twice.
+  switch: { pointerEvents: Platform.OS === "web" ? "auto" : "none" },
 });

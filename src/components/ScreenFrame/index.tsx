@@ -1,0 +1,50 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
+import { t } from "@/i18n";
+import { usePalette } from "@/themes/tokens";
+import { Notices } from "../Notices";
+import { coveredIf } from "../ui/covered";
+import { FullMessage } from "../ui/FullMessage";
+import { countFingers } from "../ui/Tappable/fingers";
+import { TapShield } from "../ui/TapShield";
+
+/** The narrowest screen that the app is laid out for. */
+const MIN_WIDTH = 568;
+
+interface Props {
+  kind: "stage" | "page" | "sheet";
+  children: ReactElement;
+}
+
+/** What every screen has around it. It is not at the root, since iOS presents sheets above that. */
+export function ScreenFrame({ kind, children }: Props): ReactElement {
+  const inFront = useIsFocused();
+  const { scrim } = usePalette();
+  const { width, height } = useWindowDimensions();
+  const upright = width < Math.min(height, MIN_WIDTH);
+  return (
+    <View onTouchStart={countFingers} style={styles.frame}>
+      <View
+        {...coveredIf(upright || (Platform.OS === "web" && !inFront))}
+        style={[styles.fill, styles[kind], kind === "sheet" && { backgroundColor: scrim }]}
+      >
+        <View style={styles.fill}>{children}</View>
+        {inFront && <Notices place={NOTICE_PLACES[kind]} />}
+      </View>
+      {inFront && upright && <FullMessage title={t("turn.title")} message={t("turn.message")} />}
+      {inFront && <TapShield />}
+    </View>
+  );
+}
+
+const NOTICE_PLACES = { stage: "overTopBar", page: "below", sheet: "above" } as const;
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: "hidden" },
+  fill: { flex: 1 },
+  // A browser that takes a resting palm for a scroll or a selection withholds every other finger.
+  stage: { ...Platform.select({ web: { touchAction: "none", userSelect: "none" } as ViewStyle }) },
+  page: {},
+  sheet: { flexDirection: "column-reverse" },
+});

@@ -1,0 +1,13 @@
+import { cloneElement, type ReactElement } from "react";
+import { type ExtraFingerProps, useExtraTaps } from "./fingers";
+
+/** A browser makes no click of a tap while another finger is down. */
+export function ExtraFinger({ children, onTap }: ExtraFingerProps): ReactElement {
+  const taps = useExtraTaps(onTap);
+  return cloneElement(children, {
+    onPointerDown: ({ nativeEvent: { pointerType, pageX, pageY } }) => {
+      if (pointerType === "touch") taps.land({ x: pageX, y: pageY });
+    },
+    onPointerUp: ({ nativeEvent: { pageX, pageY } }) => taps.lift({ x: pageX, y: pageY }),
+  });
+}
