@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, press, test } from "./support";
+import { expect, press, test, typeName } from "./support";
 
 const LONGEST = {
   instruments: [{ name: "W".repeat(30), fretCount: 13, capo: 2, leftHanded: true }],
@@ -69,3 +69,79 @@ test("all 24 scales, and all effects, show at once beside a notch", async ({ gui
   for (const slider of await page.getByRole("slider").all())
     await expect(slider).toBeInViewport({ ratio: 1 });
 });
+
+test("held upright, a phone is asked to turn, and an edit survives", async ({ guitar, page }) => {
+  await guitar.open();
+  await press(guitar, "Instrument", "New");
+  await typeName(guitar, "Tenor");
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(page.getByRole("alert")).toContainText("Turn your phone");
+  await expect(page.getByRole("button")).toHaveCount(0);
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await expect(page.getByRole("textbox")).toHaveValue("Tenor");
+});
+
+test("the list opens on the active instrument", async ({ guitar }) => {
+  const instruments = Array.from({ length: 60 }, () => ({}));
+  await guitar.open({ instruments, session: { activeInstrumentId: "own-40" } });
+  await press(guitar, "Instrument");
+  await expect(guitar.choice("Own 40")).toBeInViewport({ ratio: 1 });
+});
+
+test("an arrow shows for as long as more of the editor lies below", async ({ guitar, page }) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  await guitar.open();
+  await press(guitar, "Instrument", "New");
+  const arrow = page.getByTestId("more-below").filter({ visible: true });
+  await expect(arrow).toBeInViewport();
+  await guitar.button("Test string 6").scrollIntoViewIfNeeded();
+  await expect(arrow).toBeHidden();
+});
+
+test("a string taken off comes back as it was tuned", async ({ guitar, page }) => {
+  await guitar.open({ instruments: [{ name: "Tenor", tuning: [50, 55, 59, 64] }] });
+  await press(guitar, "Instrument", "Edit Tenor", "Decrease strings", "Decrease strings");
+  await press(guitar, "Raise string 1 by a semitone", ...Array(3).fill("Increase strings"));
+  const pitches = page.getByRole("button", { name: /tuning:/ });
+  await expect(pitches).toHaveText(["B3", "E4", "B3", "G♯3", "D3"]);
+});
+
+test("the browser's Back goes back one screen, and asks about edits", async ({ guitar, page }) => {
+  await guitar.open();
+  await press(guitar, "Instrument", "New");
+  await typeName(guitar, "Tenor");
+  const back = () => page.evaluate(() => history.back());
+  await back();
+  await press(guitar, "Keep editing");
+  await expect(page.getByRole("textbox")).toHaveValue("Tenor");
+  await back();
+  await press(guitar, "Discard");
+  await expect(page.getByRole("heading")).toHaveText("Instruments");
+  await back();
+  await expect(page.getByRole("heading")).toHaveText("Standard guitar");
+});
+
+test("closing the page asks about edits", async ({ guitar, page }) => {
+  await guitar.open();
+  await press(guitar, "Instrument", "New", "Increase capo");
+  const asked = page.waitForEvent("dialog");
+  await page.close({ runBeforeUnload: true });
+  expect((await asked).type()).toBe("beforeunload");
+});
+
+for (const openers of [["Effects"], ["Scale/Chord"], ["Instrument", "Delete Own 0"]]) {
+  test(`after ${openers.at(-1)} the focus stays in the panel until Escape`, async ({
+    guitar,
+    page,
+  }) => {
+    await guitar.open({ instruments: [{}] });
+    await press(guitar, ...openers);
+    for (const key of ["Shift+Tab", "Tab"].flatMap((key) => Array(22).fill(key))) {
+      await page.keyboard.press(key);
+      await expect(page.getByRole("dialog").locator(":focus")).toHaveCount(1);
+    }
+    await page.keyboard.press("Escape");
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await expect(guitar.button(openers.at(-1))).toBeFocused();
+  });
+}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { Label } from "@/components/ui/Label";
@@ -42,6 +42,16 @@ export function SetupFields({ form }: { form: InstrumentForm }): ReactElement {
     control,
     name: ["sound", "stringCount", "fretCount", "capo", "leftHanded"],
   });
+  /** The notes of strings taken off during this edit too, so that they come back as they were. */
+  const everyString = useRef<number[]>([]);
+
+  function setStringCount(count: number): void {
+    const tuning = getValues("tuning");
+    everyString.current = [...tuning, ...everyString.current.slice(tuning.length)];
+    setValue("stringCount", count, EDITED);
+    setValue("tuning", resizeTuning(everyString.current, count), EDITED);
+  }
+
   return (
     <>
       <Field name={t("editor.sound")}>
@@ -53,15 +63,7 @@ export function SetupFields({ form }: { form: InstrumentForm }): ReactElement {
           onChange={(next) => setValue("sound", next, EDITED)}
         />
       </Field>
-      <Count
-        field="strings"
-        value={stringCount}
-        limits={STRING_LIMITS}
-        onChange={(next) => {
-          setValue("stringCount", next, EDITED);
-          setValue("tuning", resizeTuning(getValues("tuning"), next), EDITED);
-        }}
-      />
+      <Count field="strings" value={stringCount} limits={STRING_LIMITS} onChange={setStringCount} />
       <Count
         field="frets"
         value={fretCount}

@@ -5,6 +5,8 @@ import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Page } from "@/components/ui/Page";
 import { Pill } from "@/components/ui/Pill";
+import { ScrollCue } from "@/components/ui/ScrollCue";
+import { useAskBeforeUnload } from "@/hooks/useAskBeforeUnload";
 import { player } from "@/player";
 import { t } from "@/i18n";
 import { type InstrumentSetup, stringNumber } from "@/lib/instrument/instrument";
@@ -28,12 +30,13 @@ export function InstrumentEditor({
   const saved = useRef(false);
   const scroller = useRef<ScrollView>(null);
 
-  // Cancel, Android's back button and the back swipe all arrive here.
+  // Cancel, Android's and a browser's Back, and the back swipe all arrive here.
   usePreventRemove(form.formState.isDirty, ({ data }) => {
     if (saved.current) return navigation.dispatch(data.action);
     Keyboard.dismiss();
     setLeaving(data.action);
   });
+  useAskBeforeUnload(form.formState.isDirty);
   useEffect(() => () => player.previews.silence(), []);
 
   function save(setup: InstrumentSetup): void {
@@ -85,32 +88,37 @@ export function InstrumentEditor({
       }
       dialog={dialog}
     >
-      <ScrollView
-        ref={scroller}
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={styles.columns}
-      >
-        <View style={styles.column}>
-          <NameField form={form} />
-          <SetupFields form={form} />
-        </View>
-        <View style={styles.column}>
-          {tuning
-            .map((_, index) => (
-              <TuningRow
-                key={index}
-                {...stringProps(index)}
-                onPick={() => {
-                  Keyboard.dismiss();
-                  setPickingIndex(index);
-                }}
-                onTest={() => player.previews.playOpenString(form.getValues(), index)}
-              />
-            ))
-            .reverse()}
-        </View>
-      </ScrollView>
+      <ScrollCue>
+        {(watchers) => (
+          <ScrollView
+            {...watchers}
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
+            contentContainerStyle={styles.columns}
+          >
+            <View style={styles.column}>
+              <NameField form={form} />
+              <SetupFields form={form} />
+            </View>
+            <View style={styles.column}>
+              {tuning
+                .map((_, index) => (
+                  <TuningRow
+                    key={index}
+                    {...stringProps(index)}
+                    onPick={() => {
+                      Keyboard.dismiss();
+                      setPickingIndex(index);
+                    }}
+                    onTest={() => player.previews.playOpenString(form.getValues(), index)}
+                  />
+                ))
+                .reverse()}
+            </View>
+          </ScrollView>
+        )}
+      </ScrollCue>
     </Page>
   );
 }

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Page } from "@/components/ui/Page";
 import { Pill } from "@/components/ui/Pill";
+import { ScrollCue } from "@/components/ui/ScrollCue";
 import { t } from "@/i18n";
 import type { Instrument } from "@/lib/instrument/instrument";
 import { PRESETS } from "@/lib/instrument/presets";
@@ -21,6 +22,8 @@ export function InstrumentList({ navigation }: ScreenProps<"InstrumentList">): R
   const active = useSaved(activeInstrument);
   const [doomed, setDoomed] = useState<Instrument>();
   const list = useRef<FlatList<Instrument>>(null);
+  const instruments = [...PRESETS, ...own];
+  const revealActive = useRef(true);
   const revealCopy = useRef(false);
   const create = (): void => navigation.navigate("InstrumentEditor", {});
 
@@ -70,22 +73,38 @@ export function InstrumentList({ navigation }: ScreenProps<"InstrumentList">): R
         )
       }
     >
-      <FlatList
-        ref={list}
-        style={styles.list}
-        data={[...PRESETS, ...own]}
-        renderItem={({ item }) => (
-          <InstrumentRow instrument={item} active={item === active} onAction={onAction} />
+      <ScrollCue>
+        {(watchers) => (
+          <FlatList
+            {...watchers}
+            ref={list}
+            data={instruments}
+            renderItem={({ item }) => (
+              <InstrumentRow instrument={item} active={item === active} onAction={onAction} />
+            )}
+            getItemLayout={(_, index) => ({
+              index,
+              length: ROW_HEIGHT,
+              offset: ROW_HEIGHT * index,
+            })}
+            initialNumToRender={8}
+            maxToRenderPerBatch={4}
+            windowSize={5}
+            onLayout={(event) => {
+              watchers.onLayout(event);
+              const index = instruments.indexOf(active);
+              if (revealActive.current)
+                list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+              revealActive.current = false;
+            }}
+            onContentSizeChange={(width, height) => {
+              watchers.onContentSizeChange(width, height);
+              if (revealCopy.current) list.current?.scrollToEnd();
+              revealCopy.current = false;
+            }}
+          />
         )}
-        getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: ROW_HEIGHT * index })}
-        initialNumToRender={8}
-        maxToRenderPerBatch={4}
-        windowSize={5}
-        onContentSizeChange={() => {
-          if (revealCopy.current) list.current?.scrollToEnd();
-          revealCopy.current = false;
-        }}
-      />
+      </ScrollCue>
       {own.length === 0 && (
         <Pill name={t("instruments.hint")} look="marked" onPress={create} style={styles.hint} />
       )}
@@ -94,7 +113,5 @@ export function InstrumentList({ navigation }: ScreenProps<"InstrumentList">): R
 }
 
 const styles = StyleSheet.create({
-  // No taller than its rows, so that the hint follows them on a tablet.
-  list: { flexGrow: 0 },
   hint: { alignSelf: "center", marginVertical: 4, paddingHorizontal: 20 },
 });
