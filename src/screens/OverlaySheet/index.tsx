@@ -1,33 +1,38 @@
-import { chunk, range } from "es-toolkit";
-import { type ReactElement, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { clamp, range } from "es-toolkit";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ListenPill } from "@/components/ListenPill";
 import { ChipGroup } from "@/components/ui/ChipGroup";
-import { Label } from "@/components/ui/Label";
+import { Label, MAX_TEXT_SCALE } from "@/components/ui/Label";
 import { Segmented } from "@/components/ui/Segmented";
 import { Sheet } from "@/components/ui/Sheet";
 import { t } from "@/i18n";
-import { NOTE_SETS, OVERLAY_LABELS, OVERLAY_MODES, type OverlayMode } from "@/lib/theory/overlay";
+import { OVERLAY_LABELS, OVERLAY_MODES, type OverlayMode } from "@/lib/theory/overlay";
+import { chooseOverlay } from "@/lib/theory/overlayChoice";
 import { OCTAVE } from "@/lib/theory/pitch";
 import { pianoKeyName } from "@/lib/theory/spelling";
 import { updateSession, useOverlay, useSaved } from "@/store/saved";
 import type { ScreenProps } from "@/types";
-import { TypeCard } from "./TypeCard";
+import { TypeList } from "./TypeList";
 
-/** Below this, six cards or twelve roots no longer fit in a row. */
-const WIDE_POINTS = 720;
+/** Below this, six cards no longer fit in a row. */
+const SIX_CARDS_POINTS = 720;
+/** Below this, twelve roots no longer fit in a row, even close together. */
+const TWELVE_ROOTS_POINTS = 640;
 
+const show = (mode: OverlayMode, typeId?: string): void =>
+  updateSession(chooseOverlay(useSaved.getState().session, mode, typeId));
+
+/** Holds no state of its own, so that it always says what the neck shows. */
 export function OverlaySheet({ navigation }: ScreenProps<"OverlaySheet">): ReactElement {
   const overlay = useOverlay();
   const root = useSaved((state) => state.session.overlayRoot);
   const labels = useSaved((state) => state.session.overlayLabels);
-  // Only the list on show: the neck keeps its overlay until another is picked.
-  const [mode, setMode] = useState<OverlayMode>(overlay?.mode ?? "off");
-  const selected = overlay?.mode === mode ? overlay.type : undefined;
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const wide = width - insets.left - insets.right >= WIDE_POINTS * fontScale;
+  const room = (width - insets.left - insets.right) / clamp(fontScale, 1, MAX_TEXT_SCALE);
+  const wide = room >= SIX_CARDS_POINTS;
   const close = (): void => navigation.popTo("Play");
 
   const header = (
@@ -35,12 +40,9 @@ export function OverlaySheet({ navigation }: ScreenProps<"OverlaySheet">): React
       <Segmented
         name={t("overlay.mode")}
         options={OVERLAY_MODES}
-        value={mode}
+        value={overlay?.mode ?? "off"}
         textOf={(option) => t(`overlay.modes.${option}`)}
-        onChange={(next) => {
-          setMode(next);
-          if (next === "off") updateSession({ overlayMode: "off", overlayTypeId: null });
-        }}
+        onChange={(mode) => show(mode)}
       />
       <Segmented
         name={t("overlay.label")}
@@ -49,42 +51,35 @@ export function OverlaySheet({ navigation }: ScreenProps<"OverlaySheet">): React
         textOf={(option) => t(`overlay.labels.${option}`)}
         onChange={(overlayLabels) => updateSession({ overlayLabels })}
       />
-      <ListenPill disabled={!selected} onStart={close} style={styles.listen} />
+      <ListenPill disabled={!overlay} onStart={close} style={styles.listen} />
     </>
   );
 
   return (
-    <Sheet name={t("overlay.title")} header={header} tall onClose={close}>
+    <Sheet name={t("overlay.title")} header={header} tall scrolls={false} onClose={close}>
       <ChipGroup
         name={t("overlay.root")}
         options={range(OCTAVE)}
         value={root}
         textOf={pianoKeyName}
         onChange={(overlayRoot) => updateSession({ overlayRoot })}
-        perRow={wide ? OCTAVE : OCTAVE / 2}
+        perRow={room >= TWELVE_ROOTS_POINTS ? OCTAVE : OCTAVE / 2}
+        rowStyle={!wide && styles.closeTogether}
       />
-      {mode === "off" ? (
+      {overlay ? (
+        <TypeList
+          key={overlay.mode}
+          overlay={overlay}
+          perRow={wide ? 6 : 3}
+          onPick={(typeId) => {
+            show(overlay.mode, typeId);
+            close();
+          }}
+        />
+      ) : (
         <Label tone="subtle" style={styles.hint}>
           {t("overlay.offHint")}
         </Label>
-      ) : (
-        <View role="radiogroup" aria-label={t(`overlay.modes.${mode}`)} style={styles.grid}>
-          {chunk(NOTE_SETS[mode], wide ? 6 : 3).map((row) => (
-            <View key={row[0].id} style={styles.row}>
-              {row.map((type) => (
-                <TypeCard
-                  key={type.id}
-                  type={type}
-                  selected={type === selected}
-                  onPress={() => {
-                    updateSession({ overlayMode: mode, overlayTypeId: type.id });
-                    close();
-                  }}
-                />
-              ))}
-            </View>
-          ))}
-        </View>
       )}
     </Sheet>
   );
@@ -92,7 +87,6 @@ export function OverlaySheet({ navigation }: ScreenProps<"OverlaySheet">): React
 
 const styles = StyleSheet.create({
   listen: { marginLeft: "auto", flexShrink: 1 },
+  closeTogether: { gap: 2 },
   hint: { textAlign: "center", paddingVertical: 40 },
-  grid: { gap: 4 },
-  row: { flexDirection: "row", gap: 4 },
 });
