@@ -16,6 +16,8 @@ const HALF_CAP_HEIGHT = 0.36;
 /** Inter has no ♯ or ♭, and a browser's own choice for them is a serif. */
 const FALLBACK = Platform.OS === "web" ? ", system-ui, sans-serif" : "";
 
+export const markTextSize = (dotRadius: number): number => Math.max(11, dotRadius * 0.78);
+
 /** Text centred on a point. */
 export function SvgLabel({ x, y, size, color, weight = "strong", children }: Props): ReactElement {
   return (

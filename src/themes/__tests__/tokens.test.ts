@@ -9,6 +9,16 @@ function luminance(hex) {
   return 0.2126 * r + 0.7152 * g + 0.0722 * b + 0.05;
 }
 
+function contrast(a, b) {
+  const ratio = luminance(a) / luminance(b);
+  return Math.max(ratio, 1 / ratio);
+}
+
+function paletteOf(scheme) {
+  useColorScheme.mockReturnValue(scheme);
+  return renderHook(usePalette).result.current;
+}
+
 const GROUNDS = ["page", "surface", "sheet", "control"];
 const TEXT_ON = {
   text: GROUNDS,
@@ -16,16 +26,23 @@ const TEXT_ON = {
   danger: GROUNDS,
   onMark: ["note", "root"],
   onSelected: ["selected"],
+  onCapo: ["capo"],
 };
 
 test.each(["light", "dark"])("all %s text has a contrast of 4.5 or more", (scheme) => {
-  useColorScheme.mockReturnValue(scheme);
-  const palette = renderHook(usePalette).result.current;
+  const palette = paletteOf(scheme);
   expect(palette.page).toBe(scheme === "dark" ? "#000000" : "#ffffff");
   for (const [ink, grounds] of Object.entries(TEXT_ON)) {
     for (const ground of grounds) {
-      const ratio = luminance(palette[ink]) / luminance(palette[ground]);
-      expect(Math.max(ratio, 1 / ratio)).toBeGreaterThanOrEqual(4.5);
+      expect(contrast(palette[ink], palette[ground])).toBeGreaterThanOrEqual(4.5);
     }
+  }
+});
+
+test.each(["light", "dark"])("the %s capo, and the shading behind it, stand out", (scheme) => {
+  const { capo, behindCapo, board, page } = paletteOf(scheme);
+  for (const ground of [board, page]) {
+    expect(contrast(capo, ground)).toBeGreaterThanOrEqual(3);
+    expect(contrast(behindCapo, ground)).toBeGreaterThanOrEqual(1.5);
   }
 });
