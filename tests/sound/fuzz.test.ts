@@ -3,21 +3,21 @@ import { test } from "node:test";
 import { mean, range, sumBy } from "es-toolkit";
 import { frequencyHz } from "@/lib/theory/pitch";
 import { SOUNDS } from "@/lib/instrument/sounds";
-import { samplesOf } from "../support/phone-engine/perform";
 import { bandPower, between, decibels, peak, powerDb, rms, spectrum } from "../support/signal";
-import { blip, peakDb, playWith, RATE } from "./support/effects";
+import { peakDb, playWith, RATE } from "./support/effects";
+import { blip, throughRack } from "./support/rack";
 
 const DRIVES = range(0, 101, 10);
 const fuzz = (fuzzDrive) => ({ fuzzOn: true, fuzzDrive });
-const sine = (hz, level) => samplesOf((s) => level * Math.sin(2 * Math.PI * hz * s));
+const sine = (hz, level) => (s) => level * Math.sin(2 * Math.PI * hz * s);
 const steadyPart = ({ left }) => spectrum(between(left, RATE, 0.2, 1.2), RATE);
 
 test("each step of drive adds harmonics, from a light crunch to a square wave", async (t) => {
   // A note that has rung for a while: a harder one is square before the slider ends.
-  const samples = sine(220, 0.05);
+  const wave = sine(220, 0.05);
   const harmonicsDb = [];
   for (const drive of DRIVES) {
-    const heard = steadyPart(await playWith({ seconds: 1.2, samples, effects: fuzz(drive) }));
+    const heard = steadyPart(await throughRack({ seconds: 1.2, wave, effects: fuzz(drive) }));
     harmonicsDb.push(powerDb(bandPower(heard, 330, RATE / 2) / bandPower(heard, 110, 330)));
   }
   t.diagnostic(harmonicsDb.map((db) => db.toFixed(1)).join(" "));
@@ -48,8 +48,8 @@ for (const sampleRate of [44100, 48000]) {
   test(`E5 at full drive aliases by -40 dB or less at ${sampleRate} Hz`, async (t) => {
     // The loudest pure E5, since a string's own partials lie off the harmonics too.
     const hz = frequencyHz(76);
-    const samples = sine(hz, 0.25);
-    const { left } = await playWith({ seconds: 1.2, sampleRate, samples, effects: fuzz(100) });
+    const wave = sine(hz, 0.25);
+    const { left } = await throughRack({ seconds: 1.2, sampleRate, wave, effects: fuzz(100) });
     const heard = spectrum(between(left, sampleRate, 0.2, 1.2), sampleRate);
     const harmonics = sumBy(range(1, 33), (n) => bandPower(heard, n * hz - 10, n * hz + 10));
     const aliasingDb = powerDb(bandPower(heard, 0, sampleRate / 2) / harmonics - 1);
@@ -69,16 +69,14 @@ test("full drive adds no delay", async (t) => {
 });
 
 test("full drive adds no hiss", async () => {
-  const heard = await playWith({ seconds: 1.5, samples: blip, effects: fuzz(100) });
+  const heard = await throughRack({ seconds: 1.5, wave: blip, effects: fuzz(100) });
   assert.ok(peakDb(heard, 0, 0.1) > -30);
   assert.ok(peakDb(heard, 0.5) < -120);
 });
 
 test("a lopsided wave leaves no DC, and the highs fall as a speaker's do", async () => {
-  const samples = samplesOf(
-    (s) => 0.1 * (Math.cos(2 * Math.PI * 200 * s) + Math.cos(2 * Math.PI * 400 * s)),
-  );
-  const heard = await playWith({ seconds: 1.2, samples, effects: fuzz(100) });
+  const wave = (s) => 0.1 * (Math.cos(2 * Math.PI * 200 * s) + Math.cos(2 * Math.PI * 400 * s));
+  const heard = await throughRack({ seconds: 1.2, wave, effects: fuzz(100) });
   assert.ok(Math.abs(mean([...between(heard.left, RATE, 0.2, 1.2)])) < 1e-4);
   // Unfiltered, a square wave falls by 6 dB over these two octaves.
   const octave = (lowHz) => bandPower(steadyPart(heard), lowHz, 2 * lowHz);

@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { sum } from "es-toolkit";
 import { AudioContext, GainNode } from "react-native-audio-api";
 import AudioParam from "react-native-audio-api/lib/commonjs/core/AudioParam";
 import { addon } from "../support/phone-engine/addon";
-import { ALL_ON, blip, playWith } from "./support/effects";
+import { ALL_ON, playWith } from "./support/effects";
 
 const AudioNode = Object.getPrototypeOf(GainNode);
 
@@ -73,13 +74,14 @@ for (const [name, stop] of [
       [0.5, { fuzzDrive: 1 }],
     ];
     let callsAtStop;
-    await playWith({ seconds: 4, samples: blip, effects: ALL_ON }, changes, (engine, at) =>
+    await playWith({ seconds: 4, effects: ALL_ON }, changes, (engine, at) =>
       at(0.5, async () => {
         stop(engine, t);
         await new Promise((resolve) => setImmediate(resolve));
         callsAtStop = countCalls();
       }),
     );
+    assert.ok(sum(callsAtStop) > 0);
     assert.deepEqual(countCalls(), callsAtStop);
   });
 }

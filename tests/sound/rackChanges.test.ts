@@ -2,33 +2,22 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "es-toolkit";
 import { EFFECT_LIMITS } from "@/lib/instrument/limits";
-import { samplesOf } from "../support/phone-engine/perform";
-import { between, decibels, difference, highPass, peak, rms } from "../support/signal";
-import { ALL_ON, blip, peakDb, playWith, RATE, ROOT, SILENT_DB } from "./support/effects";
+import { between, decibels, difference, rms } from "../support/signal";
+import { ALL_ON, clickDb, drag, peakDb, RATE, SILENT_DB } from "./support/effects";
+import { blip, lowChord, throughRack } from "./support/rack";
 
 const LOUD = { echoTimeMs: 120, echoFeedback: 60, echoMix: 100, reverbSize: 80, reverbMix: 100 };
 const ALL_OFF = { fuzzOn: false, echoOn: false, reverbOn: false };
 const toggleOf = (slider) => `${slider.match(/^[a-z]+/)[0]}On`;
 
-/** A chord with nothing above 250 Hz, soft enough for fuzz to leave the highs empty too. */
-const lowChord = samplesOf((s) => {
-  const partials = [110, 165, 220].map((hz) => Math.sin(2 * Math.PI * hz * s));
-  return (
-    0.01 *
-    Math.min(1, (s / 0.2) ** 2 * (3 - 2 * Math.min(1, s / 0.2))) *
-    partials.reduce((a, b) => a + b)
-  );
-});
-
 /** To the top and back in a second, as a finger drags it, and then in jumps. */
 function sweep(slider) {
   const { min, max } = EFFECT_LIMITS[slider];
-  const drag = range(121).map((i) => [
-    1 + i / 120,
-    Math.round(max - (max - min) * Math.abs(i / 60 - 1)),
-  ]);
-  const jumps = [max, min, max, min].map((value, i) => [2.3 + i * 0.31, value]);
-  return [...drag, ...jumps].map(([seconds, value]) => [seconds, { [slider]: value }]);
+  return [
+    ...drag(slider, [min, max], { start: 1, seconds: 0.5 }),
+    ...drag(slider, [max, min], { start: 1.5, seconds: 0.5 }),
+    ...[max, min, max, min].map((value, i) => [2.3 + i * 0.31, { [slider]: value }]),
+  ];
 }
 
 const flips = (toggle) =>
@@ -46,17 +35,44 @@ const MOVES = [
 for (const [name, toggle, changes] of MOVES) {
   test(`${name} under a ringing chord makes no click`, async (t) => {
     const effects = { ...LOUD, fuzzDrive: 0, [toggle]: true };
-    const { left } = await playWith({ seconds: 5.5, samples: lowChord, effects }, changes);
-    const clicks = between(highPass(left, RATE, 6000), RATE, 0.9, 5.5);
-    const clickDb = decibels(peak(clicks) / peak(left));
-    t.diagnostic(`${clickDb.toFixed(1)} dB`);
-    assert.ok(clickDb < -50);
+    const { left } = await throughRack({ seconds: 5.5, wave: lowChord, effects }, changes);
+    t.diagnostic(`${clickDb(left, 0.9).toFixed(1)} dB`);
+    assert.ok(clickDb(left, 0.9) < -53);
   });
 
   test(`${name} brings back no sound that had died`, async () => {
     const effects = { ...ALL_ON, ...LOUD, echoTimeMs: 50, echoFeedback: 10, reverbSize: 0 };
-    const heard = await playWith({ seconds: 7, samples: blip, effects }, changes);
-    assert.ok(peakDb(heard, 0.95) < SILENT_DB);
+    const wave = (s) => blip(s) + blip(s - 7);
+    const heard = await throughRack({ seconds: 7.3, wave, effects }, changes);
+    assert.ok(peakDb(heard, 0.1, 0.2) > -40, "there was a tail");
+    assert.ok(peakDb(heard, 0.95, 7) < SILENT_DB);
+    assert.ok(peakDb(heard, 7.1) > -40, "the next note has one too");
+  });
+}
+
+test("moving the echo's time, feedback and mix at once makes no click", async (t) => {
+  const changes = ["echoTimeMs", "echoFeedback", "echoMix"].flatMap(sweep);
+  const effects = { ...LOUD, echoOn: true };
+  const { left } = await throughRack({ seconds: 5.5, wave: lowChord, effects }, changes);
+  t.diagnostic(`${clickDb(left, 0.9).toFixed(1)} dB`);
+  assert.ok(clickDb(left, 0.9) < -53);
+});
+
+for (const [from, to] of [
+  [1000, 50],
+  [300, 1000],
+]) {
+  test(`no old repeat returns when the time goes from ${from} to ${to} ms around a switch-off`, async () => {
+    const effects = { ...LOUD, echoOn: true, echoTimeMs: from, echoFeedback: 90 };
+    for (const movedAt of [2.05, 2.35]) {
+      const heard = await throughRack({ seconds: 6, wave: blip, effects }, [
+        [movedAt, { echoTimeMs: to }],
+        [2.25, { echoOn: false }],
+        [2.45, { echoOn: true }],
+      ]);
+      assert.ok(peakDb(heard, 1.8, 2.1) > -40);
+      assert.ok(peakDb(heard, 2.35) < SILENT_DB);
+    }
   });
 }
 
@@ -67,7 +83,7 @@ for (const offSeconds of [0.15, 0.7, 1.6, 2.5]) {
       [2.05, ALL_OFF],
       [2.05 + offSeconds, ALL_ON],
     ];
-    const heard = await playWith({ seconds: 9, samples: blip, effects }, changes);
+    const heard = await throughRack({ seconds: 9, wave: blip, effects }, changes);
     assert.ok(peakDb(heard, 2, 2.05) > -40);
     assert.ok(peakDb(heard, 2.15) < SILENT_DB);
   });
@@ -89,9 +105,7 @@ for (const [name, during, secondsApart] of [
       return [3 + i * secondsApart, Object.fromEntries(values)];
     });
     const play = (effects, changes) =>
-      playWith({ seconds: 12, samples: blip, effects }, changes, (engine, at) =>
-        at(10, () => engine.noteOn(0, ROOT)),
-      );
+      throughRack({ seconds: 12, wave: (s) => blip(s - 10), effects }, changes);
     const moved = await play(ALL_ON, [[0.2, during], ...moves, [moves.at(-1)[0], last]]);
     const [heard, expected] = [moved, await play(last, [])].map(({ left }) =>
       between(left, RATE, 10, 12),

@@ -11,7 +11,8 @@ import {
   rms,
   spectrum,
 } from "../support/signal";
-import { blip, impulseResponse, peakDb, playWith, RATE, SILENT_DB } from "./support/effects";
+import { peakDb, RATE, SILENT_DB } from "./support/effects";
+import { blip, impulseResponse, throughRack } from "./support/rack";
 
 const SIZES = range(0, 101, 10);
 const THIRD_OCTAVES_HZ = range(-10, 5).map((step) => 1000 * 2 ** (step / 3));
@@ -89,7 +90,7 @@ for (const [name, size, changes] of [
   ],
 ]) {
   test(`${name} the room brings back no sound that had died`, async () => {
-    const heard = await playWith({ seconds: 4, samples: blip, effects: reverb(size) }, changes);
+    const heard = await throughRack({ seconds: 4, wave: blip, effects: reverb(size) }, changes);
     assert.ok(peakDb(heard, 0.1, 0.2) > -40);
     assert.ok(peakDb(heard, 0.8) < SILENT_DB);
   });

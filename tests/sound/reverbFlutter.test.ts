@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { mean, range, sumBy } from "es-toolkit";
 import { bandPower, between, spectrum } from "../support/signal";
-import { impulseResponse, RATE } from "./support/effects";
+import { RATE } from "./support/effects";
+import { impulseResponse } from "./support/rack";
 
 const BANDS_HZ = [500, 1000, 2000, 3000];
 const STEP_SECONDS = 0.002;

@@ -1,11 +1,10 @@
 import type { AudioNode } from "react-native-audio-api";
-import { EFFECT_LIMITS } from "@/lib/instrument/limits";
+import { LONGEST_DELAY_SECONDS } from "./delayLengths";
 import { FADE_SECONDS } from "./fader";
 
-/** The rack's longest delay holds two echo repeats. */
-const LONGEST_DELAY_SECONDS = (2 * EFFECT_LIMITS.echoTimeMs.max) / 1000;
-/** A fade, the longest delay, and room for the rack's pace. */
-export const DRAIN_SECONDS = FADE_SECONDS + LONGEST_DELAY_SECONDS + 0.14;
+/** A change can wait this long for the rack's pace, and for the echo's last dip. */
+const WAIT_SECONDS = 0.14;
+export const DRAIN_SECONDS = WAIT_SECONDS + FADE_SECONDS + LONGEST_DELAY_SECONDS;
 
 /**
  * A part of the graph that is connected only while it is needed. Disconnected it costs nothing,

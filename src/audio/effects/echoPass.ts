@@ -1,8 +1,7 @@
 import type { AudioNode, DelayNode } from "react-native-audio-api";
-import { EFFECT_LIMITS } from "@/lib/instrument/limits";
 import { Branch } from "./branch";
-import type { Span } from "./echoTiming";
-import { Fader, type Moment } from "./fader";
+import { longestEchoSeconds, type Span } from "./delayLengths";
+import { DIP_BOTTOM_SECONDS, Fader, type Moment } from "./fader";
 import { createDelay, onWholeFrame } from "./nodes";
 
 /** Makes the next repeat, or the next two, out of the ones before. */
@@ -18,7 +17,7 @@ export class EchoPass {
     target: AudioNode,
   ) {
     this.send = new Fader(target.context);
-    this.delay = createDelay(target.context, (span * EFFECT_LIMITS.echoTimeMs.max) / 1000);
+    this.delay = createDelay(target.context, longestEchoSeconds(span));
     this.branch = new Branch(this.delay, target);
     for (const source of sources) source.connect(this.send.node);
     this.send.node.connect(this.delay);
@@ -29,9 +28,11 @@ export class EchoPass {
     if (!this.branch.isConnected) return;
     if (echoSeconds !== this.echoSeconds) {
       const seconds = onWholeFrame(this.delay.context, this.span * echoSeconds);
-      this.delay.delayTime.setValueAtTime(seconds, moment.now);
+      // Without a dip, this pass has just been connected and is empty.
+      const wait = moment.dips ? DIP_BOTTOM_SECONDS : 0;
+      this.delay.delayTime.setValueAtTime(seconds, moment.now + wait);
       this.echoSeconds = echoSeconds;
     }
-    this.send.set(isNeeded ? level : 0, moment);
+    this.send.set(level, moment);
   }
 }

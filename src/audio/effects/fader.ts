@@ -1,5 +1,5 @@
 import type { BaseAudioContext, GainNode } from "react-native-audio-api";
-import { type Channels, createGain } from "./nodes";
+import { blockSeconds, type Channels, createGain } from "./nodes";
 
 /** When a change is made. */
 export interface Moment {
@@ -7,6 +7,8 @@ export interface Moment {
   now: number;
   /** Nothing has sounded yet, so there is nothing to fade. */
   isFirst: boolean;
+  /** Gains go to their level by way of a short silence. Earlier fades must have ended. */
+  dips?: boolean;
 }
 
 /** The audio thread may render on while a fade is on its way; starting it late would click. */
@@ -14,6 +16,9 @@ const LEAD_SECONDS = 0.01;
 const TIME_CONSTANT_SECONDS = 0.006;
 /** By then a fade is within -72 dB of its level. */
 export const FADE_SECONDS = LEAD_SECONDS + 0.05;
+const DIP_SLOPE_SECONDS = 0.01;
+/** From then on a dip is silent for one block. */
+export const DIP_BOTTOM_SECONDS = LEAD_SECONDS + DIP_SLOPE_SECONDS;
 
 /** A gain that starts silent and moves without a click. */
 export class Fader {
@@ -26,8 +31,10 @@ export class Fader {
   }
 
   /** Meant to be called on every update: an unchanged level costs nothing. */
-  set(level: number, { now, isFirst }: Moment): void {
-    if (level !== this.level) {
+  set(level: number, { now, isFirst, dips }: Moment): void {
+    if (dips) {
+      this.dip(level, now);
+    } else if (level !== this.level) {
       this.level = level;
       if (isFirst) return void this.node.gain.setValueAtTime(level, now);
       this.node.gain.setTargetAtTime(level, now + LEAD_SECONDS, TIME_CONSTANT_SECONDS);
@@ -37,5 +44,17 @@ export class Fader {
       this.node.gain.setValueAtTime(level, now + LEAD_SECONDS);
       this.landsAt = Infinity;
     }
+  }
+
+  /** Ramps are shorter than an approach that clicks as little, but must know where they start. */
+  private dip(level: number, now: number): void {
+    const { gain, context } = this.node;
+    const risesAt = now + DIP_BOTTOM_SECONDS + blockSeconds(context);
+    gain.setValueAtTime(this.level, now + LEAD_SECONDS);
+    gain.linearRampToValueAtTime(0, now + DIP_BOTTOM_SECONDS);
+    gain.linearRampToValueAtTime(0, risesAt);
+    gain.linearRampToValueAtTime(level, risesAt + DIP_SLOPE_SECONDS);
+    this.level = level;
+    this.landsAt = Infinity;
   }
 }

@@ -14,8 +14,11 @@ export const STEREO = { ...MONO, channelCount: 2 } as const;
 export const IN_LINE = { channelCount: 1, channelCountMode: "max" } as const;
 export type Channels = typeof MONO | typeof STEREO | typeof IN_LINE;
 
-const DELAY_MARGIN_SECONDS = 0.01;
+const BLOCK_FRAMES = 128;
 const CURVE_STEPS = 1024;
+
+/** Both engines render this much at a time. */
+export const blockSeconds = ({ sampleRate }: BaseAudioContext): number => BLOCK_FRAMES / sampleRate;
 
 export const createGain = (
   context: BaseAudioContext,
@@ -38,7 +41,8 @@ export function createDelay(
   const delay = new DelayNode(context, {
     ...channels,
     delayTime: onWholeFrame(context, longestSeconds),
-    maxDelayTime: longestSeconds + DELAY_MARGIN_SECONDS,
+    // Phones write a whole block ahead of the delay, into a buffer of just this length.
+    maxDelayTime: longestSeconds + 2 * blockSeconds(context),
   });
   // On web, `param` is the browser's own. Like a phone, it then reads the time once per block.
   const { param } = delay.delayTime as { param?: AudioParam };

@@ -1,4 +1,5 @@
 import { type AudioNode, GainNode } from "react-native-audio-api";
+import { REVERB_PATHS_MS } from "./delayLengths";
 import { alongSlider, type CreateEffect } from "./effect";
 import { Fader } from "./fader";
 import { createGain, STEREO } from "./nodes";
@@ -6,14 +7,6 @@ import { ReverbPath } from "./reverbPath";
 
 /** The time to fall by 60 dB. */
 const DECAY_SECONDS = { smallest: 0.4, largest: 3.5 };
-
-/**
- * Their sums cover the tail evenly, and the last two part left from right. The lengths and their
- * order were searched for a flat spectrum and a smooth decay; exact doubling would flutter.
- */
-const PATHS_MS = [
-  1.33, 0.78, 1.96, 3.98, 6.87, 25.09, 83.17, 110.74, 182.74, 346.89, 702.03, 1394.86, 51.1, 14.04,
-];
 
 /**
  * Each stage turns two signals (a, b) into -(a + late b) / 2 and (a - late b) / 2, which doubles
@@ -24,7 +17,7 @@ export const createReverb: CreateEffect = (context, source) => {
   const mix = new Fader(context, STEREO);
   let a: AudioNode = source.connect(send.node);
   let partsOfB = [a];
-  const paths = PATHS_MS.map((ms) => {
+  const paths = REVERB_PATHS_MS.map((ms) => {
     const path = new ReverbPath(partsOfB, ms / 1000);
     const next = a.connect(createGain(context, -0.5));
     path.output.connect(next);

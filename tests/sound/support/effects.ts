@@ -1,6 +1,7 @@
+import { range } from "es-toolkit";
 import { DEFAULT_EFFECTS } from "@/lib/instrument/effectSettings";
-import { perform, samplesOf } from "../../support/phone-engine/perform";
-import { between, decibels, peak } from "../../support/signal";
+import { perform } from "../../support/phone-engine/perform";
+import { between, decibels, highPass, peak, rms } from "../../support/signal";
 
 export const RATE = 48000;
 /** A sample's root, so that made-up waveforms play unshifted. */
@@ -8,15 +9,6 @@ export const ROOT = 42;
 export const SILENT_DB = -90;
 export const OPEN_E_MAJOR = [40, 47, 52, 56, 59, 64];
 export const ALL_ON = { fuzzOn: true, echoOn: true, reverbOn: true };
-
-/** The impulse comes after the voice has faded in. */
-export const IMPULSE = { seconds: 0.01, level: 0.25 };
-export const impulse = samplesOf((s) => (s === IMPULSE.seconds ? IMPULSE.level : 0));
-
-/** A tenth of a second of tone, which starts and ends smoothly. */
-export const blip = samplesOf((s) =>
-  s < 0.1 ? 0.25 * Math.sin(10 * Math.PI * s) ** 2 * Math.sin(2 * Math.PI * 440 * s) : 0,
-);
 
 export const strum = (engine, midis) =>
   midis.forEach((midi, string) => engine.noteOn(string, midi));
@@ -37,14 +29,24 @@ export function playWith(setup, changes = [], more = (_engine, _at) => {}) {
   });
 }
 
-/** What the effects add to an impulse, from the impulse on. */
-export async function impulseResponse(effects, seconds, sampleRate = RATE) {
-  const { left, right } = await playWith({ seconds, sampleRate, effects, samples: impulse });
-  return [left, right].map((side) => {
-    const response = between(side, sampleRate, IMPULSE.seconds, seconds).map(
-      (v) => v / IMPULSE.level,
-    );
-    response[0] -= 1;
-    return response;
-  });
+/** The changes of a finger that drags a slider, seen 120 times a second. */
+export const drag = (slider, [from, to], { start, seconds, step = 1 }) =>
+  range(seconds * 120 + 1).map((i) => [
+    start + i / 120,
+    { [slider]: Math.round((from + ((to - from) * i) / (seconds * 120)) / step) * step },
+  ]);
+
+/** The longest that the sound stays 30 dB below its own level. */
+export function longestGapMs(samples) {
+  const floor = rms(samples) * 10 ** (-30 / 20);
+  let [gap, longest] = [0, 0];
+  for (const sample of samples) {
+    gap = Math.abs(sample) > floor ? 0 : gap + 1;
+    longest = Math.max(longest, gap);
+  }
+  return (longest / RATE) * 1000;
 }
+
+/** The peak above 6 kHz, against the peak of a sound that has nothing there. */
+export const clickDb = (samples, from) =>
+  decibels(peak(between(highPass(samples, RATE, 6000), RATE, from, Infinity)) / peak(samples));
