@@ -1,32 +1,25 @@
 import type { AudioEngine } from "@/audio/types";
 import { type InstrumentSetup, openNote } from "@/lib/instrument/instrument";
-import { OPEN_STRING_MIDI } from "@/lib/instrument/limits";
 import { TAP_STRENGTH } from "@/lib/playing/playingRules";
-import { activeInstrument, useSaved } from "@/store/saved";
 import { handStringsTo } from "@/store/live";
 
-/** Root, fifth and octave. */
-const POWER_CHORD = [0, 7, 12];
+/** A3, E4 and A4: low enough for fuzz to growl, and high enough for a phone's speaker. */
+const POWER_CHORD = [57, 64, 69];
 const STRUM_GAP_SECONDS = 0.015;
+const HOLD_SECONDS = 0.12;
 
 /** The sounds that buttons make: Try and Test. */
 export class Previews {
   constructor(private readonly engine: AudioEngine) {}
 
-  /** On the active instrument's lowest open note, however many strings it has. */
+  /** A short stab, which leaves room for repeats and tails. */
   playPowerChord(): void {
     handStringsTo("player");
-    const instrument = activeInstrument(useSaved.getState());
-    const lowest = instrument.tuning.indexOf(Math.min(...instrument.tuning));
-    // Kept within the samples' range, which ends an octave above the highest open string.
-    const root = Math.min(openNote(instrument, lowest).midi, OPEN_STRING_MIDI.max);
     const now = this.engine.now();
-    POWER_CHORD.forEach((interval, i) =>
-      this.engine.noteOn(i, root + interval, {
-        strength: TAP_STRENGTH,
-        at: now + i * STRUM_GAP_SECONDS,
-      }),
-    );
+    POWER_CHORD.forEach((midi, i) => {
+      this.engine.noteOn(i, midi, { strength: TAP_STRENGTH, at: now + i * STRUM_GAP_SECONDS });
+      this.engine.noteOff(i, now + HOLD_SECONDS);
+    });
   }
 
   /** An open string of an instrument that need not be active, or saved. */
