@@ -8,7 +8,9 @@ import { EFFECT_LIMITS } from "@/lib/instrument/limits";
 import { updateEffects, useSaved } from "@/store/saved";
 import { RADIUS, usePalette } from "@/themes/tokens";
 
-const ECHO_TIME_STEP_MS = 10;
+/** The time has twice the steps to fit on the narrowest screen. */
+const TIME_SLIDER = { steps: [10, 25, 50], flex: 1.7 };
+const PERCENT_SLIDER = { steps: [1, 5, 10], flex: 1 };
 
 function AmountSlider({ amount, idle }: { amount: EffectAmount; idle: boolean }): ReactElement {
   const value = useSaved((state) => state.session.effects[amount]);
@@ -19,7 +21,7 @@ function AmountSlider({ amount, idle }: { amount: EffectAmount; idle: boolean })
       value={value}
       valueText={t(`effects.${amount}.value`, { value })}
       limits={EFFECT_LIMITS[amount]}
-      step={amount === "echoTimeMs" ? ECHO_TIME_STEP_MS : 1}
+      {...(amount === "echoTimeMs" ? TIME_SLIDER : PERCENT_SLIDER)}
       idle={idle}
       onChange={(next) => updateEffects({ [amount]: next })}
     />
@@ -54,7 +56,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 20,
+    gap: 12,
     paddingHorizontal: 14,
     paddingVertical: 8,
     borderRadius: RADIUS.medium,
