@@ -1,4 +1,4 @@
-import { attempt, isEqual, isPlainObject, mapValues, uniqBy } from "es-toolkit";
+import { isEqual, isPlainObject } from "es-toolkit";
 import type { Instrument } from "@/lib/instrument/instrument";
 import {
   DEFAULT_SESSION,
@@ -6,66 +6,70 @@ import {
   sessionSchema,
   storedInstrumentSchema,
 } from "@/lib/instrument/schemas";
+import { parseJson, repairObject, splitEntries } from "./damagedJson";
+import type { Notice } from "./notices";
 
 export interface Parsed<T> {
   value: T;
-  /** Some of the text did not make it into the value. */
-  damaged: boolean;
+  /** Of a damaged text, at least all that may not have made it into the value. */
+  unread?: string;
 }
 
 export interface StoredFormat<T> {
   key: string;
+  /** What a missing key means. */
+  empty: T;
+  unreadable: Notice;
   parse(text: string): Parsed<T>;
-  /** Joins what a late read found with what the player has done meanwhile. */
-  merge(stored: T, current: T): T;
 }
 
-const parseJson = (text: string): unknown => attempt(() => JSON.parse(text))[1];
+/** A longer list is not kept twice, which could fill the storage. */
+const LONGEST_WHOLE_COPY = 100_000;
 
-/** The entries that end before the cut. */
-function parseCutOffList(text: string): unknown[] {
-  for (let end = text.lastIndexOf("}"); end > 0; end = text.lastIndexOf("}", end - 1)) {
-    const list = parseJson(`${text.slice(0, end + 1)}]`);
-    if (Array.isArray(list)) return list;
-  }
-  return [];
+/** No instrument fits in less. Junk can come in very many pieces, and each failed parse is slow. */
+const SHORTEST_ENTRY = 80;
+
+function readEntry(entry: string): { instrument?: Instrument; intact?: boolean } {
+  if (entry.length < SHORTEST_ENTRY) return {};
+  const json = parseJson(entry);
+  const instrument = storedInstrumentSchema.safeParse(json ?? repairObject(entry)).data;
+  return { instrument, intact: json !== null };
 }
-
-const distinct = (instruments: Instrument[]): Instrument[] => uniqBy(instruments, ({ id }) => id);
 
 export const INSTRUMENTS_FORMAT: StoredFormat<Instrument[]> = {
   key: "configurable-guitar:v1:instruments",
+  empty: [],
+  unreadable: "instrumentsUnreadable",
   parse(text) {
     const json = parseJson(text);
-    const entries: unknown[] = Array.isArray(json) ? json : parseCutOffList(text);
-    const value = distinct(
-      entries.flatMap((entry) => storedInstrumentSchema.safeParse(entry).data ?? []),
-    );
-    return { value, damaged: entries !== json || value.length < entries.length };
+    const isList = Array.isArray(json);
+    const entries = isList ? json.map((entry) => JSON.stringify(entry)) : splitEntries(text);
+    const byId = new Map<string, Instrument>();
+    const unread: string[] = [];
+    for (const entry of entries) {
+      const { instrument, intact } = readEntry(entry);
+      const loads = instrument && !byId.has(instrument.id);
+      if (loads) byId.set(instrument.id, instrument);
+      if (!loads || !intact) unread.push(entry);
+    }
+    const value = [...byId.values()];
+    if (isList && unread.length === 0) return { value };
+    return { value, unread: text.length > LONGEST_WHOLE_COPY ? unread.join("") : text };
   },
-  merge: (stored, current) => distinct([...stored, ...current]),
 };
-
-/** Each field of `current` that differs from its default, and otherwise that of `stored`. */
-function keepChanges<T extends object>(stored: T, current: T, defaults: T): T {
-  return mapValues(current, (value, key) =>
-    isEqual(value, defaults[key]) ? stored[key] : value,
-  ) as T;
-}
 
 export const SESSION_FORMAT: StoredFormat<Session> = {
   key: "configurable-guitar:v1:session",
+  empty: DEFAULT_SESSION,
+  unreadable: "sessionUnreadable",
   parse(text) {
-    const json = parseJson(text);
-    if (!isPlainObject(json)) return { value: DEFAULT_SESSION, damaged: true };
+    const intact = parseJson(text);
+    const json = intact ?? repairObject(text);
+    if (!isPlainObject(json)) return { value: DEFAULT_SESSION, unread: text };
     const value = sessionSchema.parse(json);
     const reset = Object.entries(value).some(
       ([key, field]) => key in json && !isEqual(json[key], field),
     );
-    return { value, damaged: reset };
+    return intact && !reset ? { value } : { value, unread: text };
   },
-  merge: (stored, current) => ({
-    ...keepChanges(stored, current, DEFAULT_SESSION),
-    effects: keepChanges(stored.effects, current.effects, DEFAULT_SESSION.effects),
-  }),
 };

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit";
 import { create } from "zustand";
 
 export type Notice =
@@ -14,7 +15,9 @@ export const useNotices = create<{ notices: Notice[] }>(() => ({ notices: [] }))
 
 export function showNotice(notice: Notice): void {
   const { notices } = useNotices.getState();
-  if (!notices.includes(notice)) useNotices.setState({ notices: [...notices, notice] });
+  // The player must learn of a failed save before closing the app.
+  const queue = notice === "writeFailed" ? [notice, ...notices] : [...notices, notice];
+  useNotices.setState({ notices: uniq(queue) });
 }
 
 export function dismissNotice(): void {

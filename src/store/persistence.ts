@@ -1,63 +1,78 @@
 import { throttle } from "es-toolkit";
+import type { Session, Settings } from "@/lib/instrument/schemas";
+import { adoptInstruments, adoptSettings, keepStandIn } from "./adopt";
+import { type ChangeListener, changeListeners } from "./changes";
 import { INSTRUMENTS_FORMAT, SESSION_FORMAT } from "./formats";
 import { useLive } from "./live";
-import { showNotice } from "./notices";
-import { useSaved } from "./saved";
+import { activeInstrument, useSaved } from "./saved";
 import { StoredValue } from "./storedValue";
 
-/** Notes and slider drags change the session many times a second. */
-const WRITE_INTERVAL_MS = 500;
+const NOTE_WRITE_INTERVAL_MS = 500;
 
 export interface Persistence {
-  /** Writes what is pending. */
-  flush(): Promise<void>;
+  /** Writes what is unsaved, and picks up the instruments that another tab has stored. */
+  sync(): void;
   stop(): void;
 }
 
-/** Reads the saved state, and from then on writes its changes through. */
-export function startPersistence(): Persistence {
-  // Instruments first, so that the stored session never names one that is not stored yet.
-  const values = [
-    new StoredValue(INSTRUMENTS_FORMAT, {
-      get: () => useSaved.getState().instruments,
-      set: (instruments) => useSaved.setState({ instruments }),
-      onUnreadable: () => showNotice("instrumentsUnreadable"),
-    }),
-    new StoredValue(SESSION_FORMAT, {
-      get: () => ({ ...useSaved.getState().session, lastNote: useLive.getState().lastNote }),
-      set({ lastNote, ...session }) {
-        useLive.setState({ lastNote });
-        useSaved.setState({ session });
-      },
-      onUnreadable: () => showNotice("sessionUnreadable"),
-    }),
-  ];
+function withSettings(session: Session, settings: Settings): Session {
+  const sameNeck = settings.activeInstrumentId === session.activeInstrumentId;
+  return { ...settings, lastNote: sameNeck ? session.lastNote : null };
+}
 
-  let queue = Promise.all(values.map((value) => value.load())).then(() =>
+/** Reads the saved state, and from then on writes the player's changes through. */
+export function startPersistence(): Persistence {
+  let { lastNote } = useLive.getState();
+  let played = false;
+  let sessionTaken = false;
+
+  const instruments = new StoredValue(INSTRUMENTS_FORMAT, (stored, changedIds) => {
+    if (played) keepStandIn();
+    adoptInstruments(stored, changedIds);
+  });
+  const session = new StoredValue(SESSION_FORMAT, ({ lastNote: storedNote, ...settings }) => {
+    // Never in mid-play, and only once: what a later read finds is another tab's.
+    if (played || sessionTaken) return;
+    sessionTaken = true;
+    lastNote = storedNote;
+    useLive.setState({ lastNote });
+    adoptSettings(settings);
+  });
+  const values = [instruments, session];
+
+  const listener: ChangeListener = {
+    instruments(change) {
+      instruments.add(change);
+      values.forEach((value) => value.save());
+    },
+    settings({ subject, apply }) {
+      session.add({ subject, apply: (stored) => withSettings(stored, apply(stored)) });
+      values.forEach((value) => value.save());
+    },
+  };
+  changeListeners.add(listener);
+
+  const saveNoteSoon = throttle(() => session.sync(), NOTE_WRITE_INTERVAL_MS);
+  const unsubscribe = useLive.subscribe((live) => {
+    if (live.lastNote === lastNote) return;
+    lastNote = live.lastNote;
+    played ||= lastNote !== null;
+    // A note's string and fret belong to the instrument that played it.
+    const note = { lastNote, activeInstrumentId: activeInstrument(useSaved.getState()).id };
+    session.add({ subject: "lastNote", apply: (stored) => ({ ...stored, ...note }) });
+    saveNoteSoon();
+  });
+
+  void Promise.all(values.map((value) => value.load())).then(() =>
     useSaved.setState({ loaded: true }),
   );
-  let failing = false;
 
-  async function saveAll(alwaysTell: boolean): Promise<void> {
-    let failed = false;
-    for (const value of values) await value.save().catch(() => (failed = true));
-    // Not again for every note while storage stays full.
-    if (failed && (alwaysTell || !failing)) showNotice("writeFailed");
-    failing = failed;
-  }
-
-  const enqueueSave = (alwaysTell = false): Promise<void> =>
-    (queue = queue.then(() => saveAll(alwaysTell)));
-  const saveSoon = throttle(() => void enqueueSave(), WRITE_INTERVAL_MS);
-
-  const unsubscribes = [
-    useSaved.subscribe(({ session }, previous) => {
-      if (!previous.loaded) void enqueueSave();
-      else if (session.effects !== previous.session.effects) saveSoon();
-      else void enqueueSave(true);
-    }),
-    useLive.subscribe(({ lastNote }, previous) => lastNote !== previous.lastNote && saveSoon()),
-  ];
-
-  return { flush: () => enqueueSave(), stop: () => unsubscribes.forEach((stop) => stop()) };
+  return {
+    sync: () => values.forEach((value) => value.sync()),
+    stop() {
+      changeListeners.delete(listener);
+      unsubscribe();
+      values.forEach((value) => value.stop());
+    },
+  };
 }

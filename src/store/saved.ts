@@ -3,14 +3,15 @@ import { useMemo } from "react";
 import { create } from "zustand";
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Instrument, InstrumentSetup } from "@/lib/instrument/instrument";
-import { freeCopyName } from "@/lib/instrument/names";
+import { freeCopyName, isNameTaken } from "@/lib/instrument/names";
 import { findOverlay, type Overlay } from "@/lib/theory/overlay";
 import { PRESETS, STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { DEFAULT_SESSION, type Settings } from "@/lib/instrument/schemas";
+import { type Change, changeListeners } from "./changes";
 import { useLive } from "./live";
 
 export interface SavedState {
-  /** False until the first read has ended. */
+  /** False until the first read has ended, or has taken too long. */
   loaded: boolean;
   /** The player's own; presets are never stored. */
   instruments: Instrument[];
@@ -41,12 +42,28 @@ export function useOverlay(): Overlay | null {
   return useMemo(() => findOverlay(mode, root, typeId), [mode, root, typeId]);
 }
 
+function changeSettings(change: Change<Settings>): void {
+  useSaved.setState(({ session }) => ({ session: change.apply(session) }));
+  for (const listener of changeListeners) listener.settings(change);
+}
+
+function changeInstruments(change: Change<Instrument[]>): void {
+  useSaved.setState(({ instruments }) => ({ instruments: change.apply(instruments) }));
+  for (const listener of changeListeners) listener.instruments(change);
+}
+
 export function updateSession(changes: Partial<Settings>): void {
-  useSaved.setState(({ session }) => ({ session: { ...session, ...changes } }));
+  changeSettings({
+    subject: Object.keys(changes).join(),
+    apply: (settings) => ({ ...settings, ...changes }),
+  });
 }
 
 export function updateEffects(changes: Partial<EffectSettings>): void {
-  updateSession({ effects: { ...useSaved.getState().session.effects, ...changes } });
+  changeSettings({
+    subject: Object.keys(changes).join(),
+    apply: (settings) => ({ ...settings, effects: { ...settings.effects, ...changes } }),
+  });
 }
 
 /** The last note goes too: its string and fret mean nothing on another neck. */
@@ -55,12 +72,12 @@ export function selectInstrument(id: string): void {
   updateSession({ activeInstrumentId: id });
 }
 
+const namesBesides = (list: Instrument[], id?: string): string[] =>
+  list.filter((instrument) => instrument.id !== id).map(({ name }) => name);
+
 /** The names that the instrument with this id may not take. */
 export const takenNames = (id?: string): string[] =>
-  useSaved
-    .getState()
-    .instruments.filter((instrument) => instrument.id !== id)
-    .map(({ name }) => name);
+  namesBesides(useSaved.getState().instruments, id);
 
 /** A version 4 UUID. Browsers offer `randomUUID` only over https, and an id needs no secrecy. */
 export const newInstrumentId = (): string =>
@@ -68,17 +85,23 @@ export const newInstrumentId = (): string =>
     (digit === "x" ? randomInt(16) : randomInt(8, 12)).toString(16),
   );
 
-/** Adds the instrument, or replaces the one with this id. */
+/** Adds the instrument, or replaces the one with its id. */
+export const withInstrument = (list: Instrument[], instrument: Instrument): Instrument[] =>
+  list.some(({ id }) => id === instrument.id)
+    ? list.map((old) => (old.id === instrument.id ? instrument : old))
+    : [...list, instrument];
+
 export function saveInstrument(id: string, setup: InstrumentSetup): void {
-  const { instruments } = useSaved.getState();
-  const existing = instruments.find((instrument) => instrument.id === id);
   const updatedAt = new Date().toISOString();
-  const createdAt = existing?.createdAt ?? updatedAt;
-  const saved = { ...setup, id, builtIn: false, createdAt, updatedAt };
-  useSaved.setState({
-    instruments: existing
-      ? instruments.map((instrument) => (instrument === existing ? saved : instrument))
-      : [...instruments, saved],
+  const createdAt = findInstrument(useSaved.getState(), id)?.createdAt ?? updatedAt;
+  changeInstruments({
+    subject: id,
+    apply(list) {
+      // The stored list may hold names that the editor could not see.
+      const taken = namesBesides(list, id);
+      const name = isNameTaken(setup.name, taken) ? freeCopyName(setup.name, taken) : setup.name;
+      return withInstrument(list, { ...setup, name, id, builtIn: false, createdAt, updatedAt });
+    },
   });
 }
 
@@ -90,7 +113,6 @@ export function duplicateInstrument(instrument: Instrument): void {
 }
 
 export function deleteInstrument(id: string): void {
-  const { instruments, session } = useSaved.getState();
-  if (session.activeInstrumentId === id) selectInstrument(STANDARD_GUITAR.id);
-  useSaved.setState({ instruments: instruments.filter((instrument) => instrument.id !== id) });
+  if (useSaved.getState().session.activeInstrumentId === id) selectInstrument(STANDARD_GUITAR.id);
+  changeInstruments({ subject: id, apply: (list) => list.filter((old) => old.id !== id) });
 }

@@ -1,55 +1,140 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { isEqual } from "es-toolkit";
-import type { StoredFormat } from "./formats";
+import type { Change } from "./changes";
+import type { Parsed, StoredFormat } from "./formats";
+import { type Notice, showNotice } from "./notices";
 
-interface Binding<T> {
-  get(): T;
-  set(value: T): void;
-  onUnreadable(): void;
+/** How long storage may take to answer, and how often a read is tried again. */
+const PATIENCE_MS = 2000;
+
+interface Contents<T> extends Parsed<T> {
+  text: string | null;
 }
 
-/** Keeps one storage key in step with a value in memory, and never overwrites what it has not read. */
+/**
+ * One storage key. Every write applies the unsaved changes to what a read has just found, so
+ * nothing is overwritten unseen, whether another tab stored it or an earlier read missed it.
+ */
 export class StoredValue<T> {
-  private hasRead = false;
-  /** Text that could not be read whole, until it has been copied aside. */
-  private damagedText?: string;
-  private written?: T;
+  private readonly unsaved = new Map<string, Change<T>>();
+  /** Spares parsing the same text again. */
+  private known?: Contents<T>;
+  /** Reads may overlap, since one may never answer. The first to answer ends the round. */
+  private round = 0;
+  private writing = false;
+  private stopped = false;
+  private watch?: ReturnType<typeof setTimeout>;
+  private endLoading?: () => void;
+  /** A failure is not told again for every note and retry. */
+  private failureIsNews = false;
 
+  /** `onRead` gets what storage holds now, with the changes to these subjects applied. */
   constructor(
     private readonly format: StoredFormat<T>,
-    private readonly binding: Binding<T>,
+    private readonly onRead: (value: T, changed: string[]) => void,
   ) {}
 
-  async load(): Promise<void> {
-    this.written = this.binding.get();
-    await this.read().catch(this.binding.onUnreadable);
+  /** Resolves once the first read has answered, failed or taken too long. */
+  load(): Promise<void> {
+    return new Promise((resolve) => {
+      this.endLoading = () => {
+        this.endLoading = undefined;
+        resolve();
+      };
+      this.sync();
+    });
   }
 
-  /** Writes the value if it changed. Rejects if that fails; the next call then tries again. */
-  async save(): Promise<void> {
-    if (isEqual(this.binding.get(), this.written)) return;
-    if (!this.hasRead) await this.read();
-    if (this.damagedText !== undefined) {
-      const asideKey = `${this.format.key}:unreadable:${new Date().toISOString()}`;
-      await AsyncStorage.setItem(asideKey, this.damagedText);
-      this.damagedText = undefined;
+  /** Keeps the change until it has been written. */
+  add(change: Change<T>): void {
+    this.unsaved.delete(change.subject);
+    this.unsaved.set(change.subject, change);
+  }
+
+  /** Writes what is unsaved, and says so if that fails. */
+  save(): void {
+    this.failureIsNews = true;
+    if (this.unsaved.size > 0) this.sync();
+  }
+
+  /** Reads, and then writes what is unsaved. The read is repeated until one succeeds. */
+  sync(): void {
+    if (this.stopped) return;
+    this.watch ??= setTimeout(() => {
+      this.watch = undefined;
+      this.tellTrouble("storageSlow");
+      this.sync();
+    }, PATIENCE_MS);
+    if (this.writing) return;
+    const { round } = this;
+    AsyncStorage.getItem(this.format.key).then(
+      (text) => {
+        if (round === this.round) void this.update(this.parse(text));
+      },
+      () => {
+        if (round === this.round) this.tellTrouble(this.format.unreadable);
+      },
+    );
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.round++;
+    clearTimeout(this.watch);
+  }
+
+  private tellTrouble(whileLoading: Notice): void {
+    if (this.endLoading) showNotice(whileLoading);
+    else if (this.unsaved.size > 0 && this.failureIsNews) showNotice("writeFailed");
+    this.failureIsNews = false;
+    this.endLoading?.();
+  }
+
+  private parse(text: string | null): Contents<T> {
+    if (this.known?.text === text) return this.known;
+    const parsed = text === null ? { value: this.format.empty } : this.format.parse(text);
+    if (parsed.unread !== undefined) showNotice(this.format.unreadable);
+    return (this.known = { ...parsed, text });
+  }
+
+  private async update(found: Contents<T>): Promise<void> {
+    const changes = new Set(this.unsaved.values());
+    const value = [...changes].reduce((old, change) => change.apply(old), found.value);
+    this.onRead(value, [...this.unsaved.keys()]);
+    this.failureIsNews ||= !!this.endLoading;
+    this.endLoading?.();
+    this.round++;
+
+    if (changes.size > 0 || found.unread !== undefined) {
+      this.writing = true;
+      try {
+        await this.write(value, found);
+        for (const [subject, change] of this.unsaved) {
+          if (changes.has(change)) this.unsaved.delete(subject);
+        }
+        this.failureIsNews = true;
+      } catch {
+        this.tellTrouble("writeFailed");
+      }
+      this.writing = false;
     }
-    const value = this.binding.get();
-    await AsyncStorage.setItem(this.format.key, JSON.stringify(value));
-    this.written = value;
+    clearTimeout(this.watch);
+    this.watch = undefined;
+    if ([...this.unsaved.values()].some((change) => !changes.has(change))) this.sync();
   }
 
-  private async read(): Promise<void> {
-    const text = await AsyncStorage.getItem(this.format.key);
-    this.hasRead = true;
-    if (text === null) return;
-    const { value, damaged } = this.format.parse(text);
-    const current = this.binding.get();
-    const merged = this.format.merge(value, current);
-    if (isEqual(current, this.written)) this.written = damaged ? undefined : merged;
-    this.binding.set(merged);
-    if (!damaged) return;
-    this.damagedText = text;
-    this.binding.onUnreadable();
+  private async write(value: T, found: Contents<T>): Promise<void> {
+    const { key } = this.format;
+    const text = JSON.stringify(value);
+    await AsyncStorage.setItem(key, text);
+    // Set aside second, into the room that the first write has freed.
+    if (found.unread) {
+      try {
+        await AsyncStorage.setItem(`${key}:unreadable:${new Date().toISOString()}`, found.unread);
+      } catch (error) {
+        await AsyncStorage.setItem(key, found.text!);
+        throw error;
+      }
+    }
+    this.known = { text, value };
   }
 }

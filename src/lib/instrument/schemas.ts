@@ -47,11 +47,14 @@ export const setupSchema = (takenNames: string[]) =>
       z.refine(({ tuning, stringCount }) => tuning.length === stringCount),
     );
 
+const dateSchema = z.catch(z.iso.datetime({ offset: true }), new Date(0).toISOString());
+
+/** A fault in what the player never sees, such as a date, does not cost the instrument. */
 export const storedInstrumentSchema = z.safeExtend(setupSchema([]), {
   id: z.string().check(z.refine((id) => id !== "" && !PRESETS.some((preset) => preset.id === id))),
-  builtIn: z.literal(false),
-  createdAt: z.iso.datetime({ offset: true }),
-  updatedAt: z.iso.datetime({ offset: true }),
+  builtIn: z.catch(z.literal(false), false),
+  createdAt: dateSchema,
+  updatedAt: dateSchema,
 });
 
 /** Never fails: a bad field takes its default, and leaves the others as they are. */

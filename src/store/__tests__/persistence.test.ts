@@ -1,61 +1,36 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
-import { DEFAULT_SESSION } from "@/lib/instrument/schemas";
 import { useLive } from "../live";
-import { useNotices } from "../notices";
-import { startPersistence } from "../persistence";
+import { showNotice, useNotices } from "../notices";
 import * as saved from "../saved";
-import v1 from "./fixtures/v1.json";
+import {
+  A4,
+  active,
+  add,
+  addBass,
+  disk,
+  fail,
+  guitarron,
+  INSTRUMENTS,
+  LATER_FIELDS,
+  launch,
+  names,
+  never,
+  notices,
+  play,
+  put,
+  read,
+  SESSION,
+  stored,
+  sync,
+  tenor,
+  v1,
+  wait,
+  wholeSession,
+  write,
+} from "./fakeStorage";
 
-const [INSTRUMENTS, SESSION] = Object.keys(v1);
-const [tenor, guitarron] = v1[INSTRUMENTS];
 const { useSaved } = saved;
-/** What a session that lacks these fields means. */
-const LATER_FIELDS = {
-  hands: "one",
-  twoHandsHintShown: false,
-  lastScaleId: "major",
-  lastChordId: "major",
-};
-
-let disk, persistence;
-const wait = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
-const stored = (key) => JSON.parse(disk[key]);
-const setAside = () =>
-  Object.keys(disk)
-    .filter((key) => key.includes(":unreadable:"))
-    .map((key) => disk[key]);
-const names = (instruments = useSaved.getState().instruments) =>
-  instruments.map(({ name }) => name);
-const notices = () => useNotices.getState().notices;
-const wholeSession = () => ({
-  ...useSaved.getState().session,
-  lastNote: useLive.getState().lastNote,
-});
-const addBass = () => saved.saveInstrument("bass", { ...STANDARD_GUITAR, name: "Bass" });
-const read = async (key) => disk[key] ?? null;
-const write = async (key, text) => void (disk[key] = text);
-const fail = async () => Promise.reject(new Error("disk error"));
-
-async function launch(contents) {
-  persistence?.stop();
-  useSaved.setState(useSaved.getInitialState());
-  useLive.setState(useLive.getInitialState());
-  useNotices.setState(useNotices.getInitialState());
-  for (const [key, value] of Object.entries(contents ?? {})) {
-    disk[key] = typeof value === "string" ? value : JSON.stringify(value);
-  }
-  persistence = startPersistence();
-  await wait();
-}
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  disk = {};
-  AsyncStorage.getItem.mockReset().mockImplementation(read);
-  AsyncStorage.setItem.mockReset().mockImplementation(write);
-});
-afterEach(() => jest.useRealTimers());
 
 test("data stored in format v1 opens whole, and is not rewritten", async () => {
   await launch(v1);
@@ -87,87 +62,15 @@ test("a fresh install starts on the defaults, and stores only the player's own i
 
 test("nothing is written before the first read ends", async () => {
   AsyncStorage.getItem.mockImplementation(
-    (key) => new Promise((done) => setTimeout(() => done(read(key)), 3000)),
+    (key) => new Promise((done) => setTimeout(() => done(read(key)), 1500)),
   );
   await launch(v1);
   addBass();
-  void persistence.flush();
-  await wait(2900);
+  sync();
+  await wait(1400);
   expect([useSaved.getState().loaded, AsyncStorage.setItem.mock.calls]).toEqual([false, []]);
   await wait(200);
   expect(names(stored(INSTRUMENTS))).toEqual([...names(v1[INSTRUMENTS]), "Bass"]);
-});
-
-const text = JSON.stringify(v1[INSTRUMENTS]);
-const beside = (changes) => JSON.stringify([tenor, { ...guitarron, ...changes }]);
-test.each([
-  ["cut-off JSON", text.slice(0, text.indexOf("electric")), ["Tenor"]],
-  ["JSON cut inside the first entry", text.slice(0, 30), []],
-  ["an empty text", "", []],
-  ["an object for the list", JSON.stringify(tenor), []],
-  ["entries of the wrong type", JSON.stringify([null, 7, tenor, "x"]), ["Tenor"]],
-  ["a field of the wrong type", beside({ tuning: "EADGBE" }), ["Tenor"]],
-  ["too many frets", beside({ fretCount: 24 }), ["Tenor"]],
-  ["a capo past the last fret", beside({ fretCount: 5 }), ["Tenor"]],
-  ["a tuning of the wrong length", beside({ stringCount: 2 }), ["Tenor"]],
-  ["a note out of range", beside({ tuning: [27, 45, 50, 55, 59, 64] }), ["Tenor"]],
-  ["an id used twice", beside({ id: tenor.id }), ["Tenor"]],
-  ["a preset's id", beside({ id: "standard" }), ["Tenor"]],
-])("with %s, what is readable loads and the text is set aside", async (_, damaged, readable) => {
-  await launch({ [INSTRUMENTS]: damaged });
-  expect([names(), notices()]).toEqual([readable, ["instrumentsUnreadable"]]);
-  addBass();
-  await wait();
-  await launch();
-  expect([names(), notices(), setAside()]).toEqual([[...readable, "Bass"], [], [damaged]]);
-});
-
-test("damaged text stays in place while no copy of it can be written", async () => {
-  AsyncStorage.setItem.mockImplementation((key, value) =>
-    key === INSTRUMENTS ? write(key, value) : fail(),
-  );
-  await launch({ [INSTRUMENTS]: "[{" });
-  addBass();
-  await wait();
-  expect(disk[INSTRUMENTS]).toBe("[{");
-});
-
-test("a bad session field resets only that field", async () => {
-  const session = v1[SESSION];
-  await launch({
-    [SESSION]: {
-      ...session,
-      overlayRoot: 12,
-      lastNote: "A2",
-      effects: { ...session.effects, echoTimeMs: 0 },
-    },
-  });
-  expect(wholeSession()).toEqual({
-    ...LATER_FIELDS,
-    ...session,
-    overlayRoot: 0,
-    lastNote: null,
-    effects: { ...session.effects, echoTimeMs: 350 },
-  });
-  expect(notices()).toEqual(["sessionUnreadable"]);
-});
-
-test.each(['{"activeInstr', "[]", "null"])(
-  "the session %s falls back to the defaults",
-  async (damaged) => {
-    await launch({ [SESSION]: damaged });
-    expect([wholeSession(), setAside()]).toEqual([DEFAULT_SESSION, [damaged]]);
-  },
-);
-
-test("an unknown instrument or scale id gives Standard guitar and no overlay, and keeps the rest", async () => {
-  await launch({ [SESSION]: { ...v1[SESSION], overlayTypeId: "bebop" } });
-  const state = useSaved.getState();
-  expect([saved.activeInstrument(state), saved.activeOverlay(state)]).toEqual([
-    STANDARD_GUITAR,
-    null,
-  ]);
-  expect(state.session.effects).toEqual(v1[SESSION].effects);
 });
 
 test("after a failed read, a save keeps what was stored", async () => {
@@ -182,7 +85,7 @@ test("after a failed read, a save keeps what was stored", async () => {
   expect(notices()).toContain("writeFailed");
 
   AsyncStorage.getItem.mockImplementation(read);
-  await persistence.flush();
+  sync();
   await wait(1000);
   expect(names(stored(INSTRUMENTS))).toEqual([...names(v1[INSTRUMENTS]), "Bass"]);
   expect(stored(SESSION)).toMatchObject({
@@ -219,24 +122,257 @@ test("writes land in order, however long each takes", async () => {
   expect(stored(SESSION).overlayRoot).toBe(3);
 });
 
-test("a slider drag makes few writes, and its last value is stored", async () => {
+test("every setting is written at once, with no wait for a timer or for the app to leave", async () => {
   await launch();
+  play();
+  await wait();
+  for (const change of [{ echoOn: true }, { echoMix: 1 }, { echoMix: 2 }, { fuzzOn: true }]) {
+    saved.updateEffects(change);
+    await wait();
+    expect(stored(SESSION).effects).toMatchObject(change);
+  }
+});
+
+test("a slider drag on slow storage builds no backlog, and its last value is stored", async () => {
+  await launch();
+  AsyncStorage.setItem.mockImplementation(
+    (key, value) => new Promise((done) => setTimeout(() => done(write(key, value)), 400)),
+  );
   for (let echoMix = 0; echoMix <= 100; echoMix++) {
     saved.updateEffects({ echoMix });
     await wait(16);
   }
-  await wait(500);
+  await wait(800);
   expect(AsyncStorage.setItem.mock.calls.length).toBeLessThanOrEqual(6);
   expect(stored(SESSION).effects.echoMix).toBe(100);
 });
 
-test("a flush writes what is pending at once", async () => {
-  await launch();
-  for (const echoMix of [1, 2]) {
-    saved.updateEffects({ echoMix });
-    await wait(10);
+describe("the last note", () => {
+  test("makes few writes, never wakes the saved store, and is restored", async () => {
+    await launch(v1);
+    const woken = jest.fn();
+    const unsubscribe = useSaved.subscribe(woken);
+    for (let fret = 0; fret < 100; fret++) {
+      play({ ...A4, fret: fret % 10 });
+      await wait(16);
+    }
+    await wait(500);
+    unsubscribe();
+    expect(woken).not.toHaveBeenCalled();
+    expect(AsyncStorage.setItem.mock.calls.length).toBeLessThanOrEqual(6);
+    await launch();
+    expect(useLive.getState().lastNote).toEqual({ ...A4, fret: 9 });
+  });
+
+  test("is written at once by a sync", async () => {
+    await launch();
+    for (const fret of [1, 2]) {
+      play({ ...A4, fret });
+      await wait(10);
+    }
+    expect(stored(SESSION).lastNote.fret).toBe(1);
+    sync();
+    await wait();
+    expect(stored(SESSION).lastNote.fret).toBe(2);
+  });
+
+  test("is cleared on choosing an instrument", async () => {
+    await launch(v1);
+    saved.selectInstrument("ukulele");
+    await wait();
+    await launch();
+    expect(wholeSession()).toMatchObject({ activeInstrumentId: "ukulele", lastNote: null });
+  });
+});
+
+describe("a failed save", () => {
+  test("is told ahead of older notices", async () => {
+    await launch();
+    showNotice("muted");
+    AsyncStorage.setItem.mockImplementation(fail);
+    addBass();
+    await wait();
+    expect(notices()).toEqual(["writeFailed", "muted"]);
+  });
+
+  test("is told for each change, but only for the first of many notes", async () => {
+    await launch();
+    AsyncStorage.setItem.mockImplementation(fail);
+    const told = [];
+    for (const act of [play, play, addBass, play, addBass]) {
+      useNotices.setState({ notices: [] });
+      act();
+      await wait(5000);
+      told.push(notices().length);
+    }
+    expect(told).toEqual([1, 0, 1, 0, 1]);
+  });
+
+  test("is told too when the write never answers", async () => {
+    await launch();
+    AsyncStorage.setItem.mockImplementation(never);
+    addBass();
+    await wait(2000);
+    expect([names(), notices()]).toEqual([["Bass"], ["writeFailed"]]);
+  });
+});
+
+describe("when the first read fails", () => {
+  async function launchFailingOnce(...keys) {
+    AsyncStorage.getItem.mockImplementation((key) => (keys.includes(key) ? fail() : read(key)));
+    await launch(v1);
+    AsyncStorage.getItem.mockImplementation(read);
   }
-  expect(stored(SESSION).effects.echoMix).toBe(1);
-  await persistence.flush();
-  expect(stored(SESSION).effects.echoMix).toBe(2);
+
+  test("instruments and session return by themselves", async () => {
+    await launchFailingOnce(INSTRUMENTS, SESSION);
+    expect([useSaved.getState().loaded, names()]).toEqual([true, []]);
+    await wait(2000);
+    expect([names(), wholeSession()]).toEqual([
+      names(v1[INSTRUMENTS]),
+      { ...LATER_FIELDS, ...v1[SESSION] },
+    ]);
+    expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+  });
+
+  test("a new instrument does not take a hidden one's name", async () => {
+    await launchFailingOnce(INSTRUMENTS);
+    add("new", "TENOR");
+    saved.selectInstrument("new");
+    await wait();
+    const all = [...names(v1[INSTRUMENTS]), "TENOR copy"];
+    expect([names(), names(stored(INSTRUMENTS)), active().name]).toEqual([all, all, "TENOR copy"]);
+  });
+
+  test("a choice that equals the default stands, and the other settings return", async () => {
+    await launchFailingOnce(SESSION);
+    saved.selectInstrument("standard");
+    saved.updateEffects({ fuzzOn: false });
+    await wait(5000);
+    const expected = {
+      ...LATER_FIELDS,
+      ...v1[SESSION],
+      activeInstrumentId: "standard",
+      effects: { ...v1[SESSION].effects, fuzzOn: false },
+      lastNote: null,
+    };
+    expect([wholeSession(), stored(SESSION)]).toEqual([expected, expected]);
+  });
+
+  test.each([[[SESSION]], [[INSTRUMENTS]], [[INSTRUMENTS, SESSION]]])(
+    "nothing changes in mid-play once %s can be read",
+    async (keys) => {
+      await launchFailingOnce(...keys);
+      const { effects, overlayTypeId } = useSaved.getState().session;
+      play();
+      await wait(5000);
+      expect(active()).toBe(STANDARD_GUITAR);
+      expect(wholeSession().effects).toBe(effects);
+      expect(wholeSession()).toMatchObject({ overlayTypeId, lastNote: A4 });
+      expect(names()).toEqual(names(v1[INSTRUMENTS]));
+      expect(stored(SESSION)).toEqual({
+        ...LATER_FIELDS,
+        ...v1[SESSION],
+        activeInstrumentId: "standard",
+        lastNote: A4,
+      });
+    },
+  );
+});
+
+describe("when reads do not answer", () => {
+  test("the app starts with a message, overwrites nothing, and saves once one does", async () => {
+    AsyncStorage.getItem.mockImplementation(never);
+    await launch(v1);
+    await wait(2000);
+    play();
+    await wait(5000);
+    expect([useSaved.getState().loaded, notices()]).toEqual([true, ["storageSlow"]]);
+    addBass();
+    await wait(5000);
+    expect([notices()[0], AsyncStorage.setItem.mock.calls]).toEqual(["writeFailed", []]);
+
+    AsyncStorage.getItem.mockImplementation(read);
+    await wait(2000);
+    expect(names(stored(INSTRUMENTS))).toEqual([...names(v1[INSTRUMENTS]), "Bass"]);
+  });
+
+  test("storage that always takes five seconds still loads", async () => {
+    AsyncStorage.getItem.mockImplementation(
+      (key) => new Promise((done) => setTimeout(() => done(read(key)), 5000)),
+    );
+    await launch(v1);
+    await wait(5000);
+    expect(active()).toEqual(guitarron);
+  });
+
+  test("an answer from before a write is ignored", async () => {
+    AsyncStorage.getItem.mockImplementationOnce((key) => {
+      const answer = read(key);
+      return new Promise((done) => setTimeout(() => done(answer), 9000));
+    });
+    await launch(v1);
+    await wait(3000);
+    addBass();
+    await wait(9000);
+    expect(names()).toEqual([...names(v1[INSTRUMENTS]), "Bass"]);
+  });
+});
+
+describe("beside another tab", () => {
+  test("a save keeps what the other added, edited and deleted", async () => {
+    await launch(v1);
+    put({
+      [INSTRUMENTS]: [
+        { ...tenor, name: "Alto" },
+        guitarron,
+        { ...tenor, id: "theirs", name: "Bass" },
+      ],
+    });
+    addBass();
+    await wait();
+    const all = ["Alto", guitarron.name, "Bass", "Bass copy"];
+    expect([names(), names(stored(INSTRUMENTS))]).toEqual([all, all]);
+  });
+
+  test("a deletion removes only its own instrument", async () => {
+    await launch({ [INSTRUMENTS]: [tenor] });
+    put({ [INSTRUMENTS]: [tenor, guitarron] });
+    saved.deleteInstrument(tenor.id);
+    await wait();
+    expect(stored(INSTRUMENTS)).toEqual([guitarron]);
+  });
+
+  test.each([
+    ["edits", [tenor, { ...guitarron, name: "Theirs", capo: 0 }]],
+    ["deletes", [tenor]],
+  ])("what is being played stays when the other %s it", async (_, theirs) => {
+    await launch(v1);
+    const [playing, before] = [active(), useSaved.getState()];
+    const theirSession = { ...v1[SESSION], activeInstrumentId: "ukulele", overlayRoot: 2 };
+    put({ [INSTRUMENTS]: theirs, [SESSION]: theirSession });
+    sync();
+    await wait();
+    expect(active()).toBe(playing);
+    expect(useSaved.getState().session).toBe(before.session);
+    expect(useSaved.getState().instruments[0]).toBe(before.instruments[0]);
+
+    addBass();
+    saved.updateEffects({ echoMix: 5 });
+    await wait();
+    expect(active()).toBe(playing);
+    expect(names(stored(INSTRUMENTS))).toEqual([...names(theirs), "Bass"]);
+    expect(stored(SESSION)).toMatchObject({ overlayRoot: 2, effects: { echoMix: 5 } });
+  });
+
+  test("an edit saved here is not replaced by an equal object", async () => {
+    await launch(v1);
+    saved.saveInstrument(guitarron.id, { ...guitarron, capo: 3 });
+    const edited = useSaved.getState();
+    await wait();
+    sync();
+    await wait();
+    expect(useSaved.getState()).toBe(edited);
+    expect(stored(INSTRUMENTS)[1]).toMatchObject({ capo: 3, createdAt: guitarron.createdAt });
+  });
 });

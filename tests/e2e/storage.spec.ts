@@ -1,0 +1,153 @@
+import {
+  GuitarPage,
+  INSTRUMENTS_KEY,
+  ownInstrument,
+  SESSION_KEY,
+} from "../support/web-app/guitarPage";
+import { expect, press, test, typeName, unlockAudio } from "./support";
+
+const storedNames = (page) =>
+  page.evaluate((key) => JSON.parse(localStorage[key]).map(({ name }) => name), INSTRUMENTS_KEY);
+
+async function create(guitar, name) {
+  await press(guitar, "Instrument", "New");
+  await typeName(guitar, name);
+  await press(guitar, "Save");
+  await expect(guitar.page.getByTestId("strum-1")).toBeVisible();
+}
+
+async function openTab(context) {
+  const tab = await GuitarPage.on(await context.newPage());
+  await tab.open();
+  return tab;
+}
+
+/** Reads of the key throw, or never answer, until `mendReads`. */
+const breakReads = (page, key, how) =>
+  page.addInitScript(
+    ([brokenKey, hangs]) => {
+      const { getItem } = Storage.prototype;
+      Storage.prototype.getItem = function (name) {
+        if (name !== brokenKey || window.readsMended) return getItem.call(this, name);
+        if (hangs) return new Promise(() => {});
+        throw new Error("no answer");
+      };
+    },
+    [key, how === "hang"],
+  );
+const mendReads = (page) => page.evaluate(() => (window.readsMended = true));
+
+test("two tabs each save an instrument, and each goes on playing its own", async ({
+  guitar,
+  page,
+  context,
+}) => {
+  await guitar.open();
+  const other = await openTab(context);
+  await create(guitar, "Tenor");
+  await expect.poll(() => storedNames(other.page)).toEqual(["Tenor"]);
+  await create(other, "Bass");
+  await expect.poll(() => storedNames(page)).toEqual(["Tenor", "Bass"]);
+
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await expect(page.getByRole("heading")).toHaveText("Tenor");
+  await press(guitar, "Instrument");
+  await expect(guitar.choice("Bass")).toBeAttached();
+});
+
+test("a lost quote mark costs only its own instrument", async ({ guitar, page }) => {
+  const damaged = JSON.stringify([{}, {}, {}, {}].map(ownInstrument)).replace('"capo"', '"capo');
+  await guitar.open({ raw: { [INSTRUMENTS_KEY]: damaged } });
+  await expect(page.getByRole("alert")).toContainText("could not be read");
+  expect(await storedNames(page)).toEqual(["Own 1", "Own 2", "Own 3"]);
+  expect(await page.evaluate(() => Object.values(localStorage))).toContain(damaged);
+});
+
+test("beside damaged text that fills over half the quota, an instrument is saved", async ({
+  guitar,
+  page,
+}) => {
+  const junk = '{"cut off'.repeat(300_000);
+  await guitar.open({ raw: { [INSTRUMENTS_KEY]: junk } });
+  await create(guitar, "Tenor");
+  await guitar.reload();
+  await expect(page.getByRole("heading")).toHaveText("Tenor");
+  const lengths = await page.evaluate(() =>
+    Object.values(localStorage).map(({ length }) => length),
+  );
+  expect(lengths).toContain(junk.length);
+});
+
+test("instruments that could not be read return, and names stay unique", async ({
+  guitar,
+  page,
+}) => {
+  await breakReads(page, INSTRUMENTS_KEY, "throw");
+  await guitar.open({ instruments: [{ name: "Tenor" }] });
+  await create(guitar, "Tenor");
+  await expect(page.getByRole("alert")).toContainText("Could not save");
+  await mendReads(page);
+  await expect(page.getByRole("heading")).toHaveText("Tenor copy");
+  expect(await storedNames(page)).toEqual(["Tenor", "Tenor copy"]);
+});
+
+test("while a read does not answer the app plays and says so, and a late one takes nothing over", async ({
+  guitar,
+  page,
+}) => {
+  const storedSession = () => page.evaluate((key) => JSON.parse(localStorage[key]), SESSION_KEY);
+  await breakReads(page, SESSION_KEY, "hang");
+  await guitar.open({ session: { activeInstrumentId: "ukulele", overlayRoot: 9 } });
+  await expect(page.getByRole("alert")).toContainText("not available yet");
+  await unlockAudio(guitar);
+  await guitar.touch({ 0: "cell-6-5" });
+  await expect(page.getByTestId("readout")).toContainText("A2");
+  expect(await storedSession()).toMatchObject({ activeInstrumentId: "ukulele", lastNote: null });
+
+  await mendReads(page);
+  await expect
+    .poll(storedSession)
+    .toMatchObject({ activeInstrumentId: "standard", overlayRoot: 9 });
+  await expect(page.getByRole("heading")).toHaveText("Standard guitar");
+  await expect(page.getByTestId("lit-6-5")).toBeVisible();
+});
+
+test("effects are kept when the page closes at once and unannounced", async ({
+  guitar,
+  page,
+  context,
+}) => {
+  await page.addInitScript(() =>
+    addEventListener("visibilitychange", (event) => event.stopImmediatePropagation(), true),
+  );
+  await guitar.open();
+  await press(guitar, "Effects");
+  await expect(page.getByRole("switch")).toHaveCount(3);
+  await page.getByRole("switch").evaluateAll(async (switches) => {
+    // From here on, no timer fires before the page is gone.
+    window.setTimeout = () => 0;
+    for (const toggle of switches) await toggle.click();
+  });
+  await page.close();
+
+  const next = await openTab(context);
+  await press(next, "Effects");
+  await expect(next.page.getByRole("switch", { checked: true })).toHaveCount(3);
+});
+
+test("New and Duplicate work over plain http, as from another device", async ({
+  page,
+  baseURL,
+}) => {
+  const origin = "http://guitar.test";
+  await page.route(`${origin}/**`, async (route) => {
+    const url = route.request().url().replace(origin, baseURL);
+    await route.fulfill({ response: await route.fetch({ url }) });
+  });
+  await page.goto(origin);
+  expect(await page.evaluate(() => isSecureContext)).toBe(false);
+  const guitar = await GuitarPage.on(page);
+  await create(guitar, "Tenor");
+  await press(guitar, "Instrument", "Duplicate Tenor");
+  await expect.poll(() => storedNames(page)).toEqual(["Tenor", "Tenor copy"]);
+});
