@@ -22,12 +22,12 @@ const SPRING_FROM_STRING = {
     from: { opacity: 0, transform: [{ scaleY: 0.2 }] },
     to: { opacity: 1, transform: [{ scaleY: 1 }] },
   },
-  animationDuration: 220,
+  animationDuration: 260,
   animationTimingFunction: cubicBezier(0.3, 1.5, 0.6, 1),
   animationFillMode: "backwards",
 } satisfies CSSStyle;
 /** From each string to the next, as in a strum. */
-const STAGGER_MS = 20;
+const STAGGER_MS = 25;
 
 /** One string's dots. They spring out of it once, when the row mounts. */
 export function DotRow({ geometry, stringIndex, dots, labels }: Props): ReactElement {
