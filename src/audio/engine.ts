@@ -1,202 +1,152 @@
 import { DEFAULT_EFFECTS, type EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Sound } from "@/lib/instrument/sounds";
+import { OutputLink } from "./outputLink";
 import type { AudioEngine, AudioOutput, Fingering, Note, NoteOptions, Voice } from "./types";
 import { VoicePool } from "./voicePool";
 import { WaitingNotes } from "./waitingNotes";
-
-interface Connection {
-  output: AudioOutput;
-  pool: VoicePool;
-  hasRun: boolean;
-}
 
 /** How long a tap is held when it had to wait for the output. */
 const LATE_TAP_SECONDS = 0.15;
 /** The longest that a stopped driver goes unnoticed while voices are alive. */
 const WATCH_MS = 250;
 
-function subscribe<T>(listeners: Set<T>, listener: T): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
-
-/** Keeps an output open and routes notes to its voice pool. */
+/** Routes notes to the voice pool of the open output, or holds them until it is ready. */
 export class GuitarEngine implements AudioEngine {
-  private opening?: Promise<AudioOutput>;
-  private connection?: Connection;
-  private closed = Promise.resolve();
-  private sound: Sound = "acoustic";
-  private midis: number[] = [];
-  private loading: Promise<unknown> = Promise.resolve();
-  private effects = DEFAULT_EFFECTS;
-  private timer?: ReturnType<typeof setTimeout>;
+  private readonly link: OutputLink;
   private readonly waiting = new WaitingNotes();
   private readonly voiceListeners = new Set<(voice: Voice) => void>();
-  private readonly errorListeners = new Set<(error: unknown) => void>();
+  private openPool?: VoicePool;
+  private effects = DEFAULT_EFFECTS;
+  private timer?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly openOutput: () => Promise<AudioOutput>) {}
+  constructor(openOutput: () => Promise<AudioOutput>) {
+    this.link = new OutputLink(openOutput, {
+      onRunning: (output) => this.beginOn(output),
+      onClosed: () => this.openPool?.abandon(),
+      onFailed: () => this.waiting.clear(),
+    });
+  }
 
-  async start(): Promise<boolean> {
-    // A stopped context would replay its old tails, and Android never reopens a failed one.
-    if (this.connection?.hasRun && !this.isRunning()) this.disconnect();
-    const opening = (this.opening ??= this.closed.then(this.openOutput));
-    try {
-      // No await once open: Safari unlocks audio only from within the gesture.
-      const output = this.connection?.output ?? (await opening);
-      if (opening === this.opening) await this.resume(this.connection ?? this.connect(output));
-      await this.loading;
-    } catch (error) {
-      if (opening === this.opening) this.fail(error);
-    }
-    return opening === this.opening;
+  start({ patient = false } = {}): Promise<boolean> {
+    return this.link.open(patient);
   }
 
   isRunning(): boolean {
-    return this.running() !== undefined;
+    return this.link.running !== undefined;
   }
 
   stop(): void {
     this.waiting.clear();
-    this.disconnect();
+    this.link.close();
   }
 
   prepare(sound: Sound, midis: number[]): void {
-    this.sound = sound;
-    this.midis = midis;
-    if (this.connection) this.loadSamples(this.connection);
+    this.link.keepOnly(sound, midis);
   }
 
   now(): number {
-    return this.connection?.output.now() ?? 0;
+    return this.link.now();
   }
 
   noteOn(stringIndex: number, midi: number, { at, ...options }: NoteOptions = {}): void {
-    const { sound = this.sound, strength = 1 } = options;
-    this.play({ ...options, stringIndex, midi, sound, strength }, at);
+    const { sound = this.link.sound, strength = 1 } = options;
+    const note = { ...options, stringIndex, midi, sound, strength };
+    const output = this.link.running;
+    if (output?.isLoaded(note)) return this.play(note, at);
+    this.waiting.add(note);
+    if (output) this.link.load(note, () => this.playWaiting());
+    else void this.start();
   }
 
-  noteOff(stringIndex: number, at = 0): void {
-    this.waiting.release(stringIndex);
-    this.running()?.pool.noteOff(stringIndex, Math.max(at, this.now()));
+  noteOff(stringIndex: number, at?: number): void {
+    const { pool } = this;
+    this.waiting.release(stringIndex, !pool);
+    pool?.noteOff(stringIndex, this.outputTime(at));
     this.reportAfter(0);
   }
 
   retune(stringIndex: number, midi: number, fingering?: Fingering): void {
     const pitch = { ...fingering, midi };
     this.waiting.retune(stringIndex, pitch);
-    this.running()?.pool.retune(stringIndex, pitch, this.now());
+    this.pool?.retune(stringIndex, pitch, this.outputTime());
   }
 
   mute(stringIndex: number): void {
     this.waiting.drop(stringIndex);
-    this.running()?.pool.mute(stringIndex, this.now());
+    this.pool?.mute(stringIndex, this.outputTime());
     this.reportAfter(0);
   }
 
   isRinging(stringIndex: number): boolean {
     if (this.waiting.isRinging(stringIndex)) return true;
-    return this.running()?.pool.isRinging(stringIndex, this.now()) ?? false;
+    return this.pool?.isRinging(stringIndex, this.outputTime()) ?? false;
   }
 
   anticipate(stringIndex: number, midi: number, fingering?: Fingering): void {
-    const note = { ...fingering, stringIndex, midi, sound: this.sound, strength: 1 };
-    const output = this.running()?.output;
+    const note = { ...fingering, stringIndex, midi, sound: this.link.sound, strength: 1 };
+    const output = this.link.running;
     if (output?.isLoaded(note)) output.anticipate(note);
   }
 
   releaseAll(): void {
     this.waiting.clear();
-    this.running()?.pool.releaseAll(this.now());
+    this.pool?.releaseAll(this.outputTime());
     this.reportAfter(0);
   }
 
   setEffects(settings: EffectSettings): void {
     this.effects = settings;
-    this.running()?.output.setEffects(settings);
+    this.link.running?.setEffects(settings);
   }
 
   report(): void {
-    if (!this.connection?.hasRun) return;
-    if (!this.isRunning()) return this.disconnect();
-    const now = this.now();
-    const next = this.connection.pool.advance(now);
+    const { pool } = this;
+    if (!pool) return this.link.closeIfStopped();
+    const now = this.outputTime();
+    const next = pool.advance(now);
     if (next < Infinity) this.reportAfter(Math.min(Math.ceil((next - now) * 1000), WATCH_MS));
   }
 
   onVoice(listener: (voice: Voice) => void): () => void {
-    return subscribe(this.voiceListeners, listener);
+    this.voiceListeners.add(listener);
+    return () => void this.voiceListeners.delete(listener);
   }
 
   onError(listener: (error: unknown) => void): () => void {
-    return subscribe(this.errorListeners, listener);
+    return this.link.faults.subscribe(listener);
   }
 
-  /** A stopped context must get no graph call: on phones, enough of them hang the thread. */
-  private running(): Connection | undefined {
-    return this.connection?.hasRun && this.connection.output.isRunning()
-      ? this.connection
-      : undefined;
+  /** Only while its output runs. */
+  private get pool(): VoicePool | undefined {
+    return this.link.running && this.openPool;
   }
 
-  private connect(output: AudioOutput): Connection {
-    const pool = new VoicePool(output, (voice) => {
-      for (const listener of this.voiceListeners) listener(voice);
+  /** A time of the engine's on the open output's clock, and never in the past. */
+  private outputTime(at = 0): number {
+    return Math.max(at - this.link.openedAt, this.link.outputNow());
+  }
+
+  private beginOn(output: AudioOutput): void {
+    const openedAtMs = this.link.openedAt * 1000;
+    this.openPool = new VoicePool(output, (voice) => {
+      const times = { startedAt: voice.startedAt + openedAtMs, endsAt: voice.endsAt + openedAtMs };
+      for (const listener of this.voiceListeners) listener({ ...voice, ...times });
     });
-    this.connection = { output, pool, hasRun: false };
-    this.loadSamples(this.connection);
-    return this.connection;
-  }
-
-  private async resume(connection: Connection): Promise<void> {
-    if (!connection.hasRun) await connection.output.resume();
-    if (connection !== this.connection || connection.hasRun) return;
-    connection.hasRun = true;
     this.setEffects(this.effects);
     this.playWaiting();
-    for (const listener of this.errorListeners) listener(null);
+    for (const note of this.waiting.all) this.link.load(note, () => this.playWaiting());
   }
 
-  /** The next output waits for this one to close: Android grants one low-latency stream. */
-  private disconnect(): void {
-    const { opening, connection } = this;
-    this.opening = this.connection = undefined;
-    // An output that failed to open or to close is silent, which is all that is wanted.
-    if (opening) this.closed = opening.then((output) => output.close()).catch(() => {});
-    connection?.pool.abandon();
-  }
-
-  /** An error from a connection that was already replaced is no news. */
-  private fail(error: unknown, from = this.connection): void {
-    if (from !== this.connection) return;
-    this.stop();
-    for (const listener of this.errorListeners) listener(error);
-  }
-
-  private loadSamples(connection: Connection): void {
-    this.loading = connection.output
-      .keepOnly(this.sound, this.midis)
-      .catch((error) => this.fail(error, connection));
-  }
-
-  private play(note: Note, at = 0): void {
-    const connection = this.running();
-    if (connection?.output.isLoaded(note)) {
-      connection.pool.noteOn(note, Math.max(at, this.now()));
-      this.waiting.drop(note.stringIndex);
-      this.reportAfter(0);
-      return;
-    }
-    this.waiting.add(note);
-    if (!connection) return void this.start();
-    connection.output.load(note).then(
-      () => this.playWaiting(),
-      (error) => this.fail(error, connection),
-    );
+  private play(note: Note, at?: number): void {
+    this.openPool!.noteOn(note, this.outputTime(at));
+    this.waiting.drop(note.stringIndex);
+    this.reportAfter(0);
   }
 
   private playWaiting(): void {
-    if (!this.running()) return;
-    for (const { note, released } of this.waiting.take()) {
+    const output = this.link.running;
+    if (!output) return;
+    for (const { note, released } of this.waiting.takeReady((next) => output.isLoaded(next))) {
       this.play(note);
       if (released) this.noteOff(note.stringIndex, this.now() + LATE_TAP_SECONDS);
     }

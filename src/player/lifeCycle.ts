@@ -8,7 +8,11 @@ import { showNotice } from "@/store/notices";
 export class LifeCycle {
   private readonly hintMuted = once(() => showNotice("muted"));
 
-  constructor(private readonly engine: AudioEngine) {}
+  constructor(
+    private readonly engine: AudioEngine & {
+      start(options: { patient: boolean }): Promise<boolean>;
+    },
+  ) {}
 
   connect(): () => void {
     return this.engine.onError((error) => useLive.setState({ audioFailed: error !== null }));
@@ -17,7 +21,7 @@ export class LifeCycle {
   /** Returns a function that stops watching the volume. */
   enterFront(): () => void {
     // iOS tells the true volume only once the session is active.
-    const watching = this.engine.start().then(() => watchMuting(this.hintMuted));
+    const watching = this.engine.start({ patient: true }).then(() => watchMuting(this.hintMuted));
     return () => void watching.then((stopWatching) => stopWatching());
   }
 
@@ -27,6 +31,8 @@ export class LifeCycle {
 
   /** Resolves to whether notes can sound now. */
   retry(): Promise<boolean> {
+    // An output that does not answer is given up for a new one.
+    if (!this.engine.isRunning()) this.engine.stop();
     return this.engine.start();
   }
 }
