@@ -1,7 +1,7 @@
 // The app as phones run it, on the silent engine: what a browser cannot show.
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState, BackHandler, Dimensions } from "react-native";
+import { AppState, BackHandler, Dimensions, Platform } from "react-native";
 import { AudioManager } from "react-native-audio-api";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { engine } from "@/audio";
@@ -46,7 +46,8 @@ async function launch() {
 
 async function touch(handler, testID, id = 0) {
   const { left, top, width, height } = screen.getByTestId(testID).props.style;
-  const changedTouches = [{ id, x: left + width / 2, y: top + height / 2 }];
+  const neck = screen.getByTestId("fingerboard").props.style;
+  const changedTouches = [{ id, x: neck.left + left + width / 2, y: neck.top + top + height / 2 }];
   const manager = { fail: jest.fn() };
   getByGestureTestId("neck").handlers[handler]({ changedTouches, numberOfTouches: 0 }, manager);
   await wait(50);
@@ -111,7 +112,7 @@ test.each(["background", "inactive"])(
     engine.calls.length = 0;
     await setAppState(state);
     expect(engine.calls).toContainEqual({ name: "releaseAll" });
-    expect([sounding(), useLive.getState().heldCells]).toEqual([[], []]);
+    expect([sounding(), useLive.getState().held.cells]).toEqual([[], []]);
     expect(engine.isRunning()).toBe(state === "inactive");
     expect(
       JSON.parse(await AsyncStorage.getItem("configurable-guitar:v1:session")).lastNote.midi,
@@ -151,6 +152,38 @@ test("a screen reader can play a cell", async () => {
   expect(sounding()).toEqual([]);
 });
 
+test("VoiceOver's double tap plays a cell, and the neck can be played directly", async () => {
+  await launch();
+  fireEvent(screen.getByTestId("cell-5-3"), "accessibilityTap");
+  await wait(50);
+  expect(sounding()).toEqual([48]);
+  const roles = screen
+    .queryAllByLabelText("Play the neck directly")
+    .map(({ props }) => props.accessibilityRole);
+  expect(roles).toEqual(Platform.OS === "ios" ? ["allowsDirectInteraction"] : []);
+});
+
+test("a cell played just before the background does not reopen audio", async () => {
+  await launch();
+  await press("String 5, Fret 3, C3");
+  await touch("onTouchesDown", "cell-1-5");
+  await setAppState("background");
+  await touch("onTouchesUp", "cell-1-5");
+  await wait(2000);
+  expect(engine.isRunning()).toBe(false);
+});
+
+test("a note does not wake the saved store", async () => {
+  await launch();
+  const woken = jest.fn();
+  const unsubscribe = useSaved.subscribe(woken);
+  await touch("onTouchesDown", "cell-1-5");
+  await wait(1000);
+  unsubscribe();
+  expect(screen.getByTestId("readout")).toHaveTextContent(/A4/);
+  expect(woken).not.toHaveBeenCalled();
+});
+
 test("a note renders neither the board nor its dots again", async () => {
   await launch();
   act(() => updateSession({ overlayMode: "scale", overlayRoot: 9, overlayTypeId: "blues" }));
@@ -186,9 +219,6 @@ test.each([
 });
 
 test("large system text turns the top bar's words into icons", async () => {
-  jest
-    .requireMock("react-native-safe-area-context")
-    .useSafeAreaFrame.mockReturnValue({ width: 844, height: 390 });
   await launch();
   expect(screen.getByText("Scale/Chord")).toBeOnTheScreen();
   act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 2 } }));

@@ -1,11 +1,17 @@
 import { useEffect, useMemo } from "react";
 import { Gesture, type ManualGesture } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
-import type { NeckGeometry } from "@/lib/playing/neckGeometry";
+import type { Hands } from "@/lib/instrument/hands";
+import type { NeckGeometry, Point } from "@/lib/playing/neckGeometry";
+import type { Touch } from "@/lib/playing/playingRules";
 import { player } from "@/player";
-import type { TouchHandler } from "@/player/touchPlayer";
+import type { TouchPhase, TouchPlayer } from "@/player/touchPlayer";
 
-function createGesture(handle: TouchHandler): ManualGesture {
+function createGesture(touchPlayer: TouchPlayer, origin: Point): ManualGesture {
+  function handle(phase: TouchPhase, touches: Touch[], timeMs: number): void {
+    const onNeck = touches.map(({ id, x, y }) => ({ id, x: x - origin.x, y: y - origin.y }));
+    touchPlayer.handle(phase, onNeck, timeMs);
+  }
   // Touch events carry no time, so it is read here, before the JS thread can add a delay.
   return Gesture.Manual()
     .withTestId("neck")
@@ -30,15 +36,18 @@ function createGesture(handle: TouchHandler): ManualGesture {
     });
 }
 
-/** Plays the neck by touch. Everything is let go when the neck changes or stops being `playable`. */
+/**
+ * Plays the neck that lies at `origin` in the gesture's view. Everything is let go when the neck or
+ * the way of playing changes, or it stops being `playable`.
+ */
 export function useNeckGesture(
   geometry: NeckGeometry,
+  { x, y }: Point,
+  hands: Hands,
   playable: boolean,
-): { gesture: ManualGesture; handle: TouchHandler } {
-  const touches = useMemo(() => player.onNeck(geometry), [geometry]);
-  useEffect(() => (playable ? () => touches.letGo() : undefined), [touches, playable]);
-  return useMemo(
-    () => ({ gesture: createGesture(touches.handle), handle: touches.handle }),
-    [touches],
-  );
+): { gesture: ManualGesture; touchPlayer: TouchPlayer } {
+  const touchPlayer = useMemo(() => player.onNeck(geometry, hands), [geometry, hands]);
+  useEffect(() => (playable ? () => touchPlayer.letGo() : undefined), [touchPlayer, playable]);
+  const gesture = useMemo(() => createGesture(touchPlayer, { x, y }), [touchPlayer, x, y]);
+  return { gesture, touchPlayer };
 }

@@ -1,4 +1,4 @@
-import type { Later } from "@/lib/playing/frettingHand";
+import type { Later } from "@/lib/playing/strings";
 
 export const later: Later = (action, delayMs) => {
   const timer = setTimeout(action, delayMs);

@@ -1,10 +1,10 @@
 import { create } from "zustand";
 import type { Voice } from "@/audio/types";
-import type { Cell } from "@/lib/instrument/instrument";
 import type { LastNote } from "@/lib/instrument/schemas";
+import { type Held, NOTHING_HELD } from "@/lib/playing/frettingHand";
 
 export interface LiveState {
-  heldCells: Cell[];
+  held: Held;
   /** The newest voice of each string, by string index, until it is free. */
   voices: Partial<Record<number, Voice>>;
   /** Storage keeps a copy for the next launch. */
@@ -16,7 +16,7 @@ export interface LiveState {
 
 /** What is happening now. */
 export const useLive = create<LiveState>(() => ({
-  heldCells: [],
+  held: NOTHING_HELD,
   voices: {},
   lastNote: null,
   performer: "player",

@@ -1,17 +1,11 @@
 import { range } from "es-toolkit";
 import { memo, type ReactElement } from "react";
-import { Pressable } from "react-native";
-import type { TouchHandler } from "@/player/touchPlayer";
+import { Pressable, View } from "react-native";
+import type { TouchPlayer } from "@/player/touchPlayer";
 import { t } from "@/i18n";
-import {
-  allCells,
-  type Cell,
-  cellTag,
-  type Neck,
-  noteAt,
-  stringNumber,
-} from "@/lib/instrument/instrument";
-import { centreOf, type NeckGeometry } from "@/lib/playing/neckGeometry";
+import type { Hands } from "@/lib/instrument/hands";
+import { type Cell, cellTag, type Neck, noteAt, stringNumber } from "@/lib/instrument/instrument";
+import { centreOf, type NeckGeometry, type Rect } from "@/lib/playing/neckGeometry";
 import { type Overlay, spellPitch, toneOf } from "@/lib/theory/overlay";
 import { fretText } from "../noteText";
 import { placedAt } from "./layout";
@@ -19,12 +13,9 @@ import { placedAt } from "./layout";
 interface Props {
   geometry: NeckGeometry;
   overlay: Overlay | null;
-  onTouch: TouchHandler;
+  hands: Hands;
+  touchPlayer: TouchPlayer;
 }
-
-const HOLD_MS = 800;
-/** Above the id of any real finger. */
-let lastTouchId = 100;
 
 function cellName(neck: Neck, overlay: Overlay | null, cell: Cell): string {
   const string = t("neck.string", { string: stringNumber(neck, cell.stringIndex) });
@@ -42,44 +33,52 @@ function cellName(neck: Neck, overlay: Overlay | null, cell: Cell): string {
 export const AccessibleCells = memo(function AccessibleCells({
   geometry,
   overlay,
-  onTouch,
+  hands,
+  touchPlayer,
 }: Props): ReactElement[] {
   const { instrument, strumColumn } = geometry;
 
-  function button(cell: Cell, testID: string, name: string): ReactElement {
-    const rect = geometry.cellRect(cell);
-    function activate(): void {
-      const touches = [{ id: ++lastTouchId, ...centreOf(rect) }];
-      onTouch("down", touches, performance.now());
-      setTimeout(() => onTouch("up", touches, performance.now()), HOLD_MS);
-    }
+  function button(rect: Rect, testID: string, name: string, disabled = false): ReactElement {
+    const activate = (): void => touchPlayer.activate(centreOf(rect));
     return (
       <Pressable
         key={testID}
         testID={testID}
         role="button"
         aria-label={name}
-        disabled={!noteAt(instrument, cell)}
+        disabled={disabled}
         onPress={activate}
+        // Without it, VoiceOver's double tap is a touch, which lands on the gesture's view above.
+        onAccessibilityTap={activate}
         style={placedAt(rect)}
       />
     );
   }
 
-  const cells = allCells(instrument);
-  return range(instrument.stringCount - 1, -1, -1).flatMap((stringIndex) => {
-    const string = stringNumber(instrument, stringIndex);
-    return [
-      ...cells
-        .filter((cell) => cell.stringIndex === stringIndex)
-        .map((cell) =>
-          button(cell, `cell-${cellTag(instrument, cell)}`, cellName(instrument, overlay, cell)),
-        ),
-      button(
-        { stringIndex, fret: strumColumn },
-        `strum-${string}`,
-        t("neck.strumString", { string }),
-      ),
-    ];
+  const barres = range(instrument.capo + 1, strumColumn).map((fret) => {
+    const [rect, testID] = [geometry.rulerRect(fret), `barre-${fret}`];
+    if (hands === "one") return <View key={testID} testID={testID} style={placedAt(rect)} />;
+    return button(
+      rect,
+      testID,
+      t("neck.barreAt", { fret: fretText(instrument, fret - instrument.capo) }),
+    );
   });
+  const strings = range(instrument.stringCount - 1, -1, -1).flatMap((stringIndex) => {
+    const string = stringNumber(instrument, stringIndex);
+    const cells = range(strumColumn).map((fret) => {
+      const cell = { stringIndex, fret };
+      const isMute = hands === "two" && fret === instrument.capo;
+      const name = isMute ? t("neck.muteFrom", { string }) : cellName(instrument, overlay, cell);
+      return button(
+        geometry.cellRect(cell),
+        `cell-${cellTag(instrument, cell)}`,
+        name,
+        !noteAt(instrument, cell),
+      );
+    });
+    const strumZone = geometry.cellRect({ stringIndex, fret: strumColumn });
+    return [...cells, button(strumZone, `strum-${string}`, t("neck.strumString", { string }))];
+  });
+  return [...barres, ...strings];
 });

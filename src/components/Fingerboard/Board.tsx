@@ -1,29 +1,19 @@
 import { range } from "es-toolkit";
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { Circle, G, Line, Rect } from "react-native-svg";
-import { t } from "@/i18n";
-import { centreOf, type NeckGeometry } from "@/lib/playing/neckGeometry";
+import Svg, { Line, Rect } from "react-native-svg";
+import type { Hands } from "@/lib/instrument/hands";
+import { inset, type NeckGeometry } from "@/lib/playing/neckGeometry";
 import { RADIUS, usePalette } from "@/themes/tokens";
-import { SvgLabel } from "./SvgLabel";
+import { Ruler } from "./Ruler";
 
-/** The offsets of each fret's position marks. They belong to the neck, so a capo does not move them. */
-const INLAY_OFFSETS: Partial<Record<number, number[]>> = {
-  3: [0],
-  5: [0],
-  7: [0],
-  9: [0],
-  12: [-4, 4],
-};
-
-function columnTitle({ instrument: { capo }, strumColumn }: NeckGeometry, column: number): string {
-  if (column === strumColumn) return t("neck.strum");
-  if (column === capo) return t("neck.capo");
-  return capo > 0 && column > capo ? `+${column - capo}` : String(column);
+interface Props {
+  geometry: NeckGeometry;
+  hands: Hands;
 }
 
-/** What lies under the strings: wood, frets, nut, and the numbers above them. */
-export const Board = memo(function Board({ geometry }: { geometry: NeckGeometry }): ReactElement {
+/** What lies under the strings: wood, frets, nut, the ruler above them, and the mute keys. */
+export const Board = memo(function Board({ geometry, hands }: Props): ReactElement {
   const palette = usePalette();
   const { instrument, strumColumn, top, boardHeight } = geometry;
   const wire = (column: number) => {
@@ -49,29 +39,20 @@ export const Board = memo(function Board({ geometry }: { geometry: NeckGeometry 
           fill={palette.behindCapo}
         />
       )}
-      {range(1, strumColumn + 1).map((column) => {
-        const { x } = centreOf(geometry.columnsRect(column));
-        const isCapo = column === instrument.capo;
-        return (
-          <G key={column}>
-            <Line {...wire(column)} stroke={palette.fretWire} strokeWidth={1.5} />
-            <SvgLabel
-              x={x}
-              y={top - 18}
-              size={12}
-              weight={isCapo ? "strong" : "regular"}
-              color={isCapo ? palette.text : palette.subtle}
-            >
-              {columnTitle(geometry, column)}
-            </SvgLabel>
-            {column < strumColumn &&
-              INLAY_OFFSETS[column]?.map((offset) => (
-                <Circle key={offset} cx={x + offset} cy={top - 6} r={2} fill={palette.subtle} />
-              ))}
-          </G>
-        );
-      })}
+      {hands === "two" &&
+        range(instrument.stringCount).map((stringIndex) => (
+          <Rect
+            key={stringIndex}
+            {...inset(geometry.cellRect({ stringIndex, fret: instrument.capo }), 1)}
+            rx={RADIUS.small}
+            fill={palette.control}
+          />
+        ))}
+      {range(2, strumColumn + 1).map((column) => (
+        <Line key={column} {...wire(column)} stroke={palette.fretWire} strokeWidth={1.5} />
+      ))}
       <Line testID="nut" {...wire(1)} stroke={palette.nut} strokeWidth={5} />
+      <Ruler geometry={geometry} hands={hands} />
     </Svg>
   );
 });

@@ -1,49 +1,76 @@
 import { range } from "es-toolkit";
 import { type ReactElement, useMemo, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { type AccessibilityRole, Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useNeckGesture } from "@/hooks/useNeckGesture";
 import { usePrimaryButtonOnly } from "@/hooks/usePrimaryButtonOnly";
+import { t } from "@/i18n";
+import type { Hands } from "@/lib/instrument/hands";
 import type { Instrument } from "@/lib/instrument/instrument";
-import { NeckGeometry, type Size } from "@/lib/playing/neckGeometry";
+import { NeckGeometry, type Rect } from "@/lib/playing/neckGeometry";
 import type { Overlay, OverlayLabels } from "@/lib/theory/overlay";
 import { AccessibleCells } from "./AccessibleCells";
 import { Board } from "./Board";
 import { GuitarString } from "./GuitarString";
-import { Highlights } from "./Highlights";
+import { Barres, Highlights } from "./Highlights";
+import { placedAt } from "./layout";
 import { Marks } from "./Marks";
+import { MuteMarks } from "./MuteMarks";
 
-interface Props extends Size {
+interface Props {
+  /** Where the neck lies on the screen. */
+  area: Rect;
   instrument: Instrument;
+  hands: Hands;
   overlay: Overlay | null;
   labels: OverlayLabels;
   /** Everything is let go when this turns false. */
   playable: boolean;
 }
 
+/** VoiceOver passes touches straight to such a view. Android throws on the role; the types omit it. */
+const DIRECT_TOUCH: ViewProps | undefined = Platform.select({
+  ios: {
+    accessible: true,
+    accessibilityRole: "allowsDirectInteraction" as AccessibilityRole,
+    accessibilityLabel: t("neck.playDirectly"),
+  },
+});
+
+/** Takes touches over the whole screen, so that a stroke may start and turn outside the board. */
 export function Fingerboard(props: Props): ReactElement {
-  const { instrument, overlay, width, height } = props;
+  const { area, instrument, hands, overlay } = props;
+  const { width, height } = area;
   const geometry = useMemo(
     () => new NeckGeometry(instrument, { width, height }),
     [instrument, width, height],
   );
-  const { gesture, handle } = useNeckGesture(geometry, props.playable);
-  const area = useRef<View>(null);
-  usePrimaryButtonOnly(area);
+  const { gesture, touchPlayer } = useNeckGesture(geometry, area, hands, props.playable);
+  const screen = useRef<View>(null);
+  usePrimaryButtonOnly(screen);
 
   return (
-    <View ref={area} testID="fingerboard" style={geometry.size}>
-      <View aria-hidden style={styles.drawing}>
-        <Board geometry={geometry} />
-        <Highlights geometry={geometry} />
-        {range(instrument.stringCount).map((stringIndex) => (
-          <GuitarString key={stringIndex} geometry={geometry} stringIndex={stringIndex} />
-        ))}
-        <Marks geometry={geometry} overlay={overlay} labels={props.labels} />
+    <View ref={screen} style={StyleSheet.absoluteFill}>
+      <View testID="fingerboard" style={placedAt(area)}>
+        <View aria-hidden style={styles.drawing}>
+          <Board geometry={geometry} hands={hands} />
+          <Barres geometry={geometry} />
+          <Highlights geometry={geometry} />
+          {range(instrument.stringCount).map((stringIndex) => (
+            <GuitarString key={stringIndex} geometry={geometry} stringIndex={stringIndex} />
+          ))}
+          <Marks geometry={geometry} overlay={overlay} labels={props.labels} />
+          <MuteMarks geometry={geometry} />
+        </View>
+        <AccessibleCells
+          geometry={geometry}
+          hands={hands}
+          overlay={overlay}
+          touchPlayer={touchPlayer}
+        />
       </View>
-      <AccessibleCells geometry={geometry} overlay={overlay} onTouch={handle} />
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
+        <View collapsable={false} style={StyleSheet.absoluteFill} {...DIRECT_TOUCH} />
       </GestureDetector>
     </View>
   );

@@ -1,48 +1,87 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { t } from "@/i18n";
-import type { Neck } from "@/lib/instrument/instrument";
+import { type Neck, stringNumber } from "@/lib/instrument/instrument";
+import type { LastNote } from "@/lib/instrument/schemas";
 import { type Overlay, spellPitch } from "@/lib/theory/overlay";
 import { frequencyHz } from "@/lib/theory/pitch";
-import { useLive } from "@/store/live";
+import { type LiveState, useLive } from "@/store/live";
+import { useSaved } from "@/store/saved";
 import { fretText } from "../noteText";
 import { Label } from "../ui/Label";
 
 interface Props {
   neck: Neck;
   overlay: Overlay | null;
+  /** In three short lines, for a narrow bar. */
+  stacked: boolean;
+}
+
+/** A string that rings bent, or else the last note. */
+function noteToShow(
+  { held, voices, lastNote }: LiveState,
+  neck: Neck,
+): (LastNote & { cents?: number }) | null {
+  const voice = Object.values(voices).find((ringing) => held.bends[ringing!.stringIndex]);
+  if (!voice) return lastNote;
+  const { midi, stringIndex, fret } = voice;
+  return {
+    midi,
+    string: stringNumber(neck, stringIndex),
+    fret: fret!,
+    cents: held.bends[stringIndex]!.cents,
+  };
+}
+
+/** In tones, as tablature gives it. Half and full show only when they are in tune. */
+function bendText(cents: number): string {
+  if (cents === 200) return t("neck.bend", { tones: t("neck.fullBend") });
+  return t("neck.bend", { tones: cents === 100 ? "½" : cents < 100 ? "¼" : "¾" });
 }
 
 /** The last note played. */
-export function Readout({ neck, overlay }: Props): ReactElement {
-  const note = useLive((live) => live.lastNote);
-  return (
-    <View testID="readout" accessible style={styles.readout}>
-      {note ? (
-        <>
-          <Label type="readout" maxFontSizeMultiplier={1} style={styles.pitch}>
-            {spellPitch(overlay, note.midi)}{" "}
-          </Label>
-          <Label type="caption" tone="subtle" maxFontSizeMultiplier={1} style={styles.details}>
-            <Label type="control" maxFontSizeMultiplier={1}>
-              {t("neck.hertz", { hertz: frequencyHz(note.midi).toFixed(1) })}
-            </Label>
-            {` · ${t("neck.string", { string: note.string })}\n${fretText(neck, note.fret)}`}
-          </Label>
-        </>
-      ) : (
+export function Readout({ neck, overlay, stacked }: Props): ReactElement {
+  const note = useLive(useShallow((live) => noteToShow(live, neck)));
+  const hands = useSaved(({ session }) => session.hands);
+  const frame = [styles.readout, stacked && styles.stacked];
+  if (!note) {
+    return (
+      <View testID="readout" accessible style={frame}>
         <Label type="detail" tone="subtle" style={styles.hint}>
-          {t("neck.noNoteYet")}
+          {t(hands === "one" ? "neck.noNoteYet" : "neck.noNoteYetTwoHands")}
+        </Label>
+      </View>
+    );
+  }
+
+  const { midi, cents = 0 } = note;
+  const pitch = `${spellPitch(overlay, midi)} `;
+  const string = t("neck.string", { string: note.string });
+  const place = cents ? bendText(cents) : fretText(neck, note.fret);
+  return (
+    <View testID="readout" accessible style={frame}>
+      {!stacked && (
+        <Label type="readout" maxFontSizeMultiplier={1} style={styles.pitch}>
+          {pitch}
         </Label>
       )}
+      <Label type="caption" tone="subtle" maxFontSizeMultiplier={1} style={styles.details}>
+        <Label type="control" maxFontSizeMultiplier={1}>
+          {stacked && pitch}
+          {t("neck.hertz", { hertz: frequencyHz(midi + cents / 100).toFixed(1) })}
+        </Label>
+        {`${stacked ? "\n" : " · "}${string}\n${place}`}
+      </Label>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Of fixed width, so that a new note moves nothing else in the bar.
-  readout: { flexDirection: "row", alignItems: "center", width: 174 },
+  readout: { flexDirection: "row", alignItems: "center", width: 182 },
+  stacked: { width: 100, marginLeft: 2 },
   pitch: { width: 54, marginRight: 4, textAlign: "right" },
-  details: { lineHeight: 16 },
+  details: { lineHeight: 15 },
   hint: { flex: 1, textAlign: "center" },
 });

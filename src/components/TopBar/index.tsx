@@ -7,11 +7,13 @@ import { useSaved } from "@/store/saved";
 import { ListenPill } from "../ListenPill";
 import { Label } from "../ui/Label";
 import { Pill } from "../ui/Pill";
+import { HandsSwitch } from "./HandsSwitch";
 import { Readout } from "./Readout";
 
 export const TOP_BAR_HEIGHT = 52;
 /** With less room than this, the buttons show icons in place of words. */
-const WIDTH_FOR_WORDS = 720;
+const WIDTH_FOR_WORDS = 820;
+const WIDTH_FOR_WIDE_READOUT = 700;
 
 interface Props {
   instrument: Instrument;
@@ -32,10 +34,10 @@ export function TopBar({ instrument, overlay, width, onOpen }: Props): ReactElem
     t(`overlay.name.${overlay.mode}`, { root: overlay.rootName, type: overlay.type.name });
 
   return (
-    <View style={styles.bar}>
+    <View testID="top-bar" style={styles.bar}>
       <View style={styles.setup}>
-        <View style={styles.instrument}>
-          <Label type={compact ? "control" : "heading"} role="heading" numberOfLines={1}>
+        <View style={{ maxWidth: overlayName ? "50%" : "100%" }}>
+          <Label type="control" role="heading" numberOfLines={1}>
             {name}
           </Label>
           <Label type="caption" tone="subtle" numberOfLines={1}>
@@ -52,7 +54,12 @@ export function TopBar({ instrument, overlay, width, onOpen }: Props): ReactElem
           />
         )}
       </View>
-      <Readout neck={instrument} overlay={overlay} />
+      <Readout
+        neck={instrument}
+        overlay={overlay}
+        stacked={width < WIDTH_FOR_WIDE_READOUT * fontScale}
+      />
+      <HandsSwitch />
       <Pill
         name={t("overlay.title")}
         {...(compact && { text: null, icon: "notes" })}
@@ -75,8 +82,7 @@ export function TopBar({ instrument, overlay, width, onOpen }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", gap: 4, height: TOP_BAR_HEIGHT },
-  setup: { flex: 1, flexDirection: "row", alignItems: "center", gap: 8 },
-  instrument: { flexShrink: 100, minWidth: 98 },
-  overlay: { flexShrink: 1, paddingHorizontal: 10 },
+  bar: { flexDirection: "row", alignItems: "center", gap: 3, height: TOP_BAR_HEIGHT },
+  setup: { flex: 1, flexDirection: "row", alignItems: "center", gap: 4 },
+  overlay: { flexShrink: 1, paddingHorizontal: 7 },
 });

@@ -13,8 +13,10 @@ export interface Size {
 
 export type Rect = Point & Size;
 
-/** Room for the fret numbers and position marks above the board. */
-export const RULER_HEIGHT = 28;
+/** The fret numbers above the board, which a finger must be able to hold. */
+export const RULER_HEIGHT = 36;
+/** A stroke may start this far to the side. Further out are the fingers that hold the phone. */
+const SIDE_REACH = 16;
 /** Further apart than this, strings are too far to strum. */
 const MAX_ROW_HEIGHT = 88;
 const MIN_STRUM_SHARE = 0.16;
@@ -69,6 +71,25 @@ export class NeckGeometry {
     return { ...this.columnsRect(fret), y, height: this.rowHeight };
   }
 
+  rulerRect(column: number): Rect {
+    return { ...this.columnsRect(column), y: this.top - RULER_HEIGHT, height: RULER_HEIGHT };
+  }
+
+  isOnRuler(y: number): boolean {
+    return y < this.top && y >= this.top - RULER_HEIGHT;
+  }
+
+  /** Whether a finger that lands here plays. Above the area lies the top bar. */
+  isWithinReach({ x, y }: Point): boolean {
+    return y >= 0 && x >= -SIDE_REACH && x <= this.size.width + SIDE_REACH;
+  }
+
+  /** The column at `x`, or the `held` one until `x` is more than `slack` points outside it. */
+  columnNear(x: number, held: number | undefined, slack: number): number {
+    const isNear = held === this.columnAt(x - slack) || held === this.columnAt(x + slack);
+    return isNear ? held! : this.columnAt(x);
+  }
+
   /** Negative before the open column; the strum zone has no far end. */
   columnAt(x: number): number {
     const fromHead = this.mirror(x);
@@ -90,4 +111,11 @@ export class NeckGeometry {
 export const centreOf = ({ x, y, width, height }: Rect): Point => ({
   x: x + width / 2,
   y: y + height / 2,
+});
+
+export const inset = ({ x, y, width, height }: Rect, by: number): Rect => ({
+  x: x + by,
+  y: y + by,
+  width: width - 2 * by,
+  height: height - 2 * by,
 });

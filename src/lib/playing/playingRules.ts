@@ -1,140 +1,124 @@
-import { FrettingHand, type Later, type Strings } from "./frettingHand";
-import { type Cell, noteAt } from "@/lib/instrument/instrument";
-import { centreOf, type NeckGeometry, type Point } from "./neckGeometry";
+import { range } from "es-toolkit";
+import type { Hands } from "@/lib/instrument/hands";
+import { FrettingHand, type Held } from "./frettingHand";
+import type { NeckGeometry, Point } from "./neckGeometry";
+import { PlayedString, TAP_STRENGTH } from "./playedString";
+import type { Later, Strings } from "./strings";
 import { Strum } from "./strum";
 
 export interface Touch extends Point {
   id: number;
 }
 
-export const TAP_STRENGTH = 0.8;
+export { TAP_STRENGTH };
+
 const SLOWEST_STRUM_STRENGTH = 0.5;
-/** 12 dB down, so that chord changes between strums don't clatter. */
-const HAMMER_ON_STRENGTH = TAP_STRENGTH / 4;
-const HAMMER_ON_WINDOW_MS = 1500;
-/** How far past a fret wire a finger must go, so that resting on one does not flutter. */
-const FRET_SLACK_POINTS = 6;
-const STRING_SLACK_ROWS = 0.25;
 /** Keeps a strum in order when its moves arrive bunched. */
 const MIN_PLUCK_GAP_SECONDS = 0.002;
 
-interface Finger {
-  /** Only for a finger that landed in the strum zone; it strums until it lifts. */
-  strum?: Strum;
+interface Strummer {
+  strum: Strum;
   lastPluckAt: number;
 }
 
-/** Turns touches into notes. */
+/** Where a finger lands decides what it does until it lifts. */
+type Role = "frets" | "barre" | Strummer;
+
+/** Turns touches into what happens to the strings. */
 export class PlayingRules {
+  /** Whether a swipe has crossed a string while two or more were held. */
+  hasStrummedChord = false;
+  private readonly played: PlayedString[];
   private readonly hand: FrettingHand;
-  private readonly fingers = new Map<number, Finger>();
-  private lastStrumMs = -Infinity;
+  private readonly roles = new Map<number, Role>();
 
   constructor(
     private readonly geometry: NeckGeometry,
     private readonly strings: Strings,
     later: Later,
+    private readonly hands: Hands = "one",
   ) {
-    this.hand = new FrettingHand(geometry.instrument, strings, later);
+    const { instrument } = geometry;
+    this.played = range(instrument.stringCount).map(
+      (index) => new PlayedString(instrument, index, strings, later),
+    );
+    this.hand = new FrettingHand(geometry, this.played, hands);
   }
 
-  get heldCells(): Cell[] {
-    return this.hand.cells;
+  get held(): Held {
+    return this.hand.held;
+  }
+
+  isDown({ id }: Touch): boolean {
+    return this.roles.has(id);
   }
 
   down(touch: Touch, timeMs: number): void {
+    this.forget(touch);
     // iOS gives every finger beyond its twelfth the same id.
-    if (touch.id < 0) return;
-    this.hand.lift(touch.id);
-    const finger: Finger = { lastPluckAt: -Infinity };
-    this.fingers.set(touch.id, finger);
+    if (touch.id < 0 || !this.geometry.isWithinReach(touch)) return;
     if (this.geometry.columnAt(touch.x) < this.geometry.strumColumn) {
-      return this.fret(touch, timeMs);
+      const isBarre = this.hands === "two" && this.geometry.isOnRuler(touch.y);
+      this.roles.set(touch.id, isBarre ? "barre" : "frets");
+      return this.move(touch, timeMs);
     }
     const rows = this.geometry.rowsAt(touch.y);
-    finger.strum = new Strum(rows, timeMs);
-    this.pluck(finger, Math.floor(rows), TAP_STRENGTH, 0, timeMs);
+    const strummer = { strum: new Strum(rows, timeMs), lastPluckAt: -Infinity };
+    this.roles.set(touch.id, strummer);
+    this.pluck(strummer, Math.floor(rows), TAP_STRENGTH, this.strings.now());
   }
 
   move(touch: Touch, timeMs: number): void {
-    const finger = this.fingers.get(touch.id);
-    if (!finger) return;
-    if (!finger.strum) return this.fret(touch, timeMs);
-    const crossings = finger.strum
-      .moveTo(this.geometry.rowsAt(touch.y), timeMs)
-      .filter(({ stringIndex }) => this.hasString(stringIndex));
-    const now = this.strings.now();
-    for (const { stringIndex, delayMs, speed } of crossings) {
-      const strength = SLOWEST_STRUM_STRENGTH + (1 - SLOWEST_STRUM_STRENGTH) * speed;
-      const at = now + (delayMs - crossings[0].delayMs) / 1000;
-      this.pluck(finger, stringIndex, strength, at, timeMs);
-    }
+    const role = this.roles.get(touch.id);
+    if (role === "frets") this.hand.placeFinger(touch.id, touch, timeMs);
+    else if (role === "barre") this.hand.placeBarre(touch.id, touch.x);
+    else if (role) this.swipe(role, touch.y, timeMs);
   }
 
   up(touch: Touch, timeMs: number): void {
-    // Browsers drop the move that leaves the board.
+    // Browsers drop the move that leaves the window.
     this.move(touch, timeMs);
-    this.fingers.delete(touch.id);
-    this.hand.lift(touch.id);
+    this.forget(touch);
   }
 
   /** A cancel also follows the last lift, and must not damp a strum that rings on. */
   cancel(touch: Touch): void {
-    if (this.fingers.has(touch.id)) this.reset();
+    if (this.isDown(touch)) this.reset();
   }
 
   reset(): void {
-    this.fingers.clear();
-    this.lastStrumMs = -Infinity;
-    this.hand.letGo();
+    this.roles.clear();
+    this.hand.clear();
+    this.strings.releaseAll();
   }
 
-  private hasString(stringIndex: number): boolean {
-    return stringIndex >= 0 && stringIndex < this.geometry.instrument.stringCount;
+  /** Lets the engine make ready what a strum would pluck now. */
+  anticipateStrum(): void {
+    for (const string of this.played) string.anticipateStrum();
   }
 
-  private pluck(
-    finger: Finger,
-    stringIndex: number,
-    strength: number,
-    at: number,
-    timeMs: number,
-  ): void {
-    if (!this.hasString(stringIndex)) return;
-    finger.lastPluckAt = Math.max(
-      at,
-      this.strings.now(),
-      finger.lastPluckAt + MIN_PLUCK_GAP_SECONDS,
-    );
-    this.hand.pluck(stringIndex, strength, finger.lastPluckAt);
-    this.lastStrumMs = timeMs;
+  private forget({ id }: Touch): void {
+    this.roles.delete(id);
+    this.hand.lift(id);
   }
 
-  private fret(touch: Touch, timeMs: number): void {
-    const from = this.hand.cellOf(touch.id);
-    const to = this.cellUnder(touch, from);
-    if (from && to && from.stringIndex === to.stringIndex) {
-      if (from.fret !== to.fret) this.hand.slide(touch.id, to);
-      return;
+  private swipe(strummer: Strummer, y: number, timeMs: number): void {
+    const crossings = strummer.strum
+      .moveTo(this.geometry.rowsAt(y), timeMs)
+      .filter(({ stringIndex }) => this.played[stringIndex]);
+    if (crossings.length === 0) return;
+    const now = this.strings.now();
+    for (const { stringIndex, delayMs, speed } of crossings) {
+      const strength = SLOWEST_STRUM_STRENGTH + (1 - SLOWEST_STRUM_STRENGTH) * speed;
+      this.pluck(strummer, stringIndex, strength, now + (delayMs - crossings[0].delayMs) / 1000);
     }
-    this.hand.lift(touch.id);
-    const strumming = timeMs - this.lastStrumMs < HAMMER_ON_WINDOW_MS;
-    if (to) this.hand.press(touch.id, to, strumming ? HAMMER_ON_STRENGTH : TAP_STRENGTH);
+    this.hasStrummedChord ||= this.played.filter(({ stopper }) => stopper).length > 1;
   }
 
-  /** A finger keeps its string and its fret until it is clearly past their edges. */
-  private cellUnder({ x, y }: Point, held?: Cell): Cell | undefined {
-    const { geometry } = this;
-    const cell = { stringIndex: Math.floor(geometry.rowsAt(y)), fret: geometry.columnAt(x) };
-    if (held) {
-      const rect = geometry.cellRect(held);
-      const centre = centreOf(rect);
-      if (Math.abs(x - centre.x) < rect.width / 2 + FRET_SLACK_POINTS) cell.fret = held.fret;
-      if (Math.abs(y - centre.y) < rect.height * (0.5 + STRING_SLACK_ROWS)) {
-        cell.stringIndex = held.stringIndex;
-      }
-    }
-    const onFrets = this.hasString(cell.stringIndex) && cell.fret < geometry.strumColumn;
-    return onFrets && noteAt(geometry.instrument, cell) ? cell : undefined;
+  private pluck(strummer: Strummer, stringIndex: number, strength: number, at: number): void {
+    const string = this.played[stringIndex];
+    if (!string) return;
+    strummer.lastPluckAt = Math.max(at, strummer.lastPluckAt + MIN_PLUCK_GAP_SECONDS);
+    string.strum(strength, strummer.lastPluckAt);
   }
 }

@@ -1,7 +1,7 @@
 import { useNavigationState } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Fingerboard } from "@/components/Fingerboard";
 import { TOP_BAR_HEIGHT, TopBar } from "@/components/TopBar";
 import { useAppState } from "@/hooks/useAppState";
@@ -9,12 +9,15 @@ import { activeInstrument, useOverlay, useSaved } from "@/store/saved";
 import type { ScreenProps } from "@/types";
 import { StageMode } from "./StageMode";
 
-const MIN_MARGIN = 8;
+const SIDE_MARGIN = 8;
+/** Nearer the edge, an upstroke would start a system gesture. */
+const BOTTOM_MARGIN = 20;
 
 export function Play({ navigation }: ScreenProps<"Play">): ReactElement {
   const instrument = useSaved(activeInstrument);
   const overlay = useOverlay();
   const labels = useSaved((state) => state.session.overlayLabels);
+  const hands = useSaved((state) => state.session.hands);
   // The sheets leave the neck in sight, and let its notes ring on.
   const inSight = useNavigationState(({ routes }) =>
     routes.every(({ name }) => name !== "InstrumentList"),
@@ -22,30 +25,38 @@ export function Play({ navigation }: ScreenProps<"Play">): ReactElement {
   const appState = useAppState();
   const playable = inSight && appState !== "background" && appState !== "inactive";
 
-  const frame = useSafeAreaFrame();
+  const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [left, right, bottom] = [insets.left, insets.right, insets.bottom].map((inset) =>
-    Math.max(inset, MIN_MARGIN),
-  );
-  const width = frame.width - left - right;
+  const x = Math.max(insets.left, SIDE_MARGIN);
+  const y = insets.top + TOP_BAR_HEIGHT;
+  const width = screen.width - x - Math.max(insets.right, SIDE_MARGIN);
+  const height = screen.height - y - Math.max(insets.bottom, BOTTOM_MARGIN);
 
   return (
-    <View style={{ width, marginLeft: left, marginTop: insets.top }}>
+    <View style={styles.screen}>
       {playable && <StageMode />}
-      <TopBar
-        instrument={instrument}
-        overlay={overlay}
-        width={width}
-        onOpen={navigation.navigate}
-      />
+      <View style={[styles.bar, { width, marginLeft: x, marginTop: insets.top }]}>
+        <TopBar
+          instrument={instrument}
+          overlay={overlay}
+          width={width}
+          onOpen={navigation.navigate}
+        />
+      </View>
       <Fingerboard
+        area={{ x, y, width, height }}
         instrument={instrument}
+        hands={hands}
         overlay={overlay}
         labels={labels}
         playable={playable}
-        width={width}
-        height={frame.height - insets.top - TOP_BAR_HEIGHT - bottom}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: "hidden" },
+  // First for screen readers, and on top for fingers.
+  bar: { zIndex: 1 },
+});

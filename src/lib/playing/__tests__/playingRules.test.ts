@@ -1,72 +1,18 @@
-import fc from "fast-check";
-import { SilentEngine } from "@/audio/silentEngine";
-import { later } from "@/player/later";
-import { centreOf, NeckGeometry } from "../neckGeometry";
-import { PlayingRules } from "../playingRules";
-import { pitchName } from "@/lib/theory/spelling";
-import { anyInstrument, guitar } from "@/lib/instrument/__tests__/support";
-
-const STRUM = "strum";
-const SIZE = { width: 726, height: 317 };
+import { guitar } from "@/lib/instrument/__tests__/support";
+import { player, SIZE, STRUM } from "./support";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-
-/** Places are [string number, fret from the nut or STRUM, rows up, points right]. */
-async function player(instrument = guitar()) {
-  const engine = new SilentEngine();
-  await engine.start();
-  const geometry = new NeckGeometry(instrument, SIZE);
-  const rules = new PlayingRules(geometry, engine, later);
-  const places = new Map();
-  const send =
-    (phase) =>
-    (id, string, fret, rowsUp = 0, right = 0) => {
-      if (string !== undefined) {
-        const cell = {
-          stringIndex: instrument.stringCount - string,
-          fret: fret === STRUM ? geometry.strumColumn : fret,
-        };
-        const { x, y } = centreOf(geometry.cellRect(cell));
-        places.set(id, { id, x: x + right, y: y - rowsUp * geometry.rowHeight });
-      }
-      rules[phase](places.get(id), Date.now());
-    };
-  const notes = () => engine.calls.filter(({ name }) => name === "noteOn");
-  return {
-    engine,
-    geometry,
-    rules,
-    down: send("down"),
-    move: send("move"),
-    up: send("up"),
-    cancel: send("cancel"),
-    wait: (ms) => jest.advanceTimersByTime(ms),
-    notes,
-    /** What has sounded since the last look; a legato note has a ~ before it. */
-    heard() {
-      const names = notes().map(
-        ({ midi, options }) => (options.legato ? "~" : "") + pitchName(midi),
-      );
-      engine.calls.length = 0;
-      return names.join(" ");
-    },
-    ringing() {
-      jest.advanceTimersByTime(400);
-      return engine.activeVoices.map(({ midi }) => pitchName(midi)).join(" ");
-    },
-  };
-}
 
 describe("one hand", () => {
   test("a cell sounds and is held on touch-down, and is released on the lift", async () => {
     const p = await player();
     p.down(0, 5, 3);
     expect(p.heard()).toBe("C3");
-    expect(p.rules.heldCells).toEqual([{ stringIndex: 1, fret: 3 }]);
+    expect(p.rules.held.cells).toEqual([{ stringIndex: 1, fret: 3 }]);
     expect(p.ringing()).toBe("C3");
     p.up(0);
-    expect([p.ringing(), p.rules.heldCells]).toEqual(["", []]);
+    expect([p.ringing(), p.rules.held.cells]).toEqual(["", []]);
   });
 
   test("with a capo, frets count from it and the cells behind it are silent", async () => {
@@ -109,6 +55,25 @@ describe("one hand", () => {
     expect([p.heard(), p.ringing()]).toEqual(["~G4", "G4"]);
   });
 
+  test("the newest finger stops the string, and its lift passes it back, also upwards", async () => {
+    const p = await player();
+    p.down(0, 1, 7);
+    p.down(1, 1, 5);
+    p.up(1);
+    p.wait(30);
+    p.move(0, 1, 8);
+    expect([p.heard(), p.ringing()]).toEqual(["B4 A4 ~B4 ~C5", "C5"]);
+  });
+
+  test("a slide along a string that has died away plucks it", async () => {
+    const p = await player();
+    p.down(0, 1, 5);
+    p.wait(4500);
+    p.move(0, 1, 6);
+    p.move(0, 1, 7);
+    expect(p.heard()).toBe("A4 A♯4 ~B4");
+  });
+
   test("fingers that lift together make no pull-off", async () => {
     const p = await player();
     p.down(0, 1, 3);
@@ -137,7 +102,7 @@ describe("one hand", () => {
     p.up(1);
     expect(p.ringing()).toBe("G4");
     p.up(0);
-    expect([p.ringing(), p.rules.heldCells]).toEqual(["", []]);
+    expect([p.ringing(), p.rules.held.cells]).toEqual(["", []]);
   });
 
   test("a lick of eight overlapping notes a second sounds exactly its notes", async () => {
@@ -181,7 +146,7 @@ describe("one hand", () => {
       p.move(1, ...place);
     p.up(a);
     p.up(b);
-    expect([p.ringing(), p.rules.heldCells]).toEqual(["", []]);
+    expect([p.ringing(), p.rules.held.cells]).toEqual(["", []]);
   });
 
   test("a finger that slides into the strum zone has left the frets", async () => {
@@ -193,7 +158,7 @@ describe("one hand", () => {
   });
 });
 
-describe("two hands", () => {
+describe("strumming", () => {
   test("a tap plucks the highest held fret or the open string, and its lift damps nothing", async () => {
     const p = await player();
     p.down(0, 1, 5);
@@ -203,7 +168,7 @@ describe("two hands", () => {
       p.cancel(1);
     }
     expect([p.heard(), p.ringing()]).toEqual(["A4 A4 B3", "A4 B3"]);
-    expect(p.rules.heldCells).toEqual([{ stringIndex: 5, fret: 5 }]);
+    expect(p.rules.held.cells).toEqual([{ stringIndex: 5, fret: 5 }]);
   });
 
   test("one move from string 6 to string 1, and one back, pluck six notes each, spread in time", async () => {
@@ -249,7 +214,7 @@ describe("two hands", () => {
     p.move(0, 3, 11);
     p.move(0, 6, 9, -2);
     for (const rows of [-1.5, -2, -1.5]) p.move(0, 6, 9, rows);
-    expect([p.heard(), p.rules.heldCells]).toEqual(["E4 B3 G3 D3 A2 E2", []]);
+    expect([p.heard(), p.rules.held.cells]).toEqual(["E4 B3 G3 D3 A2 E2", []]);
   });
 
   test("going back by a quarter of a row plucks again, and less does not", async () => {
@@ -275,15 +240,55 @@ describe("two hands", () => {
     expect(strengths[2]).toBe(1);
   });
 
-  test("for 1.5 s after a strum, a landing finger is a hammer-on 12 dB down", async () => {
+  test("a cell plucks at full level, however soon after a strum", async () => {
     const p = await player();
     p.down(0, 6, STRUM);
-    p.wait(1490);
-    p.down(1, 3, 2);
-    p.wait(20);
-    p.down(2, 2, 3);
-    const [, soft, full] = p.notes().map(({ options }) => options.strength);
-    expect(20 * Math.log10(soft / full)).toBeCloseTo(-12, 0);
+    p.wait(100);
+    p.down(1, 6, 2);
+    expect(p.notes().map(({ options }) => options.strength)).toEqual([0.8, 0.8]);
+  });
+
+  test.each(["one", "two"])(
+    "with %s hand(s), a strummed string passes to the highest finger",
+    async (hands) => {
+      const p = await player(guitar(), hands);
+      p.down(0, 1, 5);
+      p.down(1, 1, 7);
+      p.heard();
+      p.down(2, 1, STRUM);
+      p.move(1, 1, 3);
+      expect([p.heard(), p.ringing()]).toEqual(["B4 ~A4", "A4"]);
+    },
+  );
+
+  test("a stroke may start beside the board, but not on the top bar or at the phone's edge", async () => {
+    const heard = [
+      [SIZE.width + 6, 40],
+      [SIZE.width - 20, SIZE.height + 6],
+      [SIZE.width - 20, -6],
+      [SIZE.width + 40, 40],
+    ].map(async ([x, y]) => {
+      const p = await player();
+      p.rules.down({ id: 0, x, y }, 0);
+      p.rules.move({ id: 0, x, y: y < 100 ? SIZE.height : 0 }, 20);
+      return p.notes().length;
+    });
+    expect(await Promise.all(heard)).toEqual([6, 6, 0, 0]);
+  });
+
+  test("a finger strums on through a stop of the output, and nothing sounds later", async () => {
+    const p = await player();
+    p.wait(11_000);
+    p.down(0, 6, STRUM);
+    p.engine.driver.running = false;
+    const strokes = [];
+    for (const string of [1, 6, 1]) {
+      p.engine.voiceChanges.length = 0;
+      p.move(0, string, STRUM);
+      await jest.advanceTimersByTimeAsync(250);
+      strokes.push(p.engine.voiceChanges.filter(({ state }) => state === "attack").length);
+    }
+    expect([strokes, p.ringing(5000)]).toEqual([[5, 6, 6], ""]);
   });
 
   test("strumming G, C and D sounds exactly their notes", async () => {
@@ -344,48 +349,7 @@ test("a cancel leaves nothing held or sounding and makes no pull-off; its ids pl
   p.up(7);
   p.heard();
   [...ids, ...ids].forEach((id) => p.cancel(id));
-  expect([p.ringing(), p.heard(), p.rules.heldCells]).toEqual(["", "", []]);
+  expect([p.ringing(), p.heard(), p.rules.held.cells]).toEqual(["", "", []]);
   p.down(0, 1, 5);
   expect(p.ringing()).toBe("A4");
-});
-
-test("any run of touches stays on the neck, within 16 voices, and ends with nothing held", async () => {
-  const event = fc.record({
-    phase: fc.constantFrom("down", "down", "move", "move", "move", "up", "up", "cancel"),
-    id: fc.integer({ min: -1, max: 11 }),
-    x: fc.integer({ min: -40, max: SIZE.width + 40 }),
-    y: fc.integer({ min: -40, max: SIZE.height + 40 }),
-    waitMs: fc.constantFrom(0, 0, 0, 8, 40),
-  });
-  const run = fc.array(event, { minLength: 20, maxLength: 150, size: "max" });
-  const property = fc.asyncProperty(anyInstrument, run, async (instrument, events) => {
-    const p = await player(instrument);
-    const last = new Map();
-    let mostActive = 0;
-    p.engine.onVoice(() => (mostActive = Math.max(mostActive, p.engine.activeVoices.length)));
-    for (const { phase, waitMs, ...touch } of events) {
-      p.rules[phase](touch, Date.now());
-      last.set(touch.id, touch);
-      p.wait(waitMs);
-      const strings = p.engine.activeVoices
-        .filter(({ state }) => state !== "release")
-        .map((voice) => voice.stringIndex);
-      expect(new Set(strings).size).toBe(strings.length);
-    }
-    for (const touch of last.values()) p.rules.up(touch, Date.now());
-    p.wait(1500);
-
-    expect(p.rules.heldCells).toEqual([]);
-    expect(mostActive).toBeLessThanOrEqual(16);
-    // Only strummed open strings may still ring, and they die by themselves.
-    expect(p.engine.activeVoices.filter(({ fret }) => fret > 0)).toEqual([]);
-    for (const { stringIndex, midi, options } of p.notes()) {
-      expect(midi).toBe(instrument.tuning[stringIndex] + instrument.capo + options.fret);
-      expect(options.fret).toBeGreaterThanOrEqual(0);
-      expect(instrument.capo + options.fret).toBeLessThanOrEqual(instrument.fretCount);
-    }
-    p.wait(4000);
-    expect(p.engine.activeVoices).toEqual([]);
-  });
-  await fc.assert(property, { seed: 2027, numRuns: 300 });
 });

@@ -1,0 +1,38 @@
+import { SilentEngine } from "@/audio/silentEngine";
+import { guitar } from "@/lib/instrument/__tests__/support";
+import { pitchName } from "@/lib/theory/spelling";
+import { fingersOn } from "../../../../tests/support/fingers";
+
+export { BARRE, SIZE, STRUM } from "../../../../tests/support/fingers";
+
+/** Fingers on the silent engine. Needs fake timers. */
+export async function player(instrument = guitar(), hands = "one") {
+  const engine = new SilentEngine();
+  await engine.start();
+  const sounds = [];
+  const noteOn = engine.noteOn.bind(engine);
+  const retune = engine.retune.bind(engine);
+  engine.noteOn = (stringIndex, midi, options) => {
+    sounds.push({ stringIndex, midi, options, plucked: true });
+    noteOn(stringIndex, midi, options);
+  };
+  engine.retune = (stringIndex, midi, options) => {
+    if (engine.isRinging(stringIndex)) sounds.push({ stringIndex, midi, options });
+    retune(stringIndex, midi, options);
+  };
+  const nameOf = ({ midi, options: { bendCents }, plucked }) =>
+    (plucked ? "" : "~") + pitchName(midi) + (bendCents ? `+${Math.round(bendCents)}` : "");
+
+  return {
+    engine,
+    ...fingersOn(engine, instrument, hands, () => Date.now()),
+    wait: (ms) => jest.advanceTimersByTime(ms),
+    notes: () => [...sounds],
+    /** What has sounded since the last look: ~ marks a change with no pluck, + a bend in cents. */
+    heard: () => sounds.splice(0).map(nameOf).join(" "),
+    ringing(afterMs = 400) {
+      jest.advanceTimersByTime(afterMs);
+      return engine.activeVoices.map(({ midi }) => pitchName(midi)).join(" ");
+    },
+  };
+}

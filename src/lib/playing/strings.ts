@@ -1,0 +1,24 @@
+export interface Fingering {
+  /** Counted from the capo. */
+  fret: number;
+  bendCents: number;
+}
+
+/** The part of the audio engine that the playing rules use. */
+export interface Strings {
+  now(): number;
+  noteOn(
+    stringIndex: number,
+    midi: number,
+    pluck: Fingering & { strength: number; at?: number },
+  ): void;
+  retune(stringIndex: number, midi: number, fingering: Fingering): void;
+  anticipate(stringIndex: number, midi: number, fingering: Fingering): void;
+  noteOff(stringIndex: number): void;
+  mute(stringIndex: number): void;
+  isRinging(stringIndex: number): boolean;
+  releaseAll(): void;
+}
+
+/** Runs an action after a delay. Returns a function that calls it off. */
+export type Later = (action: () => void, delayMs: number) => () => void;
