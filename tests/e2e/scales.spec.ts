@@ -75,6 +75,33 @@ test("a session stored with no last scale keeps the one on show through Off", as
   await expectOnNeck(page, "A C D E G");
 });
 
+test("Listen closes the sheet, lights every dot, and ends on the root", async ({
+  guitar,
+  page,
+}) => {
+  await guitar.open({ session: { ...scale(0, "chinese"), activeInstrumentId: "balalaika" } });
+  await unlockAudio(guitar);
+  await page.evaluate(() => {
+    window.lit = new Set();
+    new MutationObserver(() => {
+      for (const cell of document.querySelectorAll("[data-testid^=lit-]")) {
+        window.lit.add(cell.dataset.testid.replace("lit-", ""));
+      }
+    }).observe(document.body, { subtree: true, childList: true, attributeFilter: ["data-testid"] });
+  });
+  await press(guitar, "Scale/Chord");
+  await sheetListen(page).click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(guitar.button("Stop")).toBeVisible();
+  await expect(guitar.button("Listen")).toBeVisible({ timeout: 20_000 });
+
+  const dots = (await testIds(page, DOTS)).map((id) => id.replace(DOTS, ""));
+  expect(dots).toHaveLength(18);
+  expect(await page.evaluate(() => [...window.lit].sort())).toEqual(dots.sort());
+  await expect(page.getByTestId("readout")).toContainText("C5");
+  await expect(page.getByTestId(/^lit-/)).toHaveCount(0);
+});
+
 for (const [width, height] of [
   [667, 375],
   [568, 320],
