@@ -14,7 +14,12 @@ export function EffectsSheet({ navigation }: ScreenProps<"EffectsSheet">): React
       <Label type="title" role="heading" style={styles.title}>
         {t("effects.title")}
       </Label>
-      <Pill name={t("effects.try")} icon="play" onPress={() => player.previews.playPowerChord()} />
+      <Pill
+        name={t("effects.try")}
+        icon="play"
+        repeatable
+        onPress={() => player.previews.playPowerChord()}
+      />
     </>
   );
   return (
