@@ -6,7 +6,7 @@ import { createGain, STEREO } from "./nodes";
 import { ReverbPath } from "./reverbPath";
 
 /** The time to fall by 60 dB. */
-const DECAY_SECONDS = { smallest: 0.4, largest: 3.5 };
+export const reverbSeconds = (size: number): number => alongSlider(size, 0.4, 3.5);
 
 /**
  * Each stage turns two signals (a, b) into -(a + late b) / 2 and (a - late b) / 2, which doubles
@@ -34,7 +34,7 @@ export const createReverb: CreateEffect = (context, source) => {
   return {
     output: mix.node,
     update({ reverbSize, reverbMix }, isOn, moment) {
-      const decaySeconds = alongSlider(reverbSize, DECAY_SECONDS.smallest, DECAY_SECONDS.largest);
+      const decaySeconds = reverbSeconds(reverbSize);
       let gain = 1;
       for (const path of paths) {
         const level = 10 ** ((-3 * path.seconds) / decaySeconds);
