@@ -126,7 +126,10 @@ test("effects are kept when the page closes at once and unannounced", async ({
   await page.getByRole("switch").evaluateAll(async (switches) => {
     // From here on, no timer fires before the page is gone.
     window.setTimeout = () => 0;
-    for (const toggle of switches) await toggle.click();
+    for (const toggle of switches) {
+      await new Promise(requestAnimationFrame);
+      toggle.click();
+    }
   });
   await page.close();
 
