@@ -1,4 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
+import { INSTRUMENTS_KEY } from "../support/web-app/guitarPage";
 import { expect, press, test, typeName } from "./support";
 
 const LONGEST = {
@@ -55,6 +56,45 @@ for (const [width, height, side, bottom] of [
       );
     await expect.poll(outside).toBe(0);
   });
+
+  test(`two notices hide no string, slider or button at ${width}x${height}`, async ({
+    guitar,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    if (side) await guitar.addNotch();
+    await page.addInitScript(() => {
+      window.AudioContext = function () {
+        throw new Error("No output");
+      };
+      // The passing notice must not pass while it is measured.
+      const { setTimeout } = window;
+      window.setTimeout = (run, ms, ...rest) => (ms >= 5000 ? 0 : setTimeout(run, ms, ...rest));
+    });
+    await guitar.open({ raw: { [INSTRUMENTS_KEY]: "damaged" } });
+    const alerts = page.getByRole("alert");
+    const boxes = (parts) =>
+      parts.evaluateAll((all) => all.map((part) => part.getBoundingClientRect()));
+    async function expectUncovered(parts) {
+      await expect(alerts).toHaveCount(2);
+      const [notices, others] = [await boxes(alerts), await boxes(parts)];
+      const apart = (a, b) =>
+        a.right <= b.left || b.right <= a.left || a.bottom <= b.top || b.bottom <= a.top;
+      expect(others.length).toBeGreaterThan(0);
+      expect(others.filter((other) => !notices.every((notice) => apart(notice, other)))).toEqual(
+        [],
+      );
+    }
+    await press(guitar, "Retry");
+    await expect(alerts.first()).toContainText("still could not start");
+    await expectUncovered(
+      page
+        .getByRole("button", { name: /^(String|Strum|Scale|Effects|Instrument)/ })
+        .or(page.getByRole("radio")),
+    );
+    await press(guitar, "Effects");
+    await expectUncovered(page.getByRole("dialog"));
+  });
 }
 
 test("all 24 scales, and all effects, show at once beside a notch", async ({ guitar, page }) => {
@@ -81,11 +121,12 @@ test("held upright, a phone is asked to turn, and an edit survives", async ({ gu
   await expect(page.getByRole("textbox")).toHaveValue("Tenor");
 });
 
-test("the list opens on the active instrument", async ({ guitar }) => {
+test("the list opens on the active instrument", async ({ guitar, page }) => {
   const instruments = Array.from({ length: 60 }, () => ({}));
   await guitar.open({ instruments, session: { activeInstrumentId: "own-40" } });
   await press(guitar, "Instrument");
   await expect(guitar.choice("Own 40")).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId(/^more-/)).toHaveCount(2);
 });
 
 test("an arrow shows for as long as more of the editor lies below", async ({ guitar, page }) => {

@@ -1,5 +1,6 @@
 import { delay } from "es-toolkit";
 import { type ReactElement, useState } from "react";
+import type { ViewStyle } from "react-native";
 import { t } from "@/i18n";
 import { player } from "@/player";
 import { Pill } from "../ui/Pill";
@@ -9,7 +10,7 @@ import { Message } from "./Message";
 const MIN_TRYING_MS = 700;
 
 /** Mounted for as long as audio is out, so a Retry that works simply takes it away. */
-export function AudioFailure({ maxWidth }: { maxWidth?: number }): ReactElement {
+export function AudioFailure({ style }: { style?: ViewStyle }): ReactElement {
   const [stage, setStage] = useState<"failed" | "trying" | "failedAgain">("failed");
 
   async function retry(): Promise<void> {
@@ -19,7 +20,7 @@ export function AudioFailure({ maxWidth }: { maxWidth?: number }): ReactElement 
   }
 
   return (
-    <Message text={t(`audio.${stage}`)} maxWidth={maxWidth}>
+    <Message text={t(`audio.${stage}`)} style={style}>
       <Pill
         name={t("action.retry")}
         look="marked"

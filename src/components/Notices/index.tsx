@@ -28,32 +28,25 @@ export function Notices({ place }: Props): ReactElement | null {
   }, [notice]);
 
   if (!notice && !audioFailed) return null;
+  // These reach into the margins that the screen beside them already keeps.
   const margins = {
-    paddingLeft: Math.max(insets.left, MARGIN),
-    paddingRight: Math.max(insets.right, MARGIN),
-    paddingTop: place === "below" ? 2 : insets.top + 2,
-    paddingBottom: place === "below" ? Math.max(insets.bottom, MARGIN) : 0,
+    overTopBar: { ...styles.overTopBar, left: Math.max(insets.left - 6, 2), top: insets.top + 2 },
+    above: { paddingTop: insets.top + 2, marginBottom: -insets.top },
+    below: { marginTop: 2 - insets.bottom, paddingBottom: Math.max(insets.bottom, MARGIN) },
   };
   // The right half of the top bar has its buttons. A second message lies over the fret numbers.
-  const maxWidth = place === "overTopBar" ? width / 2 - margins.paddingLeft : undefined;
+  const first =
+    place === "overTopBar" ? { maxWidth: width / 2 - insets.left, minHeight: 48 } : undefined;
+  const maxWidth = width - insets.left - insets.right - MARGIN;
   return (
-    <View style={[styles.strip, place === "overTopBar" && styles.overTopBar, margins]}>
-      {audioFailed && <AudioFailure maxWidth={maxWidth} />}
-      {notice && (
-        <Message text={t(`notice.${notice}`)} maxWidth={audioFailed ? undefined : maxWidth} />
-      )}
+    <View style={[styles.strip, { maxWidth }, margins[place]]}>
+      {audioFailed && <AudioFailure style={first} />}
+      {notice && <Message text={t(`notice.${notice}`)} style={audioFailed ? undefined : first} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { alignItems: "center", gap: 2, pointerEvents: "box-none" },
-  overTopBar: {
-    position: "absolute",
-    top: 0,
-    width: "100%",
-    minHeight: 50,
-    alignItems: "flex-start",
-    justifyContent: "center",
-  },
+  strip: { alignSelf: "center", alignItems: "center", gap: 2, pointerEvents: "box-none" },
+  overTopBar: { position: "absolute", alignItems: "flex-start" },
 });

@@ -11,6 +11,7 @@ import { TapShield } from "../ui/TapShield";
 
 /** The narrowest screen that the app is laid out for. */
 const MIN_WIDTH = 568;
+const NOTICE_PLACES = { stage: "overTopBar", page: "below", sheet: "above" } as const;
 
 interface Props {
   kind: "stage" | "page" | "sheet";
@@ -26,6 +27,7 @@ export function ScreenFrame({ kind, children }: Props): ReactElement {
   return (
     <View onTouchStart={countFingers} style={styles.frame}>
       <View
+        // Phones keep what lies under a sheet from screen readers by themselves.
         {...coveredIf(upright || (Platform.OS === "web" && !inFront))}
         style={[styles.fill, styles[kind], kind === "sheet" && { backgroundColor: scrim }]}
       >
@@ -37,8 +39,6 @@ export function ScreenFrame({ kind, children }: Props): ReactElement {
     </View>
   );
 }
-
-const NOTICE_PLACES = { stage: "overTopBar", page: "below", sheet: "above" } as const;
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },

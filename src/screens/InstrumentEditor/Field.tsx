@@ -16,6 +16,13 @@ export function Field({ name, children }: { name: string; children: ReactNode })
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: "row", alignItems: "center", gap: 8, minHeight: TARGET },
+  field: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: 8,
+    minHeight: TARGET,
+  },
   name: { marginRight: "auto" },
 });
