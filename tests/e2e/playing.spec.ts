@@ -135,7 +135,9 @@ test("Try plays a power chord, and a dragged slider keeps its last value", async
   await guitar.open();
   await unlockAudio(guitar);
   await press(guitar, "Effects", "Try");
-  await expectPitches(page, await nthNote(page, 3), [40, 47, 52]);
+  const { start } = await nthNote(page, 3);
+  // The chord is short, so the measured stretch is centred on it.
+  await expectPitches(page, { start: start - 0.4 }, [57, 64, 69]);
   const { x, y, width } = await page.getByRole("slider", { name: "Fuzz drive" }).boundingBox();
   for (const share of [0.5, 0.7, 0.9, 1])
     await guitar.touch({ 0: { x: x + share * width, y: y + 22 } });

@@ -32,6 +32,7 @@ export function installRecorder() {
       );
     }
     resume() {
+      if (window.resumesHang) return new Promise(() => {});
       if (recorder.failedResumes++ < (window.resumesToFail ?? 0))
         return Promise.reject(new Error("no output"));
       return super.resume();
