@@ -69,7 +69,9 @@ export function ValueSlider({ value, limits, steps, onChange, ...props }: Props)
           <Label type="detail" tone="subtle" numberOfLines={1} style={styles.label}>
             {props.label}
           </Label>
-          <Label type="control">{props.valueText}</Label>
+          <Label type="control" numberOfLines={1} style={styles.value}>
+            {props.valueText}
+          </Label>
         </View>
         <Slider
           value={value}
@@ -91,6 +93,7 @@ export function ValueSlider({ value, limits, steps, onChange, ...props }: Props)
 const styles = StyleSheet.create({
   caption: { flexDirection: "row", alignItems: "baseline", gap: 6, marginBottom: -8 },
   label: { flexShrink: 1 },
+  value: { flexShrink: 0 },
   // Without touchAction, a browser takes a drag to the right for its own back swipe.
   track: { height: TARGET, ...Platform.select({ web: { touchAction: "none" } as ViewStyle }) },
 });
