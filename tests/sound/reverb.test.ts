@@ -5,6 +5,7 @@ import {
   bandPower,
   between,
   decibels,
+  difference,
   highPass,
   peak,
   powerDb,
@@ -52,7 +53,7 @@ test("reverb time grows steadily with size, and highs die sooner", async (t) => 
 });
 
 for (const sampleRate of [44100, 48000]) {
-  test(`the spectrum is flat within 3 dB, in stereo and in mono, at ${sampleRate} Hz`, async (t) => {
+  test(`the spectrum is flat within 2.5 dB, in stereo and in mono, at ${sampleRate} Hz`, async (t) => {
     const [stereo, mono] = [[], []];
     for (const size of SIZES) {
       const [left, right] = await impulseResponse(reverb(size), 3, sampleRate);
@@ -60,21 +61,21 @@ for (const sampleRate of [44100, 48000]) {
       mono.push(spread(thirdOctavesDb([left.map((v, i) => v + right[i])], sampleRate)));
     }
     t.diagnostic(`stereo ${peak(stereo).toFixed(1)} dB, mono ${peak(mono).toFixed(1)} dB`);
-    assert.ok(peak(stereo) <= 3 && peak(mono) <= 3);
+    assert.ok(peak(stereo) <= 2.5 && peak(mono) <= 2.5);
   });
 }
 
 test("the tail is wide, balanced and smooth, with no separate echo", async (t) => {
   const [left, right] = await impulseResponse(reverb(100), 3);
   const correlation = mean(Array.from(left, (v, i) => v * right[i])) / (rms(left) * rms(right));
-  assert.ok(Math.abs(correlation) < 0.2);
+  assert.ok(Math.abs(correlation) < 0.1);
   assert.ok(Math.abs(decibels(rms(left) / rms(right))) < 0.5);
   const levelsDb = range(2, 125).map((i) =>
     decibels(rms(between(left, RATE, i / 50, (i + 1) / 50))),
   );
   const risesDb = levelsDb.slice(1).map((db, i) => db - Math.min(...levelsDb.slice(0, i + 1)));
   t.diagnostic(`correlation ${correlation.toFixed(2)}, rise ${Math.max(...risesDb).toFixed(1)} dB`);
-  assert.ok(Math.max(...risesDb) < 3);
+  assert.ok(Math.max(...risesDb) < 2.5);
 });
 
 for (const [name, size, changes] of [
@@ -95,3 +96,19 @@ for (const [name, size, changes] of [
     assert.ok(peakDb(heard, 0.8) < SILENT_DB);
   });
 }
+
+test("a path that a small room left out comes back empty, and carries the next note", async () => {
+  const tone = (s) => (s < 3 ? blip(s % 0.1) : 0);
+  const play = (wave, changes) => throughRack({ seconds: 9, wave, effects: reverb(100) }, changes);
+  const heard = await play(
+    (s) => tone(s) + blip(s - 6),
+    [
+      [0.2, { reverbSize: 0 }],
+      [4, { reverbSize: 100 }],
+    ],
+  );
+  assert.ok(peakDb(heard, 4, 6) < SILENT_DB);
+  const fresh = await play((s) => blip(s - 6));
+  const [tail, expected] = [heard, fresh].map(({ left }) => between(left, RATE, 7.5, 9));
+  assert.ok(decibels(rms(difference(tail, expected)) / rms(expected)) < -60);
+});

@@ -19,7 +19,7 @@ export class Branch {
     private readonly target: AudioNode,
   ) {}
 
-  /** The owner must keep the gain in front of each delay at 0 while the branch is not needed. */
+  /** While it is not needed, the owner must let no sound in, or else none of that out later. */
   update(isNeeded: boolean, now: number): void {
     this.emptyAt = isNeeded ? undefined : (this.emptyAt ?? now + DRAIN_SECONDS);
     if (isNeeded && !this.isConnected) {

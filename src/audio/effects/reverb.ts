@@ -18,9 +18,8 @@ export const createReverb: CreateEffect = (context, source) => {
   let a: AudioNode = source.connect(send.node);
   let partsOfB = [a];
   const paths = REVERB_PATHS_MS.map((ms) => {
-    const path = new ReverbPath(partsOfB, ms / 1000);
     const next = a.connect(createGain(context, -0.5));
-    path.output.connect(next);
+    const path = new ReverbPath(partsOfB, ms / 1000, next);
     partsOfB = [a, next];
     a = next;
     return path;
@@ -37,7 +36,7 @@ export const createReverb: CreateEffect = (context, source) => {
       const decaySeconds = reverbSeconds(reverbSize);
       let gain = 1;
       for (const path of paths) {
-        const level = 10 ** ((-3 * path.seconds) / decaySeconds);
+        const level = path.levelFor(decaySeconds);
         path.set(isOn ? level : 0, moment);
         gain *= Math.hypot(1, level) / 2;
       }
