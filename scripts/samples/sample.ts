@@ -1,5 +1,6 @@
 import { minBy, range } from "es-toolkit";
 
+import { CLOSING_FADE_SECONDS } from "../../src/audio/sampleRoots";
 import { RING_SECONDS, type Sound } from "../../src/lib/instrument/sounds";
 import { between, decibels, peak } from "../../tests/support/signal";
 import { attackMs } from "../../tests/support/timbre/features";
@@ -10,7 +11,6 @@ import { intendedAttackMs, type Voicing } from "./voicing";
 
 /** A sample that is shifted up runs out sooner. */
 const LENGTH_PER_RING = 1.12;
-const CLOSING_FADE_SECONDS = 0.3;
 /** Resampling moves a peak a little, so this leaves a margin under -12 dBFS. */
 const PEAK_DBFS = -12.2;
 const LOUDNESS_DBFS = -26.3;

@@ -12,8 +12,9 @@ const START_LIMIT_MS = 2000;
 export function createContextOutput(context: AudioContext, samples: SampleBank): AudioOutput {
   // Both are made on first use, since the graph may be touched only once the context runs.
   let builtRack: Rack | undefined;
-  let sampler: Sampler | undefined;
+  let builtSampler: Sampler | undefined;
   const rack = (): Rack => (builtRack ??= createRack(context));
+  const sampler = (): Sampler => (builtSampler ??= new Sampler(rack().input, samples));
 
   return {
     isRunning: () => context.state === "running",
@@ -28,17 +29,14 @@ export function createContextOutput(context: AudioContext, samples: SampleBank):
     },
     close() {
       builtRack?.stop();
-      sampler?.dropListeners();
+      builtSampler?.close();
       return context.close();
     },
     keepOnly: (sound, midis) => samples.keepOnly(context, sound, midis),
     load: ({ sound, midi }) => samples.load(context, sound, midi),
     isLoaded: ({ sound, midi }) => samples.get(context, sound, midi) !== undefined,
-    anticipate() {},
-    play(note, at) {
-      sampler ??= new Sampler(rack().input);
-      return sampler.play(samples.get(context, note.sound, note.midi)!, note, at);
-    },
+    anticipate: (note) => sampler().anticipate(note),
+    play: (note, at) => sampler().play(note, at),
     setEffects: (settings) => rack().apply(settings),
   };
 }

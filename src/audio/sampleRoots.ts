@@ -3,6 +3,11 @@ import { clamp, range } from "es-toolkit";
 const LOWEST_ROOT = 30;
 const HIGHEST_ROOT = 102;
 const ROOT_SPACING = 4;
+/** In semitones. Any higher, a sample would run out before its note ends. */
+const SHIFT = { lowest: -6, highest: 2 };
+
+/** Each sample ends in a fade of this length. */
+export const CLOSING_FADE_SECONDS = 0.3;
 
 /** The MIDI notes that have a sample of their own. */
 export const SAMPLE_ROOTS: number[] = range(LOWEST_ROOT, HIGHEST_ROOT + 1, ROOT_SPACING);
@@ -13,13 +18,14 @@ export function sampleRootFor(midi: number): number {
   return clamp(LOWEST_ROOT + steps * ROOT_SPACING, LOWEST_ROOT, HIGHEST_ROOT);
 }
 
-/** Shifted up any further, a sample runs out before its note ends. */
-export const HIGHEST_SHIFT = 2;
+/** Whether a sample may play a note. */
+export const suits = (root: number, midi: number): boolean =>
+  midi - root >= SHIFT.lowest && midi - root <= SHIFT.highest;
 
 /** The two samples that take turns when a note is repeated, the nearest first. */
 export function takesFor(midi: number): number[] {
   const nearest = sampleRootFor(midi);
   const below = nearest - ROOT_SPACING;
-  const isBelowFit = below >= LOWEST_ROOT && midi - below <= HIGHEST_SHIFT;
+  const isBelowFit = below >= LOWEST_ROOT && suits(below, midi);
   return [nearest, isBelowFit || nearest === HIGHEST_ROOT ? below : nearest + ROOT_SPACING];
 }

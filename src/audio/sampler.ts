@@ -1,72 +1,101 @@
-import {
-  type AudioBuffer,
-  type AudioBufferSourceNode,
-  type AudioNode,
-  GainNode,
-} from "react-native-audio-api";
-import { sampleRootFor } from "./sampleRoots";
+import { sumBy } from "es-toolkit";
+import type { AudioNode } from "react-native-audio-api";
+import { gainAmong } from "./headroom";
+import type { Sample } from "./sample";
+import type { SampleBank } from "./sampleBank";
+import { SampledVoice, type Stage } from "./sampledVoice";
+import { SampleSource } from "./sampleSource";
+import { createToneInputs } from "./tone";
 import type { Note, Playback } from "./types";
 
-/** The audio thread may render a block while a fade is on its way; starting it late would click. */
-const LEAD_SECONDS = 0.003;
+/** Strings at one pitch can cancel. Inverting the newcomer keeps it within 90 degrees of them. */
+function polarityBeside(unisons: SampledVoice[], sample: Sample, at: number): number {
+  const agreement = sumBy(
+    unisons,
+    (voice) => voice.powerAt(at) * Math.cos(voice.phaseAt(at) - sample.phaseAt(0)),
+  );
+  return agreement < 0 ? -1 : 1;
+}
 
-const SETTLE_TIME_CONSTANTS = 15;
-
-const ONSETS = {
-  pluck: { delay: 0, skip: 0, timeConstant: 0.0001 },
-  /** Skips the sample's pick noise, and rises as the note that it replaces falls. */
-  legato: { delay: LEAD_SECONDS, skip: 0.12, timeConstant: 0.006 },
-};
-
-/** Plays samples into a bus, each shifted to its note's pitch. */
+/** Plucks notes into a bus, each with the sample, level and polarity that suit what is ringing. */
 export class Sampler {
-  private readonly unended = new Set<AudioBufferSourceNode>();
+  private readonly stage: Stage;
+  private readonly unended = new Set<SampleSource>();
+  /** By string. */
+  private readonly readied = new Map<number, SampleSource>();
+  /** By MIDI note. */
+  private readonly lastRoots = new Map<number, number>();
+  private voices: SampledVoice[] = [];
+  private crowding?: { share: number; at: number };
+  private isClosed = false;
 
-  constructor(private readonly bus: AudioNode) {}
-
-  play(buffer: AudioBuffer, note: Note, at: number): Playback {
-    const { context } = this.bus;
-    const onset = note.legato ? ONSETS.legato : ONSETS.pluck;
-    const start = at + onset.delay;
-    const source = context.createBufferSource();
-    const level = new GainNode(context, { gain: 0, channelCount: 1 });
-    source.buffer = buffer;
-    const retune = ({ midi, bendCents = 0 }: Note): void => {
-      source.detune.value = (midi - sampleRootFor(note.midi)) * 100 + bendCents;
-    };
-    retune(note);
-    level.gain.setTargetAtTime(note.strength, start, onset.timeConstant);
-    // Ends the curve, which the phone engine would otherwise compute for the whole note.
-    const settled = start + SETTLE_TIME_CONSTANTS * onset.timeConstant;
-    level.gain.setValueAtTime(note.strength, settled);
-    source.connect(level).connect(this.bus);
-    source.start(start, onset.skip);
-
-    this.unended.add(source);
-    // In this order and no earlier, or the phone engine keeps its copy of the sample.
-    source.onEnded = () => {
-      source.onEnded = null;
-      this.unended.delete(source);
-      if (context.state !== "running") return;
-      source.disconnect();
-      level.disconnect();
-      source.buffer = null;
-    };
-
-    return {
-      retune,
-      fade(from, { timeConstant, seconds }) {
-        const fadeStart = from + LEAD_SECONDS;
-        level.gain.cancelScheduledValues(fadeStart);
-        level.gain.setTargetAtTime(0, fadeStart, timeConstant);
-        source.stop(from + seconds);
-      },
-      cancel: () => source.stop(),
+  constructor(bus: AudioNode, samples: SampleBank) {
+    const { context } = bus;
+    this.stage = {
+      context,
+      samples,
+      createSource: (sample) => new SampleSource(context, sample, this.unended),
+      toneInput: createToneInputs(bus),
+      isOpen: () => !this.isClosed && context.state === "running",
     };
   }
 
-  /** On phones a listener that never fires would keep a closed context and its threads for good. */
-  dropListeners(): void {
-    for (const source of this.unended) source.onEnded = null;
+  /** The note's nearest sample must be decoded, here and in `play`. */
+  anticipate(note: Note): void {
+    const sample = this.nextTake(note);
+    const readied = this.readied.get(note.stringIndex);
+    if (readied?.sample === sample) return;
+    readied?.free();
+    this.readied.set(note.stringIndex, this.stage.createSource(sample));
+  }
+
+  play(note: Note, plannedAt: number): Playback {
+    const sample = this.nextTake(note);
+    this.lastRoots.set(note.midi, sample.root);
+    const source = this.takeSource(note.stringIndex, sample);
+    const now = this.stage.context.currentTime;
+    const at = Math.max(plannedAt, now);
+
+    this.voices = this.voices.filter((voice) => !voice.hasFadedBy(now));
+    const others = this.voices.filter((voice) => voice.note.stringIndex !== note.stringIndex);
+    const unisons = others.filter((voice) => voice.note.midi === note.midi);
+    const polarity = polarityBeside(unisons, sample, at);
+    const share = gainAmong(1 + sumBy(others, (voice) => voice.powerAt(at)));
+    const voice = new SampledVoice(this.stage, { note, source, at, share, polarity });
+    this.voices.push(voice);
+    if (others.length > 0) this.makeRoom(share, at);
+    return voice;
+  }
+
+  close(): void {
+    this.isClosed = true;
+    for (const source of this.unended) source.dropListener();
+  }
+
+  /** A pitch's samples take turns, so that a repeated note is not the same pluck again. */
+  private nextTake({ sound, midi }: Note): Sample {
+    const [nearest, other = nearest] = this.stage.samples.takes(this.stage.context, sound, midi);
+    return this.lastRoots.get(midi) === nearest.root ? other : nearest;
+  }
+
+  private takeSource(stringIndex: number, sample: Sample): SampleSource {
+    const readied = this.readied.get(stringIndex);
+    if (readied?.sample !== sample) return this.stage.createSource(sample);
+    this.readied.delete(stringIndex);
+    return readied;
+  }
+
+  /** Turns the ringing strings down under the new pluck: once, when its whole chord has started. */
+  private makeRoom(share: number, at: number): void {
+    if (this.crowding) {
+      this.crowding.share = Math.min(this.crowding.share, share);
+      return;
+    }
+    const crowding = (this.crowding = { share, at });
+    void Promise.resolve().then(() => {
+      this.crowding = undefined;
+      if (!this.stage.isOpen()) return;
+      for (const voice of this.voices) voice.turnDown(crowding.share, crowding.at);
+    });
   }
 }

@@ -10,10 +10,8 @@ export interface Fingering {
 }
 
 export interface NoteOptions extends Fingering {
-  /** Linear level, where 1 is the hardest pluck. */
+  /** Linear level, where 1 is the hardest pluck. A softer one is also darker. */
   strength?: number;
-  /** Carries on without a fresh pluck, as a slide or a pull-off does. */
-  legato?: boolean;
   /** Lights the note's cell, for notes that no finger holds. */
   highlight?: boolean;
   sound?: Sound;
@@ -42,16 +40,17 @@ export interface Voice extends Note {
 
 export interface AudioEngine {
   /**
-   * Opens the output, or reopens one that the system stopped; next to free while it runs.
-   * Resolves to whether notes can sound. A browser keeps it waiting until the first gesture.
+   * Opens the output, or reopens one that the system stopped; next to free while it runs. Resolves
+   * to whether all is well, within 3 s. A `patient` start has no such limit: a browser keeps it
+   * waiting until the first gesture.
    */
-  start(): Promise<boolean>;
+  start(options?: { patient?: boolean }): Promise<boolean>;
   isRunning(): boolean;
   /** Closes the output, so that no tail is left to play later. */
   stop(): void;
   /** Picks the default sound and decodes the samples for these notes, dropping all others. */
   prepare(sound: Sound, midis: number[]): void;
-  /** Seconds on the audio clock. */
+  /** Seconds on the audio clock. It never goes back, even when the output reopens. */
   now(): number;
   noteOn(stringIndex: number, midi: number, options?: NoteOptions): void;
   /** Moves a ringing string to another pitch, keeping its voice, its age and its level. */
@@ -81,7 +80,8 @@ export interface Fade {
 
 /** The sound of one voice. */
 export interface Playback {
-  retune(note: Note, at: number): void;
+  /** At once, or from its start if it is queued. */
+  retune(note: Note): void;
   fade(at: number, fade: Fade): void;
   /** For a note that has not started. */
   cancel(): void;

@@ -13,6 +13,8 @@ interface Slot {
   release: number;
   end: number;
   stolen: boolean;
+  /** Whether its sound has been given an end. */
+  isFading?: boolean;
   reported?: VoiceState;
 }
 
@@ -53,7 +55,6 @@ export class VoicePool {
 
     const end = at + RING_SECONDS[note.sound];
     const release = end - FADES.release.seconds;
-    playback.fade(release, FADES.release);
     this.slots.push({ id: ++lastVoiceId, note, playback, start: at, release, end, stolen: false });
   }
 
@@ -67,7 +68,7 @@ export class VoicePool {
     for (const slot of this.ringing(stringIndex, at)) {
       const isNewNote = pitch.midi !== slot.note.midi;
       slot.note = { ...slot.note, bendCents: 0, ...pitch };
-      slot.playback.retune(slot.note, Math.max(at, slot.start));
+      slot.playback.retune(slot.note);
       if (isNewNote && slot.reported) this.announce(slot, slot.reported);
     }
   }
@@ -93,7 +94,11 @@ export class VoicePool {
   advance(time: number): number {
     // The sort is stable, so a stolen voice is free before its successor is reported.
     const changes = this.slots.flatMap(changesToCome).sort((a, b) => a.time - b.time);
-    for (const change of changes) if (change.time <= time) this.announce(change.slot, change.state);
+    for (const { slot, state } of changes.filter((change) => change.time <= time)) {
+      // Few notes last this long, so their end is not worth planning at the pluck.
+      if (state === "release" && !slot.isFading) slot.playback.fade(time, FADES.release);
+      this.announce(slot, state);
+    }
     this.slots = this.slots.filter((slot) => slot.reported !== "free");
     return changes.find((change) => change.time > time)?.time ?? Infinity;
   }
@@ -121,6 +126,7 @@ export class VoicePool {
   private fade(slot: Slot, at: number, fade: Fade): void {
     if (at + fade.seconds >= slot.end) return;
     slot.playback.fade(at, fade);
+    slot.isFading = true;
     slot.release = Math.min(slot.release, at);
     slot.end = at + fade.seconds;
   }
@@ -130,7 +136,7 @@ export class VoicePool {
     const from = Math.max(at, slot.start);
     slot.playback.fade(from, FADES.steal);
     slot.end = from;
-    slot.stolen = true;
+    slot.isFading = slot.stolen = true;
   }
 
   private announce(slot: Slot, state: VoiceState): void {

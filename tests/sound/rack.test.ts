@@ -2,9 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "es-toolkit";
 import { SOUNDS } from "@/lib/instrument/sounds";
-import { perform } from "../support/phone-engine/perform";
+import { assertWithin } from "../support/assertWithin";
+import { perform, quarterLevelSamples } from "../support/phone-engine/perform";
 import { decibels, difference, peak, rms } from "../support/signal";
-import { ALL_ON, OPEN_E_MAJOR, peakDb, playWith, SILENT_DB } from "./support/effects";
+import { ALL_ON, OPEN_E_MAJOR, peakDb, playWith, SILENT_DB, strum } from "./support/effects";
 
 const MAXIMUM = {
   ...ALL_ON,
@@ -25,19 +26,15 @@ const CHORDS = [
 ];
 
 for (const sound of SOUNDS) {
-  test(`hard ${sound} chords distort by -35 dB or less with effects off`, async (t) => {
+  test(`hard ${sound} chords distort by -50 dB or less with effects off`, async (t) => {
     const distortionsDb = [];
     for (const midis of CHORDS) {
-      const play = (strength) =>
-        perform({ seconds: 0.5, sound, midis }, (engine) =>
-          midis.forEach((midi, string) => engine.noteOn(string, midi, { strength })),
-        );
-      // At a quarter of the strength, six strings cannot reach the ceiling.
-      const linear = (await play(0.25)).left.map((sample) => 4 * sample);
-      distortionsDb.push(decibels(rms(difference((await play(1)).left, linear)) / rms(linear)));
+      const play = (samples) =>
+        perform({ seconds: 0.5, sound, midis, samples }, (engine) => strum(engine, midis));
+      const linear = (await play(quarterLevelSamples)).left.map((sample) => 4 * sample);
+      distortionsDb.push(decibels(rms(difference((await play()).left, linear)) / rms(linear)));
     }
-    t.diagnostic(`${Math.max(...distortionsDb).toFixed(1)} dB`);
-    assert.ok(Math.max(...distortionsDb) <= -35);
+    assertWithin(t, "worst, dB", Math.max(...distortionsDb), -Infinity, -50);
   });
 }
 
@@ -45,6 +42,7 @@ test("an effect that is off, or at mix 0, leaves the sound unchanged", async () 
   const play = (effects, changes) =>
     playWith({ seconds: 1.5, midis: OPEN_E_MAJOR, effects }, changes);
   const clean = await play({});
+  assert.ok(peakDb(clean, 0.4) > -30);
   for (const [from, heard] of [
     [0, await play({ ...MAXIMUM, fuzzOn: false, echoOn: false, reverbOn: false })],
     [0, await play({ ...MAXIMUM, fuzzOn: false, echoMix: 0, reverbMix: 0 })],

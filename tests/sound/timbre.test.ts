@@ -6,6 +6,7 @@ import { mean, median, memoize, minBy, windowed } from "es-toolkit";
 import { SAMPLE_ROOTS } from "@/audio/sampleRoots";
 import { frequencyHz } from "@/lib/theory/pitch";
 import { SOUNDS } from "@/lib/instrument/sounds";
+import { assertWithin } from "../support/assertWithin";
 import { ALL_MIDIS, renderNote } from "../support/phone-engine/perform";
 import { bandPower, decibels, peak, powerDb } from "../support/signal";
 import { timbreDistanceDb } from "../support/timbre/distance";
@@ -33,11 +34,6 @@ async function compare(sound, measure, guitar = sound) {
 
 async function measureAll(sound, measure) {
   return [...(await notesOf(sound))].map(([midi, note]) => measure(note, midi));
-}
-
-function assertWithin(t, name, value, low, high) {
-  t.diagnostic(`${name}: ${value.toFixed(2)}`);
-  assert.ok(value >= low && value <= high, `${name} is ${value}, outside ${low} to ${high}`);
 }
 
 const geometricMean = (ratios) => Math.exp(mean(ratios.map(Math.log)));
@@ -99,9 +95,9 @@ for (const sound of SOUNDS) {
     assertWithin(t, "largest step, dB", Math.max(...steps), 0, 2);
   });
 
-  test(`the hardest ${sound} pluck peaks at -12 dBFS`, async (t) => {
+  test(`the hardest ${sound} pluck peaks at about -4.5 dBFS`, async (t) => {
     const peaks = await measureAll(sound, (note) => decibels(peak(note.samples)));
-    assertWithin(t, "highest peak, dBFS", Math.max(...peaks), -12.3, -12);
+    assertWithin(t, "highest peak, dBFS", Math.max(...peaks), -4.7, -4.4);
   });
 }
 

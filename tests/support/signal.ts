@@ -102,3 +102,11 @@ export function highPass(samples: Float32Array, sampleRate: number, hz: number):
     });
   }, samples);
 }
+
+/** How far the strongest frequency near `hz` lies from it. NaN for silence. */
+export const centsOff = (samples: Float32Array, sampleRate: number, hz: number): number =>
+  cents(peakHz(spectrum(samples, sampleRate), hz), hz);
+
+/** The peak above 4 kHz, in dB of `level`. For sounds made of low sines, it is their clicks. */
+export const clickDb = (samples: Float32Array, sampleRate: number, level: number): number =>
+  decibels(peak(highPass(samples, sampleRate, 4000)) / level);

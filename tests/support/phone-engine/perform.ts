@@ -2,8 +2,10 @@ import path from "node:path";
 import { AudioContext } from "react-native-audio-api";
 import { createContextOutput } from "@/audio/contextOutput";
 import { GuitarEngine } from "@/audio/engine";
+import { SOLO_GAIN } from "@/audio/headroom";
+import { sampleRootFor } from "@/audio/sampleRoots";
 import { SampleBank, type SampleLoader } from "@/audio/sampleBank";
-import type { AudioEngine } from "@/audio/types";
+import type { AudioEngine, NoteOptions } from "@/audio/types";
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import { PLAYABLE_MIDI } from "@/lib/instrument/limits";
 import type { Sound } from "@/lib/instrument/sounds";
@@ -16,21 +18,33 @@ export const ALL_MIDIS = range(PLAYABLE_MIDI.min, PLAYABLE_MIDI.max + 1);
 export const loadBundledSample: SampleLoader = (context, sound, root) =>
   context.decodeAudioData(path.join(__dirname, `../../../assets/samples/${sound}-${root}.flac`));
 
-/** Samples of a made-up waveform. A root's note plays it unshifted. */
+/** Samples of a made-up waveform, with one take. A root's note, alone, reaches the rack as it is. */
 export function samplesOf(
   wave: (seconds: number, root: number) => number,
   seconds = 7,
 ): SampleBank {
-  return new SampleBank(async (context, _sound, root) => {
+  const load: SampleLoader = async (context, _sound, root) => {
     const { sampleRate } = context;
-    const data = Float32Array.from({ length: seconds * sampleRate }, (_, i) =>
-      wave(i / sampleRate, root),
+    const data = Float32Array.from(
+      { length: seconds * sampleRate },
+      (_, i) => wave(i / sampleRate, root) / SOLO_GAIN,
     );
     const buffer = context.createBuffer(1, data.length, sampleRate);
     buffer.copyToChannel(data, 0);
     return buffer;
-  });
+  };
+  return new SampleBank(load, (midi) => [sampleRootFor(midi)]);
 }
+
+/** These cannot reach the ceiling, so four times their sound is the undistorted one. */
+export const quarterLevelSamples = new SampleBank(async (context, sound, root) => {
+  const buffer = await loadBundledSample(context, sound, root);
+  buffer.copyToChannel(
+    buffer.getChannelData(0).map((value) => value / 4),
+    0,
+  );
+  return buffer;
+});
 
 const bundledSamples = new SampleBank(loadBundledSample);
 
@@ -67,14 +81,17 @@ export function perform(
   });
 }
 
-/** The hardest pluck of one note, with no effects. */
+/** One note with no effects, by default the hardest pluck. Take 1 is how it sounds when repeated. */
 export async function renderNote(
   sound: Sound,
   midi: number,
-  { seconds, sampleRate }: Pick<Setup, "seconds" | "sampleRate">,
+  options: Pick<Setup, "seconds" | "sampleRate"> & NoteOptions & { take?: number },
 ): Promise<Float32Array> {
-  const { left } = await perform({ seconds, sampleRate, sound }, (engine) =>
-    engine.noteOn(0, midi),
-  );
+  const { seconds, sampleRate, take = 0, ...pluck } = options;
+  const { left } = await perform({ seconds, sampleRate, sound }, (engine) => {
+    // Queued for later, and so cancelled by the note that counts.
+    if (take === 1) engine.noteOn(0, midi, { at: seconds });
+    engine.noteOn(0, midi, pluck);
+  });
   return left;
 }

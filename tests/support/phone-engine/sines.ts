@@ -1,0 +1,23 @@
+import { range } from "es-toolkit";
+import type { AudioEngine } from "@/audio/types";
+import { MAX_VOICES } from "@/audio/voicePool";
+import { frequencyHz } from "@/lib/theory/pitch";
+import { samplesOf } from "./perform";
+
+/** Two sample roots. The second is silent, to crowd the pool unheard. */
+export const [SINE, SILENT] = [58, 90];
+/** Of a sine that rings alone. */
+export const LEVEL = 0.25;
+const ONSET_SECONDS = 0.0003;
+
+/** Steady sines in place of the guitar, each in tune and with a phase of its own. */
+export const sines = samplesOf((time, root) => {
+  const onset = 1 - Math.exp(-((time / ONSET_SECONDS) ** 2));
+  const wave = Math.sin(2 * Math.PI * frequencyHz(root) * time + (root - SINE) ** 2);
+  return root === SILENT ? 0 : LEVEL * onset * wave;
+});
+
+/** Silent notes on strings 1 to 5; by default enough to steal a voice from string 0. */
+export function crowd(engine: AudioEngine, count = MAX_VOICES): void {
+  for (const i of range(count)) engine.noteOn(1 + (i % 5), SILENT);
+}
