@@ -110,6 +110,22 @@ test("all 24 scales, and all effects, show at once beside a notch", async ({ gui
     await expect(slider).toBeInViewport({ ratio: 1 });
 });
 
+test("on the smallest screen the hint stays in the top bar, beside its switch", async ({
+  guitar,
+  page,
+}) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  await guitar.open();
+  await guitar.touch({ 0: "cell-5-3", 1: "cell-4-2", 2: "cell-2-1" });
+  await guitar.touch({ 3: "strum-6" });
+  await guitar.touch({ 3: "strum-1" });
+  const hint = await page.getByRole("alert").filter({ hasText: "Two hands" }).boundingBox();
+  expect(hint.x + hint.width).toBeLessThan((await guitar.choice("One hand").boundingBox()).x);
+  expect(hint.y + hint.height).toBeLessThan(
+    (await page.getByTestId("top-bar").boundingBox()).height,
+  );
+});
+
 test("held upright, a phone is asked to turn, and an edit survives", async ({ guitar, page }) => {
   await guitar.open();
   await press(guitar, "Instrument", "New");

@@ -131,6 +131,8 @@ test("with a fret held, another finger works the top bar and a sheet", async ({ 
   await tap(guitar.button("Close"));
 
   await guitar.touch({ 0: "cell-6-3" });
+  await tap(guitar.choice("Two hands"));
+  await expect(guitar.choice("Two hands")).toBeChecked();
   await tap(guitar.button("Listen"));
   await expect(guitar.button("Stop")).toBeVisible();
   await tap(guitar.button("Instrument"));
