@@ -8,16 +8,6 @@ const project = (platform, testMatch) => ({
     "\\.flac$": "<rootDir>/tests/support/jest/assetStub.js",
     "^@/(.*)$": "<rootDir>/src/$1",
   },
-  // The platform presets name no Babel preset, and the project has no Babel config.
-  transform: {
-    "\\.[jt]sx?$": [
-      "babel-jest",
-      {
-        presets: ["expo/internal/babel-preset"],
-        caller: { name: "metro", bundler: "jest", platform },
-      },
-    ],
-  },
   transformIgnorePatterns: [
     "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation))",
   ],
