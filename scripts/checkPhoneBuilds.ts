@@ -108,6 +108,19 @@ function checkLinkedModules(project: string): void {
   console.log("Modules: the local ones are linked, and Expo's developer menu is not");
 }
 
+/** Reanimated's Gradle script takes any name, so a flag that it has dropped would go unnoticed. */
+function checkAnimationFlag(): void {
+  const flag = "ANDROID_SYNCHRONOUSLY_UPDATE_UI_PROPS";
+  const known = read(
+    ROOT,
+    "node_modules/react-native-reanimated/src/featureFlags/staticFlags.json",
+  );
+  assert(flag in JSON.parse(known), `Reanimated no longer knows ${flag}`);
+  const chosen = JSON.parse(read(ROOT, "package.json")).reanimated.staticFeatureFlags;
+  assert.equal(chosen[flag], true, "String motion would commit the shadow tree on every frame");
+  console.log("Reanimated: Android moves strings without a commit");
+}
+
 function checkNativeProjects(): void {
   // A copy, since prebuild rewrites package.json, ios/ and android/.
   const project = fs.mkdtempSync(path.join(os.tmpdir(), "guitar-prebuild-"));
@@ -125,5 +138,6 @@ function checkNativeProjects(): void {
   }
 }
 
+checkAnimationFlag();
 checkNativeProjects();
 checkBundles();

@@ -8,7 +8,6 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("expo-glass-effect", () => ({ isLiquidGlassAvailable: () => false }));
 // Sound itself is tested on the phone engine, in tests/sound.
 jest.mock("react-native-audio-api", () => ({
