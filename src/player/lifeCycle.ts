@@ -8,11 +8,7 @@ import { showNotice } from "@/store/notices";
 export class LifeCycle {
   private readonly hintMuted = once(() => showNotice("muted"));
 
-  constructor(
-    private readonly engine: AudioEngine & {
-      start(options: { patient: boolean }): Promise<boolean>;
-    },
-  ) {}
+  constructor(private readonly engine: AudioEngine) {}
 
   connect(): () => void {
     return this.engine.onError((error) => useLive.setState({ audioFailed: error !== null }));

@@ -9,7 +9,7 @@ import { seededRandom } from "../../scripts/samples/random";
 import { GUITAR_SHAPES, notesOf, placesFor } from "../support/chordShapes";
 import { fingersOn, STRUM } from "../support/fingers";
 import { perform } from "../support/phone-engine/perform";
-import { between, cents, decibels, peak, peakHz, rms, spectrum } from "../support/signal";
+import { between, cents, centsOff, decibels, peak, peakHz, rms, spectrum } from "../support/signal";
 
 const RATE = 48000;
 const SONG = ["G", "D", "Em", "C", "F", "Bm"].map((name) => GUITAR_SHAPES[name]);
@@ -103,10 +103,8 @@ for (const perBar of [1, 6]) {
   });
 }
 
-const centsOff = (left, from, midi) => {
-  const hz = frequencyHz(midi);
-  return cents(peakHz(spectrum(between(left, RATE, from, from + 0.4), RATE), hz), hz);
-};
+const centsFrom = (left, from, midi) =>
+  centsOff(between(left, RATE, from, from + 0.4), RATE, frequencyHz(midi));
 
 for (const sound of SOUNDS) {
   test(`${sound}: a bend by finger holds the semitone and the whole tone, and returns in tune`, async () => {
@@ -130,7 +128,7 @@ for (const sound of SOUNDS) {
       });
     });
     steps.forEach(([, semitones], i) => {
-      const error = centsOff(left, 0.35 + i * 0.6, 62 + semitones);
+      const error = centsFrom(left, 0.35 + i * 0.6, 62 + semitones);
       assert.ok(Math.abs(error) <= 1, `step ${i} is ${error} cents off`);
     });
   });
@@ -143,7 +141,7 @@ test("a slide that wanders, and a chord whose fingers drift, stay within 1 cent"
     for (const step of range(1, 25))
       at(0.2 + step / 60, () => hand.move(0, 3, 3 + Math.floor(step / 4), step * 0.03));
   });
-  assert.ok(Math.abs(centsOff(slide.left, 0.7, 64)) <= 1);
+  assert.ok(Math.abs(centsFrom(slide.left, 0.7, 64)) <= 1);
 
   const chord = await perform({ seconds: 1.3 }, (engine, at) => {
     solo(engine, (string) => string === 3);
@@ -153,7 +151,7 @@ test("a slide that wanders, and a chord whose fingers drift, stay within 1 cent"
     stroke(hand, at, 0.2, true);
     at(0.5, () => places.forEach((place, id) => hand.move(id, ...place, 0.5)));
   });
-  assert.ok(Math.abs(centsOff(chord.left, 0.7, 57)) <= 1);
+  assert.ok(Math.abs(centsFrom(chord.left, 0.7, 57)) <= 1);
 });
 
 test("two fingers sliding from fret 1 to 13 in 150 ms steal nothing", async () => {
