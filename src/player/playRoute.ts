@@ -9,7 +9,7 @@ const QUEUE_AHEAD_SECONDS = 0.25;
 const FIRST_NOTE_SECONDS = 0.06;
 const REFILL_MS = 25;
 const ROOT_STRENGTH = 1;
-const OTHER_STRENGTH = 0.65;
+const OTHER_STRENGTH = 0.8;
 
 interface ListenOptions {
   /** A chord's notes ring on until the route ends; a scale's end with their beat. */

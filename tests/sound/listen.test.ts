@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { mock, test } from "node:test";
 import { maxBy, range } from "es-toolkit";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { SOUNDS } from "@/lib/instrument/sounds";
@@ -16,8 +16,8 @@ const BEAT = RATE / 2;
 const frames = (ms) => Math.round((ms * RATE) / 1000);
 
 /** Most of the previous note's tail lies below this. */
-const PLUCK_HZ = 1000;
-const PLUCK_FRAMES = frames(25);
+const PLUCK_HZ = 2000;
+const PLUCK_FRAMES = frames(35);
 const SEARCH_FRAMES = frames(8);
 /** A whole number of blocks, in which a lone pluck is muted and dies. */
 const LONE_SECONDS = 0.2;
@@ -25,40 +25,42 @@ const LONE_SECONDS = 0.2;
 const treble = (sound, from, to) => highPass(sound.subarray(from, to), RATE, PLUCK_HZ);
 
 /**
- * The start of each of the route's notes, with silence around it. They are played in the same
- * order, so that they take the same turns among the samples.
+ * The start of each note, with silence around it. The calls are Listen's own, in its order, so that
+ * each pluck has the same sample and tone.
  */
-async function lonePlucks(route, sound) {
-  const { left } = await perform({ seconds: route.length * LONE_SECONDS, sound }, (engine, at) =>
-    route.forEach(({ cell, midi, fretFromCapo }, i) => {
-      at(i * LONE_SECONDS, () => engine.noteOn(cell.stringIndex, midi, { fret: fretFromCapo }));
-      at(i * LONE_SECONDS + 0.03, () => engine.releaseAll());
+async function lonePlucks(calls, sound) {
+  const { left } = await perform({ seconds: calls.length * LONE_SECONDS, sound }, (engine, at) =>
+    calls.forEach(({ arguments: [stringIndex, midi, options] }, i) => {
+      at(i * LONE_SECONDS, () => engine.noteOn(stringIndex, midi, { ...options, at: 0 }));
+      at(i * LONE_SECONDS + 0.04, () => engine.releaseAll());
     }),
   );
-  return route.map((_, i) => {
+  return calls.map((_, i) => {
     const from = Math.round(i * LONE_SECONDS * RATE);
     return treble(left, from, from + PLUCK_FRAMES);
   });
 }
 
 /**
- * How many frames after `due` the sound best matches silence and then the pluck, and how well,
- * from 0 to 1. The silence tells the pluck's first period from its second.
+ * The pluck's lateness in frames: where taking the lone pluck away leaves least of the sound
+ * around `due`. `explained` is the share of energy that goes.
  */
 function findPluck(sound, pluck, due) {
-  const lead = 4 * SEARCH_FRAMES;
-  const highs = treble(sound, due - lead, due + SEARCH_FRAMES + pluck.length);
-  const pluckEnergy = rms(pluck) ** 2 * pluck.length;
-  const candidates = range(-SEARCH_FRAMES, SEARCH_FRAMES).map((late) => {
-    let [product, energy] = [0, 1e-12];
-    for (let i = -SEARCH_FRAMES; i < pluck.length; i++) {
-      const sample = highs[lead + late + i];
-      if (i >= 0) product += pluck[i] * sample;
-      energy += sample * sample;
+  const end = due - SEARCH_FRAMES + pluck.length;
+  // The filter needs a run-up.
+  const heard = treble(sound, due - 4 * SEARCH_FRAMES, end).subarray(-pluck.length);
+  function energyTaken(late) {
+    const start = SEARCH_FRAMES + late;
+    let [product, energy] = [0, 0];
+    for (let i = 0; start + i < heard.length; i++) {
+      product += pluck[i] * heard[start + i];
+      energy += pluck[i] * pluck[i];
     }
-    return { late, match: Math.abs(product) / Math.sqrt(energy * pluckEnergy) };
-  });
-  return maxBy(candidates, ({ match }) => match);
+    // The engine may invert a pluck.
+    return 2 * Math.abs(product) - energy;
+  }
+  const late = maxBy(range(-SEARCH_FRAMES, SEARCH_FRAMES), energyTaken);
+  return { late, explained: energyTaken(late) / (heard.length * rms(heard) ** 2) };
 }
 
 /** Checks each note's beat and pitch, and the end. Returns how far apart the beats' errors lie. */
@@ -67,8 +69,8 @@ function checkRoute(sound, { midis, plucks }) {
   assert.ok(first >= 0, "nothing sounds");
   const offsetsMs = midis.map((midi, i) => {
     const due = first + i * BEAT;
-    const { late, match } = findPluck(sound, plucks[i], due);
-    assert.ok(match > 0.3, `note ${i} is not plucked near its beat`);
+    const { late, explained } = findPluck(sound, plucks[i], due);
+    assert.ok(explained > 0.4, `note ${i} is not plucked near its beat`);
     const heard = spectrum(sound.subarray(due + frames(150), due + BEAT), RATE);
     const error = cents(peakHz(heard, frequencyHz(midi)), frequencyHz(midi));
     assert.ok(Math.abs(error) < 3, `note ${i} is ${error} cents off`);
@@ -88,7 +90,9 @@ async function listen(overlay, sound) {
   const route = listenRoute(STANDARD_GUITAR, overlay);
   const midis = route.map(({ midi }) => midi);
   let ended = false;
+  let noteOn;
   const { left } = await perform({ seconds: route.length / 2 + 1.4, sound }, (engine, at) => {
+    noteOn = mock.method(engine, "noteOn");
     // The search for the first pluck needs some silence before it.
     at(0.25, () => {
       playRoute(engine, route, { ringOn: false, onEnd: () => (ended = true) });
@@ -96,7 +100,7 @@ async function listen(overlay, sound) {
     });
   });
   assert.ok(ended);
-  return { left, midis, plucks: await lonePlucks(route, sound) };
+  return { left, midis, plucks: await lonePlucks(noteOn.mock.calls, sound) };
 }
 
 SCALES.forEach((scale, index) => {
