@@ -3,11 +3,13 @@ import { Fader } from "./fader";
 import { createFilter, createShaper } from "./nodes";
 
 /** Into tanh. The lowest just rounds off the hardest pluck; the highest squares its whole ring. */
-const GAIN = { lowest: 6, highest: 100 };
+const GAIN = { lowest: 5.5, highest: 48 };
 /** tanh is flat from here on. */
 const RANGE = 8;
-/** A note of this level is as loud with fuzz as without. */
-const TYPICAL_NOTE_RMS = 0.065;
+/** Clipping makes notes and chords equally loud, so it is set for the hardest clean power chords. */
+const CLIPPED_LEVEL = 0.222;
+/** A chord that is less than square needs more, by this much over the gain. */
+const LIGHT_DRIVE_LIFT = 0.65;
 
 /** Web Audio takes the Q of these filters in decibels. */
 const FILTERS = [
@@ -31,8 +33,7 @@ export const createFuzz: CreateEffect = (context, source) => {
     update({ fuzzDrive }, isOn, moment) {
       const gain = alongSlider(fuzzDrive, GAIN.lowest, GAIN.highest);
       drive.set(isOn ? gain / RANGE : 0, moment);
-      // Undoes the gain while the note is hardly clipped, and is its level once it is square.
-      level.set(isOn ? Math.hypot(1 / gain, TYPICAL_NOTE_RMS) : 0, moment);
+      level.set(isOn ? CLIPPED_LEVEL + LIGHT_DRIVE_LIFT / gain : 0, moment);
     },
   };
 };
