@@ -1,12 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { range, sum } from "es-toolkit";
 import { SampleBank } from "@/audio/sampleBank";
 import { takesFor } from "@/audio/sampleRoots";
 import { SAMPLE_RATE as FILES_SAMPLE_RATE } from "../../../scripts/samples/units";
+import { assertWithin } from "../../support/assertWithin";
 import { inChromium } from "../../support/browser-engine/open";
 import { playScore } from "../../support/browser-engine/score";
 import { perform } from "../../support/phone-engine/perform";
-import { decibels, difference, rms } from "../../support/signal";
+import { between, decibels, difference, powerDb, rms, spectrum } from "../../support/signal";
 import { ALL_ON } from "../support/effects";
 import { fromBase64, RECORDING_PAGE } from "../support/recordingPage";
 
@@ -54,26 +56,54 @@ async function decodedInBrowser(page, score) {
   });
 }
 
+/** The left and the right channel, each as [phone, browser]. */
+async function playOnBoth(score) {
+  const [browser, samples] = await inChromium(RECORDING_PAGE, async (page) => [
+    await page.call("record", score),
+    score.sampleRate === FILES_SAMPLE_RATE ? undefined : await decodedInBrowser(page, score),
+  ]);
+  const phone = await perform({ ...score, samples }, (engine, at) => playScore(score, engine, at));
+  return [phone.left, phone.right].map((heard, channel) => [heard, fromBase64(browser[channel])]);
+}
+
 for (const sampleRate of [FILES_SAMPLE_RATE, 48000]) {
   for (const [name, { effects, changes = [] }] of Object.entries(CASES)) {
     test(`phone engine and Chromium agree at ${sampleRate} Hz with ${name}`, async (t) => {
-      const [midis, steps] = [
-        [...CHORD, ...MELODY],
-        [...NOTES, ...changes],
-      ];
-      const score = { seconds: 4, sampleRate, sound: "electric", midis, effects, steps };
-      const [browser, samples] = await inChromium(RECORDING_PAGE, async (page) => [
-        await page.call("record", score),
-        sampleRate === FILES_SAMPLE_RATE ? undefined : await decodedInBrowser(page, score),
-      ]);
-      const phone = await perform({ ...score, samples }, (engine, at) =>
-        playScore(score, engine, at),
-      );
-      const apart = [phone.left, phone.right].map((heard, channel) =>
-        decibels(rms(difference(heard, fromBase64(browser[channel]))) / rms(heard)),
-      );
-      t.diagnostic(`apart by ${Math.max(...apart).toFixed(1)} dB`);
-      assert.ok(Math.max(...apart) <= -60);
+      const sides = await playOnBoth({
+        seconds: 4,
+        sampleRate,
+        sound: "electric",
+        midis: [...CHORD, ...MELODY],
+        effects,
+        steps: [...NOTES, ...changes],
+      });
+      const apart = sides.map(([phone, browser]) => rms(difference(phone, browser)) / rms(phone));
+      assertWithin(t, "apart, dB", decibels(Math.max(...apart)), -Infinity, -60);
     });
   }
+
+  // An engine may take up a new pitch one block later, which shifts the phase for good.
+  test(`their spectra agree at ${sampleRate} Hz through a slide and a bend`, async (t) => {
+    const frets = [53, 54, 55, 56, 57];
+    const steps = [
+      { stringIndex: 0, midi: 52 },
+      ...frets.map((retune) => ({ stringIndex: 0, retune })),
+      ...[50, 100, 150, 200, 100, 0].map((bendCents) => ({
+        stringIndex: 0,
+        retune: 57,
+        bendCents,
+      })),
+    ].map((step, i) => ({ ...step, seconds: i * 0.15 }));
+    const score = { seconds: 2.1, sampleRate, sound: "electric", effects: {}, steps };
+    const [left] = await playOnBoth({ ...score, midis: [52, ...frets] });
+    const apartDb = range(20).map((tenth) => {
+      const [phone, browser] = left.map(
+        (heard) =>
+          spectrum(between(heard, sampleRate, tenth / 10, (tenth + 1) / 10), sampleRate).power,
+      );
+      const misses = phone.map((power, bin) => (Math.sqrt(power) - Math.sqrt(browser[bin])) ** 2);
+      return powerDb(sum(misses) / sum(phone));
+    });
+    assertWithin(t, "apart in the worst 0.1 s, dB", Math.max(...apartDb), -Infinity, -20);
+  });
 }

@@ -35,9 +35,11 @@ export async function record(score: Score): Promise<string[]> {
     playDueSteps();
     for (let block = 1; block < score.seconds / blockSeconds - 1; block++) {
       // Half a block early, since the time is rounded up to a block.
-      void context.suspend((block - 0.5) * blockSeconds).then(() => {
+      void context.suspend((block - 0.5) * blockSeconds).then(async () => {
         clock.tick(blockSeconds * 1000);
         playDueSteps();
+        // The engine sets levels in a microtask, which must not race the rendering.
+        await Promise.resolve();
         return context.resume();
       });
     }

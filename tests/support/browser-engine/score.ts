@@ -5,6 +5,7 @@ import type { At } from "../phone-engine/render";
 
 export type Step = { seconds: number } & (
   | { stringIndex: number; midi: number }
+  | { stringIndex: number; retune: number; bendCents?: number }
   | { stringIndex: number; midi?: undefined }
   | { effects: Partial<EffectSettings> }
 );
@@ -17,7 +18,7 @@ export interface Score {
   /** The notes to decode beforehand. */
   midis: number[];
   effects: Partial<EffectSettings>;
-  /** A step with a string but no note lets that string go. */
+  /** A step with a string and nothing else lets that string go. */
   steps: Step[];
 }
 
@@ -26,6 +27,8 @@ export function playScore(score: Score, engine: AudioEngine, at: At): void {
   for (const step of score.steps) {
     at(step.seconds, () => {
       if ("effects" in step) engine.setEffects((settings = { ...settings, ...step.effects }));
+      else if ("retune" in step)
+        engine.retune(step.stringIndex, step.retune, { bendCents: step.bendCents ?? 0 });
       else if (step.midi === undefined) engine.noteOff(step.stringIndex);
       else engine.noteOn(step.stringIndex, step.midi);
     });
