@@ -5,7 +5,7 @@ import path from "node:path";
 
 import { SAMPLE_ROOTS } from "../../src/audio/sampleRoots";
 import { type Sound, SOUNDS } from "../../src/lib/instrument/sounds";
-import { makeSample } from "./sample";
+import { makeSample, type SampleSet } from "./sample";
 import { SAMPLE_RATE } from "./units";
 import { VOICINGS } from "./voicing";
 
@@ -56,10 +56,13 @@ function sampleFilesModule(): string {
 
 mkdirSync(path.join(PROJECT, SAMPLE_FOLDER), { recursive: true });
 for (const sound of SOUNDS) {
+  const made: SampleSet = new Map();
   let bytes = 0;
   for (const root of SAMPLE_ROOTS) {
     const file = path.join(PROJECT, samplePath(sound, root));
-    writeFlac(file, makeSample(sound, VOICINGS[sound], root));
+    const sample = makeSample(sound, VOICINGS[sound], root, made);
+    made.set(root, sample);
+    writeFlac(file, sample);
     bytes += statSync(file).size;
   }
   console.log(`${sound}: ${SAMPLE_ROOTS.length} files, ${bytes} bytes`);

@@ -1,8 +1,8 @@
-import { minBy, range } from "es-toolkit";
+import { range, sortBy } from "es-toolkit";
 
 import { CLOSING_FADE_SECONDS } from "../../src/audio/sampleRoots";
 import { RING_SECONDS, type Sound } from "../../src/lib/instrument/sounds";
-import { between, decibels, peak } from "../../tests/support/signal";
+import { between, correlation, decibels, peak } from "../../tests/support/signal";
 import { attackMs } from "../../tests/support/timbre/features";
 import { loudnessDb } from "../../tests/support/timbre/loudness";
 import { type Pluck, synthesizePluck } from "./pluck";
@@ -22,6 +22,11 @@ const DB_PER_ATTACK_DOUBLING = 4;
 const OVER_LIMIT_WEIGHT = 3;
 /** A take that is not this near its peak this early would feel slow under the finger. */
 const ONSET = { seconds: 0.0025, db: -18 };
+/** Neighbours take turns at one pitch, where their waves must differ. */
+const NEIGHBOUR = { semitones: 4, highestCorrelation: 0.85 };
+
+/** Samples by their MIDI note. */
+export type SampleSet = Map<number, Float32Array>;
 
 /** Random phases decide a note's onset, attack and peak, so each take is judged on those. */
 function flawsDb(pluck: Pluck): number {
@@ -38,15 +43,33 @@ function flawsDb(pluck: Pluck): number {
   );
 }
 
+function isUnlikeNeighbours(pluck: Pluck, others: SampleSet): boolean {
+  const { samples } = synthesizePluck(pluck, AUDITION_SECONDS);
+  return [...others].every(([midi, other]) => {
+    if (Math.abs(midi - pluck.midi) > NEIGHBOUR.semitones) return true;
+    const rate = 2 ** ((pluck.midi - midi) / 12);
+    const shifted = samples.map((_, frame) => other[Math.round(frame * rate)]);
+    return Math.abs(correlation(samples, shifted)) <= NEIGHBOUR.highestCorrelation;
+  });
+}
+
 function closingFade(framesLeft: number): number {
   const progress = Math.min(1, framesLeft / (CLOSING_FADE_SECONDS * SAMPLE_RATE));
   return 0.5 - 0.5 * Math.cos(Math.PI * progress);
 }
 
 /** The best take of a note, at the common loudness unless that would exceed the peak limit. */
-export function makeSample(sound: Sound, voicing: Voicing, midi: number): Float32Array {
+export function makeSample(
+  sound: Sound,
+  voicing: Voicing,
+  midi: number,
+  others: SampleSet = new Map(),
+): Float32Array {
   const takes = range(TAKES).map((take) => ({ sound, voicing, midi, take }));
-  const note = synthesizePluck(minBy(takes, flawsDb)!, RING_SECONDS[sound] * LENGTH_PER_RING);
+  const judged = takes.map((pluck) => ({ pluck, flawsDb: flawsDb(pluck) }));
+  const best = sortBy(judged, ["flawsDb"]).find(({ pluck }) => isUnlikeNeighbours(pluck, others));
+  if (!best) throw new Error(`Every take of ${sound} ${midi} is too like a neighbour`);
+  const note = synthesizePluck(best.pluck, RING_SECONDS[sound] * LENGTH_PER_RING);
   const gain = Math.min(
     gainOf(LOUDNESS_DBFS - loudnessDb(note)),
     gainOf(PEAK_DBFS) / peak(note.samples),

@@ -23,6 +23,7 @@ export const SAMPLE_FILES: Record<Sound, Record<number, number>> = {
     94: require("../../assets/samples/acoustic-94.flac"),
     98: require("../../assets/samples/acoustic-98.flac"),
     102: require("../../assets/samples/acoustic-102.flac"),
+    56: require("../../assets/samples/acoustic-56.flac"),
   },
   classical: {
     30: require("../../assets/samples/classical-30.flac"),
@@ -44,6 +45,7 @@ export const SAMPLE_FILES: Record<Sound, Record<number, number>> = {
     94: require("../../assets/samples/classical-94.flac"),
     98: require("../../assets/samples/classical-98.flac"),
     102: require("../../assets/samples/classical-102.flac"),
+    56: require("../../assets/samples/classical-56.flac"),
   },
   electric: {
     30: require("../../assets/samples/electric-30.flac"),
@@ -65,5 +67,6 @@ export const SAMPLE_FILES: Record<Sound, Record<number, number>> = {
     94: require("../../assets/samples/electric-94.flac"),
     98: require("../../assets/samples/electric-98.flac"),
     102: require("../../assets/samples/electric-102.flac"),
+    56: require("../../assets/samples/electric-56.flac"),
   },
 };

@@ -96,7 +96,7 @@ export class SampledVoice implements Playback {
   turnDown(share: number, at: number): void {
     if (share >= this.share) return;
     this.share = share;
-    this.updateGain(at);
+    this.updateGain(this.notBeforeNow(at));
   }
 
   retune(note: Note): void {
@@ -109,8 +109,7 @@ export class SampledVoice implements Playback {
   }
 
   fade(at: number, fade: Fade): void {
-    // The driver may have taken many blocks since the caller read the clock.
-    const from = Math.max(at, this.stage.context.currentTime);
+    const from = this.notBeforeNow(at);
     this.fades = [...this.fades.filter((earlier) => earlier.at < from), { at: from, fade }];
     if (fade.timeConstant < CROSS_OUT.timeConstant) {
       this.outgoingAt(from)?.fadeOut(from, fade);
@@ -122,8 +121,14 @@ export class SampledVoice implements Playback {
   }
 
   cancel(): void {
+    if (this.stage.context.currentTime > this.startedAt) return this.fade(0, FADES.replace);
     this.isCancelled = true;
     this.source.cancel();
+  }
+
+  /** The driver may have taken many blocks since the caller read the clock. */
+  private notBeforeNow(at: number): number {
+    return Math.max(at, this.stage.context.currentTime);
   }
 
   private outgoingAt(time: number): SampleSource | undefined {

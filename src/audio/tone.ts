@@ -9,7 +9,7 @@ const SOFT_PLUCK = { strength: 0.5, cutDb: 12 };
 /** Keeps ordinary plucks nearly as bright as the hardest. */
 const SOFTNESS_EXPONENT = 2;
 /** The same pitch at a higher fret lies on a thicker string. */
-const CUT_DB_PER_FRET = 0.35;
+const CUT_DB_PER_FRET = 0.4;
 
 /** How much treble a pluck lacks, in whole decibels, so that voices can share filters. */
 export function trebleCutDb({ strength, fret = 0 }: Note): number {

@@ -45,6 +45,16 @@ for (const sound of SOUNDS) {
     assertWithin(t, "worst distance, dB", Math.max(...distances), 0, 10);
   });
 
+  test(`a repeated ${sound} note is close to the recorded guitar too`, async (t) => {
+    const distances = [];
+    for (const real of REFERENCE_GUITARS[sound].notes) {
+      const samples = await renderNote(sound, real.midi, { seconds: 2.6, take: 1 });
+      distances.push(timbreDistanceDb(noteOf(samples, SAMPLE_RATE), real));
+    }
+    assertWithin(t, "mean distance, dB", mean(distances), 0, 5);
+    assertWithin(t, "worst distance, dB", Math.max(...distances), 0, 10);
+  });
+
   test(`${sound} is nearer its own guitar than the others`, async (t) => {
     const guitars = [];
     for (const guitar of SOUNDS) {

@@ -25,6 +25,11 @@ export const between = (
 export const difference = (a: Float32Array, b: Float32Array): Float32Array =>
   a.map((sample, i) => sample - b[i]);
 
+/** From -1 to 1, over the length of the first. */
+export const correlation = (a: Float32Array, b: Float32Array): number =>
+  a.reduce((sum, sample, i) => sum + sample * b[i], 0) /
+  (a.length * rms(a) * rms(b.subarray(0, a.length)));
+
 export interface Spectrum {
   power: Float64Array;
   binHz: number;

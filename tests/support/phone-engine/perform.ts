@@ -56,29 +56,32 @@ export interface Setup {
   midis?: number[];
   samples?: SampleBank;
   effects?: Partial<EffectSettings>;
+  /** How many frames the driver takes at a time: whole blocks. */
+  pullFrames?: number;
 }
 
 /** Plays the app's real engine on the phone's DSP, and returns what came out. */
 export function perform(
   setup: Setup,
-  play: (engine: AudioEngine, at: At) => unknown,
+  play: (engine: AudioEngine, at: At, pull: () => void) => unknown,
 ): Promise<Recording> {
   const { seconds, sampleRate = 48000, sound = "acoustic", samples = bundledSamples } = setup;
   const { midis = ALL_MIDIS, effects = {} } = setup;
-  return render(seconds, sampleRate, async (at) => {
+  const arrange = async (at: At, pull: () => void): Promise<void> => {
     let closed: Promise<void> | undefined;
     const engine = new GuitarEngine(async () => {
       const output = createContextOutput(new AudioContext({ sampleRate }), samples);
       return { ...output, close: () => (closed = output.close()) };
     });
     await startForScore(engine, { sound, midis, effects });
-    await play(engine, at);
+    await play(engine, at, pull);
     at(seconds, async () => {
       engine.stop();
       await new Promise((resolve) => setImmediate(resolve));
       await closed;
     });
-  });
+  };
+  return render(seconds, sampleRate, arrange, setup.pullFrames);
 }
 
 /** One note with no effects, by default the hardest pluck. Take 1 is how it sounds when repeated. */
