@@ -2,13 +2,17 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "es-toolkit";
 import { EFFECT_LIMITS } from "@/lib/instrument/limits";
-import { between, decibels, difference, rms } from "../support/signal";
-import { ALL_ON, clickDb, drag, peakDb, RATE, SILENT_DB } from "./support/effects";
+import { assertWithin } from "../support/assertWithin";
+import { between, clickDb, decibels, difference, peak, rms } from "../support/signal";
+import { ALL_ON, drag, peakDb, RATE, SILENT_DB } from "./support/effects";
 import { blip, lowChord, throughRack } from "./support/rack";
 
 const LOUD = { echoTimeMs: 120, echoFeedback: 60, echoMix: 100, reverbSize: 80, reverbMix: 100 };
 const ALL_OFF = { fuzzOn: false, echoOn: false, reverbOn: false };
 const toggleOf = (slider) => `${slider.match(/^[a-z]+/)[0]}On`;
+
+const assertNoClick = (t, heard) =>
+  assertWithin(t, "click, dB", clickDb(heard, RATE, peak(heard)), -Infinity, -49);
 
 /** To the top and back in a second, as a finger drags it, and then in jumps. */
 function sweep(slider) {
@@ -36,8 +40,7 @@ for (const [name, toggle, changes] of MOVES) {
   test(`${name} under a ringing chord makes no click`, async (t) => {
     const effects = { ...LOUD, fuzzDrive: 0, [toggle]: true };
     const { left } = await throughRack({ seconds: 5.5, wave: lowChord, effects }, changes);
-    t.diagnostic(`${clickDb(left, 0.9).toFixed(1)} dB`);
-    assert.ok(clickDb(left, 0.9) < -53);
+    assertNoClick(t, left);
   });
 
   test(`${name} brings back no sound that had died`, async () => {
@@ -54,8 +57,7 @@ test("moving the echo's time, feedback and mix at once makes no click", async (t
   const changes = ["echoTimeMs", "echoFeedback", "echoMix"].flatMap(sweep);
   const effects = { ...LOUD, echoOn: true };
   const { left } = await throughRack({ seconds: 5.5, wave: lowChord, effects }, changes);
-  t.diagnostic(`${clickDb(left, 0.9).toFixed(1)} dB`);
-  assert.ok(clickDb(left, 0.9) < -53);
+  assertNoClick(t, left);
 });
 
 for (const [from, to] of [

@@ -1,8 +1,8 @@
-import assert from "node:assert/strict";
 import { test } from "node:test";
+import { assertWithin } from "../../support/assertWithin";
 import { inChromium } from "../../support/browser-engine/open";
-import { between, difference } from "../../support/signal";
-import { clickDb, drag, longestGapMs, RATE } from "../support/effects";
+import { between, clickDb, difference, peak } from "../../support/signal";
+import { drag, longestGapMs, RATE } from "../support/effects";
 import { fromBase64, RECORDING_PAGE } from "../support/recordingPage";
 
 test("in Chromium too the repeats go on through a drag, with no click", async (t) => {
@@ -25,10 +25,10 @@ test("in Chromium too the repeats go on through a drag, with no click", async (t
         drag("echoTimeMs", [from, to], { start: 1.2, seconds: 1.2, step: 50 }),
       );
       const repeats = between(difference(heard, dry), RATE, 1.1, 2.6);
-      const [gapMs, click] = [longestGapMs(repeats), clickDb(repeats, 0.1)];
-      t.diagnostic(`gap ${gapMs.toFixed(0)} ms, click ${click.toFixed(1)} dB`);
-      assert.ok(gapMs <= 80);
-      assert.ok(click < -58);
+      assertWithin(t, "gap, ms", longestGapMs(repeats), 0, 80);
+      // Starting in mid-wave would itself click.
+      const fadedIn = repeats.map((sample, frame) => sample * Math.min(1, frame / (0.1 * RATE)));
+      assertWithin(t, "click, dB", clickDb(fadedIn, RATE, peak(repeats)), -Infinity, -55);
     }
   });
 });

@@ -1,4 +1,3 @@
-import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range, sum } from "es-toolkit";
 import { SampleBank } from "@/audio/sampleBank";

@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import { DEFAULT_EFFECTS } from "@/lib/instrument/effectSettings";
 import { perform } from "../../support/phone-engine/perform";
-import { between, decibels, highPass, peak, rms } from "../../support/signal";
+import { between, decibels, peak, rms } from "../../support/signal";
 
 export const RATE = 48000;
 /** A sample's root, so that made-up waveforms play unshifted. */
@@ -46,7 +46,3 @@ export function longestGapMs(samples) {
   }
   return (longest / RATE) * 1000;
 }
-
-/** The peak above 6 kHz, against the peak of a sound that has nothing there. */
-export const clickDb = (samples, from) =>
-  decibels(peak(between(highPass(samples, RATE, 6000), RATE, from, Infinity)) / peak(samples));

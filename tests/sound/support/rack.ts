@@ -1,4 +1,5 @@
 // The rack alone on the phone engine, so that what it does can be told from what voices do.
+import assert from "node:assert/strict";
 import { AudioContext } from "react-native-audio-api";
 import { createRack } from "@/audio/effects/rack";
 import { DEFAULT_EFFECTS } from "@/lib/instrument/effectSettings";
@@ -53,6 +54,7 @@ export async function impulseResponse(effects, seconds, sampleRate = RATE) {
   const { left, right } = await throughRack({ seconds, sampleRate, effects, wave });
   return [left, right].map((side) => {
     const response = between(side, sampleRate, 0, seconds).map((v) => v / IMPULSE_LEVEL);
+    assert.ok(response[0] > 0.5, "the impulse itself is heard");
     response[0] -= 1;
     return response;
   });
