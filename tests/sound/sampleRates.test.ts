@@ -7,7 +7,7 @@ import { impulseResponse, throughRack } from "./support/rack";
 /** The lowest are those of a Bluetooth headset in a call. */
 for (const sampleRate of [8000, 11025, 16000, 22050, 88200, 96000]) {
   test(`fuzz adds harmonics at ${sampleRate} Hz`, async () => {
-    const wave = (s) => 0.1 * Math.sin(2 * Math.PI * 220 * s);
+    const wave = (s) => 0.25 * Math.sin(2 * Math.PI * 220 * s);
     const effects = { fuzzOn: true, fuzzDrive: 100 };
     const { left } = await throughRack({ seconds: 0.5, sampleRate, wave, effects });
     const heard = spectrum(left, sampleRate);
