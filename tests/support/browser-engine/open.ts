@@ -23,6 +23,8 @@ export interface BrowserModule<Module extends Functions<Module>> {
   ): Promise<Awaited<ReturnType<Module[Name]>>>;
   /** The CPU time so far of all the page's threads. */
   cpuMs(): Promise<number>;
+  /** The CPU time so far of the page's main thread. */
+  mainThreadMs(): Promise<number>;
 }
 
 async function bundle(entry: string): Promise<string> {
@@ -62,7 +64,13 @@ export async function inChromium<Module extends Functions<Module>, Outcome>(
     await page.goto(ORIGIN);
     await page.addScriptTag({ content });
     const session = await browser.newBrowserCDPSession();
+    const pageSession = await page.context().newCDPSession(page);
+    await pageSession.send("Performance.enable");
     return await task({
+      async mainThreadMs() {
+        const { metrics } = await pageSession.send("Performance.getMetrics");
+        return metrics.find(({ name }) => name === "ThreadTime")!.value * 1000;
+      },
       call: (name, ...args) => page.evaluate(`bundled.${String(name)}(...${JSON.stringify(args)})`),
       async cpuMs() {
         const { processInfo } = await session.send("SystemInfo.getProcessInfo");
