@@ -63,7 +63,7 @@ export class SampleBank {
       loading: this.loadSample(context, sound, root).then(
         (buffer) => (entry.sample = new Sample(buffer, root)),
         (error) => {
-          this.entries.delete(key);
+          if (this.entries.get(key) === entry) this.entries.delete(key);
           throw error;
         },
       ),

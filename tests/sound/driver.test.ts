@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "es-toolkit";
+import fc from "fast-check";
 import { AudioContext } from "react-native-audio-api";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { listenRoute } from "@/lib/playing/listenRoute";
@@ -9,7 +10,7 @@ import { findOverlay } from "@/lib/theory/overlay";
 import { playRoute } from "@/player/playRoute";
 import { assertWithin } from "../support/assertWithin";
 import { perform, samplesOf } from "../support/phone-engine/perform";
-import { crowd, LEVEL, SINE, sines } from "../support/phone-engine/sines";
+import { crowd, LEVEL, SILENT, SINE, sines } from "../support/phone-engine/sines";
 import { between, clickDb, decibels, peak } from "../support/signal";
 
 const RATE = 48000;
@@ -157,3 +158,50 @@ for (const pullFrames of [256, 1024]) {
     assertWithin(t, "spread, ms", spreadMs, 0, 0.05);
   });
 }
+
+const ACTIONS = {
+  pluck: (engine, { semitones }) => engine.noteOn(0, SINE + semitones, { strength: 0.8, fret: 5 }),
+  queue: (engine, { semitones, later }) => engine.noteOn(0, SINE + semitones, { at: later }),
+  slide: (engine, { semitones }) => engine.retune(0, SINE + semitones),
+  bend: (engine, { semitones }) => engine.retune(0, SINE, { bendCents: 100 + 14 * semitones }),
+  lift: (engine) => engine.noteOff(0),
+  liftLater: (engine, { later }) => engine.noteOff(0, later),
+  mute: (engine) => engine.mute(0),
+  chord: (engine) => crowd(engine, 5),
+  queueOther: (engine, { later }) => engine.noteOn(1, SILENT, { at: later }),
+};
+const move = fc.record({
+  name: fc.constantFrom(...Object.keys(ACTIONS), "slide", "slide"),
+  semitones: fc.integer({ min: -7, max: 7 }),
+  afterMs: fc.constantFrom(0, 3, 10, 25, 60),
+  aheadMs: fc.constantFrom(2, 10, 40, 150),
+});
+
+test("no order of plucks, slides, lifts and chords clicks, swells or leaves a note sounding", async (t) => {
+  const clicks = [];
+  const scores = fc.array(move, { minLength: 4, maxLength: 25 });
+  const property = fc.asyncProperty(
+    scores,
+    fc.constantFrom(128, 256, 1024),
+    async (moves, pullFrames) => {
+      const { left } = await perform({ seconds: 2, samples: sines, pullFrames }, (engine, at) => {
+        engine.noteOn(0, SINE);
+        let seconds = 0.03;
+        for (const { name, semitones, afterMs, aheadMs } of moves) {
+          seconds += afterMs / 1000;
+          at(seconds, () =>
+            ACTIONS[name](engine, { semitones, later: engine.now() + aheadMs / 1000 }),
+          );
+        }
+        at(1.75, () => engine.releaseAll());
+      });
+      clicks.push(clickDb(left, RATE, LEVEL));
+      assert.ok(clicks.at(-1) <= -35, `a click of ${clicks.at(-1)} dB`);
+      assert.ok(peak(left) > 0.99 * LEVEL);
+      assert.ok(peak(between(left, RATE, 1.7, 1.75)) < 1.1 * LEVEL);
+      assert.equal(peak(between(left, RATE, 1.9, 2)), 0);
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 150 });
+  t.diagnostic(`worst click: ${Math.max(...clicks).toFixed(1)} dB`);
+});
