@@ -1,12 +1,10 @@
 import { render } from "@testing-library/react-native";
 import { NavigationBar } from "expo-navigation-bar";
-import { Platform } from "react-native";
 import { StageMode } from "../StageMode";
 
 jest.mock("expo-navigation-bar", () => ({ NavigationBar: { setHidden: jest.fn() } }));
 
 test("Android's navigation bar hides for playing, and returns after", () => {
-  jest.replaceProperty(Platform, "OS", "android");
   const { unmount } = render(<StageMode />);
   expect(NavigationBar.setHidden.mock.calls).toEqual([[true]]);
   unmount();
