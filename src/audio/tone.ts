@@ -10,17 +10,23 @@ const SOFT_PLUCK = { strength: 0.5, cutDb: 12 };
 const SOFTNESS_EXPONENT = 2;
 /** The same pitch at a higher fret lies on a thicker string. */
 const CUT_DB_PER_FRET = 0.4;
+/** Making up for more would lift the body's knock, which lies below the shelf, over the note. */
+const MOST_FROM_FUNDAMENTAL_DB = 3.3;
+
+/** Far below 1 for a fundamental that the shelf leaves alone. */
+const reachOf = (midi: number): number => (frequencyHz(midi) / SHELF_HZ) ** 4;
 
 /** How much treble a pluck lacks, in whole decibels, so that voices can share filters. */
-export function trebleCutDb({ strength, fret = 0 }: Note): number {
+export function trebleCutDb({ midi, strength, fret = 0 }: Note): number {
   const softness = Math.min(1, Math.max(0, 1 - strength) / (1 - SOFT_PLUCK.strength));
-  return Math.round(SOFT_PLUCK.cutDb * softness ** SOFTNESS_EXPONENT + CUT_DB_PER_FRET * fret);
+  const cutDb = SOFT_PLUCK.cutDb * softness ** SOFTNESS_EXPONENT + CUT_DB_PER_FRET * fret;
+  return Math.round(Math.min(cutDb, MOST_FROM_FUNDAMENTAL_DB * (1 + 1 / reachOf(midi))));
 }
 
 /** Gives back what the shelf takes from the fundamental, or high notes would also be quieter. */
 export function makeUpGain(cutDb: number, midi: number): number {
   const floor = 10 ** (-cutDb / 20);
-  const reach = (frequencyHz(midi) / SHELF_HZ) ** 4;
+  const reach = reachOf(midi);
   return Math.sqrt((floor + reach) / (floor * (1 + floor * reach)));
 }
 

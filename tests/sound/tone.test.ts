@@ -75,6 +75,19 @@ for (const sound of SOUNDS) {
     assertWithin(t, "least, dB", Math.min(...darker), 4, 12);
   });
 
+  test(`the softest ${sound} pluck is 6 dB quieter, give or take 3, at every pitch`, async (t) => {
+    const play = (way) =>
+      playInTurn(
+        sound,
+        ALL_MIDIS.map((midi) => [midi, way]),
+      );
+    const [hard, soft] = [await play({ fret: 13 }), await play({ fret: 13, strength: 0.5 })];
+    const fallsDb = hard.map((note, i) => loudness(note) - loudness(soft[i]));
+    assertWithin(t, "least, dB", Math.min(...fallsDb), 3, 9);
+    assertWithin(t, "most, dB", Math.max(...fallsDb), 3, 9);
+    assertWithin(t, "highest peak", Math.max(...[...hard, ...soft].map(peak)), 0.4, 0.8);
+  });
+
   test(`one ${sound} pitch is darker on the next lower string`, async (t) => {
     for (const frets of [
       [0, 4],

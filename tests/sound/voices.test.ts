@@ -64,7 +64,7 @@ for (const sampleRate of [44100, 48000]) {
           });
           const click = clickDb(left, sampleRate, LEVEL);
           assert.ok(peak(left) > LEVEL / 2);
-          assert.ok(click <= -35, `${click} dB at ${moment} s`);
+          assert.ok(click <= -40, `${click} dB at ${moment} s`);
           worst = Math.max(worst, click);
         }
       }
