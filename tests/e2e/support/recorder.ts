@@ -31,6 +31,10 @@ export function installRecorder() {
         () => {},
       );
     }
+    /** A test can hold the clock, so that how busy the machine is decides nothing. */
+    get currentTime() {
+      return recorder.heldTime ?? super.currentTime;
+    }
     resume() {
       if (window.resumesHang) return new Promise(() => {});
       if (recorder.failedResumes++ < (window.resumesToFail ?? 0))
@@ -43,7 +47,7 @@ export function installRecorder() {
     return connect.call(this, target, ...rest);
   };
   AudioBufferSourceNode.prototype.start = function (when, ...rest) {
-    recorder.notes.push((this.note = { start: when }));
+    recorder.notes.push((this.note = { start: when, stop: Infinity }));
     start.call(this, when, ...rest);
   };
   AudioBufferSourceNode.prototype.stop = function (when = 0) {
