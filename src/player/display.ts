@@ -37,10 +37,8 @@ export class Display {
       const live = useLive.getState();
       const held = this.look?.() ?? live.held;
       this.look = undefined;
-      useLive.setState({
-        ...this.takeVoices(live),
-        held: isEqual(held, live.held) ? live.held : held,
-      });
+      if (this.changes.length > 0) useLive.setState(this.takeVoices(live));
+      if (!isEqual(held, live.held)) useLive.setState({ held });
     });
   }
 

@@ -23,35 +23,31 @@ export const GuitarString = memo(function GuitarString({
   stringIndex,
 }: Props): ReactElement {
   const backgroundColor = usePalette().string;
-  const voice = useLive((live) => live.voices[stringIndex]);
+  const fret = useLive((live) => live.voices[stringIndex]?.fret ?? 0);
   const bend = useLive(useShallow((live) => live.held.bends[stringIndex]));
   const isMuted = useLive((live) => live.held.mutedStrings.includes(stringIndex));
 
   const { instrument, strumColumn, rowHeight } = geometry;
   const { x: fingerX, y } = centreOf(geometry.cellRect({ stringIndex, fret: bend?.fret ?? 1 }));
   const [nutX, bridgeX] = [geometry.edgeX(1), geometry.edgeX(strumColumn + 1)];
+  const width = Math.abs(bridgeX - nutX);
 
-  /** A stretch from one end of the string, turned about that end towards the finger. */
+  /** From one end of the string towards the finger. Only the transform varies, which needs no layout. */
   function stretch(endX: number, toX: number, height: number): ViewStyle {
     const angle = Math.atan((bend?.push ?? 0) / (fingerX - endX));
+    const scaleX = Math.abs(toX - endX) / width / Math.cos(angle);
     return {
-      ...placedAt({
-        x: Math.min(endX, toX),
-        y: y - height / 2,
-        width: Math.abs(toX - endX),
-        height,
-      }),
+      ...placedAt({ x: Math.min(nutX, bridgeX), y: y - height / 2, width, height }),
       transformOrigin: endX < toX ? "left" : "right",
-      transform: [{ rotate: `${angle}rad` }, { scaleX: 1 / Math.cos(angle) }],
+      transform: [{ rotate: `${angle}rad` }, { scaleX }],
     };
   }
 
   const thickness = clamp(1.25 + (64 - instrument.tuning[stringIndex]) / 12, 1, 4);
   const wire = { backgroundColor, opacity: isMuted ? MUTED_OPACITY : 1 };
-  const stoppedFret = Math.min(instrument.capo + (voice?.fret ?? 0), instrument.fretCount);
+  const stoppedFret = Math.min(instrument.capo + fret, instrument.fretCount);
   const stopX = geometry.edgeX(stoppedFret + 1);
-  const width = Math.abs(bridgeX - stopX);
-  const reach = Math.min(rowHeight * 0.2, width * 0.07);
+  const reach = rowHeight * 0.18;
   const number = stringNumber(instrument, stringIndex);
 
   return (
@@ -62,7 +58,13 @@ export const GuitarString = memo(function GuitarString({
         style={[stretch(bridgeX, bend ? fingerX : nutX, thickness), wire]}
       />
       <View style={stretch(bridgeX, stopX, 2 * (reach + thickness))}>
-        <Swing voice={voice} string={number} width={width} reach={reach} thickness={thickness} />
+        <Swing
+          stringIndex={stringIndex}
+          string={number}
+          width={width}
+          reach={reach}
+          thickness={thickness}
+        />
       </View>
     </>
   );

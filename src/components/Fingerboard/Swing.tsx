@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect, useRef } from "react";
+import { memo, type ReactElement, useEffect } from "react";
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -9,10 +9,12 @@ import Animated, {
 import Svg, { Path } from "react-native-svg";
 import { FADES } from "@/audio/envelope";
 import type { Voice } from "@/audio/types";
+import { useLive } from "@/store/live";
 import { usePalette } from "@/themes/tokens";
 
 /** Slow enough to follow at 60 frames a second. */
 const SWINGS_PER_SECOND = 11;
+const DYING_AWAY = Easing.out(Easing.sin);
 
 interface BowProps {
   width: number;
@@ -20,7 +22,7 @@ interface BowProps {
   thickness: number;
 }
 
-/** A string at its widest swing. Plucking the same fret again does not redraw it. */
+/** An open string at its widest swing. It is drawn once, since phones repaint a whole SVG. */
 const Bow = memo(function Bow({ width, reach, thickness }: BowProps): ReactElement {
   const palette = usePalette();
   const middle = reach + thickness;
@@ -35,28 +37,33 @@ const Bow = memo(function Bow({ width, reach, thickness }: BowProps): ReactEleme
 });
 
 interface Props extends BowProps {
-  voice: Voice | undefined;
+  stringIndex: number;
   /** The string's number. */
   string: number;
 }
 
 /** The vibration of a string, which runs off the JS thread. Only a pluck makes it wider. */
-export const Swing = memo(function Swing({ voice, string, ...bow }: Props): ReactElement {
+export const Swing = memo(function Swing({ stringIndex, string, ...bow }: Props): ReactElement {
   const reduceMotion = useReducedMotion();
+  const isSounding = useLive((live) => live.voices[stringIndex] !== undefined);
   const amplitude = useSharedValue(0);
-  const shown = useRef<Voice>(undefined);
 
+  // Outside React, so that strumming renders nothing here.
   useEffect(() => {
-    const before = shown.current;
-    shown.current = voice;
-    if (!voice || reduceMotion) return amplitude.set(voice ? 1 : 0);
-    const isReleased = voice.state === "release";
-    // A short tap is first seen when it is already released.
-    if (voice.id !== before?.id) amplitude.set(0.4 + 0.6 * voice.strength);
-    else if (!isReleased) return;
-    const duration = isReleased ? FADES.release.seconds * 1000 : voice.endsAt - voice.startedAt;
-    amplitude.set(withTiming(0, { duration, easing: Easing.out(Easing.sin) }));
-  }, [voice, amplitude, reduceMotion]);
+    function follow(voice?: Voice, before?: Voice): void {
+      if (voice === before) return;
+      if (!voice || reduceMotion) return amplitude.set(voice ? 1 : 0);
+      const isReleased = voice.state === "release";
+      // A short tap is first seen when it is already released.
+      if (voice.id !== before?.id) amplitude.set(0.4 + 0.6 * voice.strength);
+      else if (!isReleased) return;
+      const duration = isReleased ? FADES.release.seconds * 1000 : voice.endsAt - voice.startedAt;
+      amplitude.set(withTiming(0, { duration, easing: DYING_AWAY }));
+    }
+    return useLive.subscribe((live, before) =>
+      follow(live.voices[stringIndex], before.voices[stringIndex]),
+    );
+  }, [stringIndex, amplitude, reduceMotion]);
 
   const style = useAnimatedStyle(() => {
     const turns = (performance.now() / 1000) * SWINGS_PER_SECOND + string / 3;
@@ -66,7 +73,7 @@ export const Swing = memo(function Swing({ voice, string, ...bow }: Props): Reac
   });
 
   return (
-    <Animated.View testID={voice ? `vibrating-${string}` : undefined} style={style}>
+    <Animated.View testID={isSounding ? `vibrating-${string}` : undefined} style={style}>
       <Bow {...bow} />
     </Animated.View>
   );
