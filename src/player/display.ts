@@ -1,15 +1,29 @@
-import { isEqual } from "es-toolkit";
+import { isEqual, throttle } from "es-toolkit";
 import type { AudioEngine, Voice } from "@/audio/types";
 import { stringNumber } from "@/lib/instrument/instrument";
+import type { LastNote } from "@/lib/instrument/schemas";
 import type { Held } from "@/lib/playing/frettingHand";
 import { type LiveState, useLive } from "@/store/live";
 import { activeInstrument, useSaved } from "@/store/saved";
+
+/** No one reads faster, and laying out text is much of a frame's work. */
+const READOUT_MS = 80;
+
+function noteOf({ midi, stringIndex, fret }: Voice): LastNote {
+  return {
+    midi,
+    string: stringNumber(activeInstrument(useSaved.getState()), stringIndex),
+    fret: fret!,
+  };
+}
 
 /** Tells the live store what sounds and what is held, once a frame, so that drawing delays no note. */
 export class Display {
   private readonly changes: Voice[] = [];
   private look?: () => Held;
   private isDue = false;
+  private unreadNote?: LastNote;
+  private bentNote: LiveState["bentNote"] = null;
 
   constructor(private readonly engine: AudioEngine) {}
 
@@ -30,34 +44,44 @@ export class Display {
   private showSoon(): void {
     if (this.isDue) return;
     this.isDue = true;
-    requestAnimationFrame(() => {
-      // Not left to the engine's timer, which Chromium holds back for 100 ms after a touch.
-      this.engine.report();
-      this.isDue = false;
-      const live = useLive.getState();
-      const held = this.look?.() ?? live.held;
-      this.look = undefined;
-      if (this.changes.length > 0) useLive.setState(this.takeVoices(live));
-      if (!isEqual(held, live.held)) useLive.setState({ held });
-    });
+    requestAnimationFrame(() => this.show());
   }
 
-  private takeVoices(live: LiveState): Pick<LiveState, "voices" | "lastNote"> {
-    const voices = { ...live.voices };
-    let { lastNote } = live;
+  private show(): void {
+    // Not left to the engine's timer, which Chromium holds back for 100 ms after a touch.
+    this.engine.report();
+    this.isDue = false;
+    const live = useLive.getState();
+    const [voices, held] = [this.takeVoices(live.voices), this.look?.() ?? live.held];
+    this.look = undefined;
+    if (voices !== live.voices || !isEqual(held, live.held)) useLive.setState({ voices, held });
+
+    const bent = Object.values(voices).find((voice) => held.bends[voice!.stringIndex]);
+    const bentNote = bent ? { ...noteOf(bent), cents: held.bends[bent.stringIndex]!.cents } : null;
+    const isNews = this.unreadNote || !isEqual(bentNote, this.bentNote);
+    this.bentNote = bentNote;
+    if (isNews) this.readOut();
+  }
+
+  private readonly readOut = throttle(() => {
+    const lastNote = this.unreadNote ?? useLive.getState().lastNote;
+    this.unreadNote = undefined;
+    useLive.setState({ lastNote, bentNote: this.bentNote });
+  }, READOUT_MS);
+
+  private takeVoices(before: LiveState["voices"]): LiveState["voices"] {
+    let voices = before;
     for (const voice of this.changes.splice(0)) {
       const { id, stringIndex, state, midi } = voice;
       const shown = voices[stringIndex];
-      if (shown?.id === id ? shown.midi !== midi : state === "attack") {
-        voices[stringIndex] = voice;
-        const string = stringNumber(activeInstrument(useSaved.getState()), stringIndex);
-        lastNote = { midi, string, fret: voice.fret! };
-      }
+      const isShown = shown?.id === id;
+      const isNewNote = isShown ? shown.midi !== midi : state === "attack";
+      if (isNewNote) this.unreadNote = noteOf(voice);
       // The sustain looks just as the attack does, so it is worth no drawing.
-      if (voices[stringIndex]?.id !== id || state === "sustain") continue;
+      else if (!isShown || state === "sustain") continue;
+      voices = { ...voices, [stringIndex]: voice };
       if (state === "free") delete voices[stringIndex];
-      else voices[stringIndex] = voice;
     }
-    return { voices, lastNote };
+    return voices;
   }
 }

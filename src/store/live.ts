@@ -9,6 +9,8 @@ export interface LiveState {
   voices: Partial<Record<number, Voice>>;
   /** Storage keeps a copy for the next launch. */
   lastNote: LastNote | null;
+  /** A string that rings bent, which the readout shows instead. */
+  bentNote: (LastNote & { cents: number }) | null;
   /** Who has the strings. */
   performer: "player" | "listen";
   audioFailed: boolean;
@@ -19,6 +21,7 @@ export const useLive = create<LiveState>(() => ({
   held: NOTHING_HELD,
   voices: {},
   lastNote: null,
+  bentNote: null,
   performer: "player",
   audioFailed: false,
 }));

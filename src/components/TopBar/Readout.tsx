@@ -1,12 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 import { t } from "@/i18n";
-import { type Neck, stringNumber } from "@/lib/instrument/instrument";
-import type { LastNote } from "@/lib/instrument/schemas";
+import type { Neck } from "@/lib/instrument/instrument";
 import { type Overlay, spellPitch } from "@/lib/theory/overlay";
 import { frequencyHz } from "@/lib/theory/pitch";
-import { type LiveState, useLive } from "@/store/live";
+import { useLive } from "@/store/live";
 import { useSaved } from "@/store/saved";
 import { fretText } from "../noteText";
 import { Label } from "../ui/Label";
@@ -18,22 +16,6 @@ interface Props {
   stacked: boolean;
 }
 
-/** A string that rings bent, or else the last note. */
-function noteToShow(
-  { held, voices, lastNote }: LiveState,
-  neck: Neck,
-): (LastNote & { cents?: number }) | null {
-  const voice = Object.values(voices).find((ringing) => held.bends[ringing!.stringIndex]);
-  if (!voice) return lastNote;
-  const { midi, stringIndex, fret } = voice;
-  return {
-    midi,
-    string: stringNumber(neck, stringIndex),
-    fret: fret!,
-    cents: held.bends[stringIndex]!.cents,
-  };
-}
-
 /** In tones, as tablature gives it. Half and full show only when they are in tune. */
 function bendText(cents: number): string {
   if (cents === 200) return t("neck.bend", { tones: t("neck.fullBend") });
@@ -42,7 +24,8 @@ function bendText(cents: number): string {
 
 /** The last note played. */
 export function Readout({ neck, overlay, stacked }: Props): ReactElement {
-  const note = useLive(useShallow((live) => noteToShow(live, neck)));
+  const note = useLive((live) => live.bentNote ?? live.lastNote);
+  const cents = useLive((live) => live.bentNote?.cents ?? 0);
   const hands = useSaved(({ session }) => session.hands);
   const frame = [styles.readout, stacked && styles.stacked];
   if (!note) {
@@ -55,7 +38,7 @@ export function Readout({ neck, overlay, stacked }: Props): ReactElement {
     );
   }
 
-  const { midi, cents = 0 } = note;
+  const { midi } = note;
   const pitch = `${spellPitch(overlay, midi)} `;
   const string = t("neck.string", { string: note.string });
   const place = cents ? bendText(cents) : fretText(neck, note.fret);
