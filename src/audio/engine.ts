@@ -17,7 +17,7 @@ export class GuitarEngine implements AudioEngine {
   private readonly voiceListeners = new Set<(voice: Voice) => void>();
   private openPool?: VoicePool;
   private effects = DEFAULT_EFFECTS;
-  private timer?: { id: ReturnType<typeof setTimeout>; dueAtMs: number };
+  private timer?: ReturnType<typeof setTimeout>;
 
   constructor(openOutput: () => Promise<AudioOutput>) {
     this.link = new OutputLink(openOutput, {
@@ -62,7 +62,7 @@ export class GuitarEngine implements AudioEngine {
     const { pool } = this;
     this.waiting.release(stringIndex, !pool);
     pool?.noteOff(stringIndex, this.outputTime(at));
-    this.reportWithin(0);
+    this.reportAfter(0);
   }
 
   retune(stringIndex: number, midi: number, fingering?: Fingering): void {
@@ -74,7 +74,7 @@ export class GuitarEngine implements AudioEngine {
   mute(stringIndex: number): void {
     this.waiting.drop(stringIndex);
     this.pool?.mute(stringIndex, this.outputTime());
-    this.reportWithin(0);
+    this.reportAfter(0);
   }
 
   isRinging(stringIndex: number): boolean {
@@ -91,7 +91,7 @@ export class GuitarEngine implements AudioEngine {
   releaseAll(): void {
     this.waiting.clear();
     this.pool?.releaseAll(this.outputTime());
-    this.reportWithin(0);
+    this.reportAfter(0);
   }
 
   setEffects(settings: EffectSettings): void {
@@ -104,7 +104,7 @@ export class GuitarEngine implements AudioEngine {
     if (!pool) return this.link.closeIfStopped();
     const now = this.outputTime();
     const next = pool.advance(now);
-    if (next < Infinity) this.reportWithin(Math.min(Math.ceil((next - now) * 1000), WATCH_MS));
+    if (next < Infinity) this.reportAfter(Math.min(Math.ceil((next - now) * 1000), WATCH_MS));
   }
 
   onVoice(listener: (voice: Voice) => void): () => void {
@@ -140,7 +140,7 @@ export class GuitarEngine implements AudioEngine {
   private play(note: Note, at?: number): void {
     this.openPool!.noteOn(note, this.outputTime(at));
     this.waiting.drop(note.stringIndex);
-    this.reportWithin(0);
+    this.reportAfter(0);
   }
 
   private playWaiting(): void {
@@ -152,18 +152,9 @@ export class GuitarEngine implements AudioEngine {
     }
   }
 
-  /**
-   * Always on a timer, so that a whole chord sounds before any listener runs. One that is due
-   * sooner is left alone: setting a timer costs a good part of a note.
-   */
-  private reportWithin(delayMs: number): void {
-    const dueAtMs = this.now() * 1000 + delayMs;
-    if (this.timer && this.timer.dueAtMs <= dueAtMs) return;
-    clearTimeout(this.timer?.id);
-    const id = setTimeout(() => {
-      this.timer = undefined;
-      this.report();
-    }, delayMs);
-    this.timer = { id, dueAtMs };
+  /** Always on a timer, so that a whole chord sounds before any listener draws or stores. */
+  private reportAfter(delayMs: number): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => this.report(), delayMs);
   }
 }
