@@ -8,6 +8,8 @@ import { frequencyHz } from "@/lib/theory/pitch";
 import { seededRandom } from "../../scripts/samples/random";
 import { GUITAR_SHAPES, notesOf, placesFor } from "../support/chordShapes";
 import { fingersOn, STRUM } from "../support/fingers";
+import { assertWithin } from "../support/assertWithin";
+import { lufs } from "../support/lufs";
 import { perform } from "../support/phone-engine/perform";
 import { between, cents, centsOff, decibels, peak, peakHz, rms, spectrum } from "../support/signal";
 
@@ -27,15 +29,15 @@ function solo(engine, isHeard) {
   engine.noteOn = (string, ...rest) => isHeard(string) && noteOn(string, ...rest);
 }
 
-function stroke(hand, at, seconds, isDown) {
+function stroke(hand, at, start, isDown) {
   const [from, way] = isDown ? [6, 1] : [1, -1];
-  at(seconds, () => hand.down(STRUMMER, from, STRUM));
+  at(start, () => hand.down(STRUMMER, from, STRUM));
   for (const step of range(1, 5)) {
-    at(seconds + (step * STROKE_SECONDS) / 4, () =>
+    at(start + (step * STROKE_SECONDS) / 4, () =>
       hand.move(STRUMMER, from, STRUM, way * step * 1.3),
     );
   }
-  at(seconds + STROKE_SECONDS + 0.01, () => hand.up(STRUMMER));
+  at(start + STROKE_SECONDS + 0.01, () => hand.up(STRUMMER));
 }
 
 /** Fingers lift and land 20 to 80 ms apart, the first landing up to 200 ms before the stroke. */
@@ -56,13 +58,24 @@ function playSong(hand, at, strokes) {
     });
     assert.ok(lifts < downbeat);
   }
-  strokes.forEach((seconds, i) => stroke(hand, at, seconds, i % 2 === 0));
+  strokes.forEach((start, i) => stroke(hand, at, start, i % 2 === 0));
+}
+
+const strokesAt = (perBar) =>
+  range(SONG.length * perBar).map((i) => FIRST_BAR + (i * BAR_SECONDS) / perBar);
+const seconds = FIRST_BAR + SONG.length * BAR_SECONDS;
+
+for (const sound of SOUNDS) {
+  test(`${sound}: the song, strummed briskly by finger, is at -17 to -13 LUFS`, async (t) => {
+    const heard = await perform({ seconds, sound }, (engine, at) =>
+      playSong(fingers(engine, "two"), at, strokesAt(6)),
+    );
+    assertWithin(t, "LUFS", lufs(heard), -17, -13);
+  });
 }
 
 for (const perBar of [1, 6]) {
-  const strokes = range(SONG.length * perBar).map((i) => FIRST_BAR + (i * BAR_SECONDS) / perBar);
-  const seconds = FIRST_BAR + SONG.length * BAR_SECONDS;
-
+  const strokes = strokesAt(perBar);
   test(`at ${perBar} stroke(s) a bar, each string sounds its written note, attacks only when strummed, and is silent when muted`, async (t) => {
     let steepestRise = -Infinity;
     for (const string of range(6)) {

@@ -12,7 +12,7 @@ export interface Crossing {
 /** In rows: how near a string counts as reaching it, and how far back counts as turning. */
 const QUARTER_ROW = 0.25;
 const SLOW_ROWS_PER_SECOND = 6;
-const FAST_ROWS_PER_SECOND = 60;
+const FAST_ROWS_PER_SECOND = 120;
 /** A longer gap between moves means that the finger rested first. */
 const LONGEST_MOVE_MS = 50;
 
