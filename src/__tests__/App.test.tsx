@@ -225,6 +225,8 @@ test("large system text turns the top bar's words into icons", async () => {
   expect(screen.queryByText("Scale/Chord")).toBeNull();
   expect(screen.getByRole("button", { name: "Scale/Chord" })).toBeOnTheScreen();
   expect(screen.getByText("Standard guitar").props.maxFontSizeMultiplier).toBe(1.3);
+  act(() => Dimensions.set({ window: { width: 568, height: 320, scale: 2, fontScale: 2 } }));
+  expect(screen.getByText("Standard guitar").props.maxFontSizeMultiplier).toBe(1);
 });
 
 describe("the editor", () => {

@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { t } from "@/i18n";
@@ -5,7 +6,7 @@ import type { Instrument } from "@/lib/instrument/instrument";
 import type { Overlay } from "@/lib/theory/overlay";
 import { useSaved } from "@/store/saved";
 import { ListenPill } from "../ListenPill";
-import { Label } from "../ui/Label";
+import { Label, MAX_TEXT_SCALE } from "../ui/Label";
 import { Pill } from "../ui/Pill";
 import { HandsSwitch } from "./HandsSwitch";
 import { Readout } from "./Readout";
@@ -14,6 +15,8 @@ export const TOP_BAR_HEIGHT = 52;
 /** With less room than this, the buttons show icons in place of words. */
 const WIDTH_FOR_WORDS = 820;
 const WIDTH_FOR_WIDE_READOUT = 700;
+/** The names just fit in this, so they grow with the system text only on wider screens. */
+const WIDTH_FOR_NAMES = 552;
 
 interface Props {
   instrument: Instrument;
@@ -28,6 +31,7 @@ export function TopBar({ instrument, overlay, width, onOpen }: Props): ReactElem
     ({ session: { effects } }) => effects.fuzzOn || effects.echoOn || effects.reverbOn,
   );
   const compact = width < WIDTH_FOR_WORDS * fontScale;
+  const textScale = clamp(width / WIDTH_FOR_NAMES, 1, MAX_TEXT_SCALE);
   const { name, sound, capo } = instrument;
   const overlayName =
     overlay &&
@@ -37,10 +41,10 @@ export function TopBar({ instrument, overlay, width, onOpen }: Props): ReactElem
     <View testID="top-bar" style={styles.bar}>
       <View style={styles.setup}>
         <View style={{ maxWidth: overlayName ? "50%" : "100%" }}>
-          <Label type="control" role="heading" numberOfLines={1}>
+          <Label type="control" role="heading" numberOfLines={1} maxFontSizeMultiplier={textScale}>
             {name}
           </Label>
-          <Label type="caption" tone="subtle" numberOfLines={1}>
+          <Label type="caption" tone="subtle" numberOfLines={1} maxFontSizeMultiplier={textScale}>
             {t(`sound.${sound}`)} · {capo > 0 ? t("neck.capoAt", { capo }) : t("neck.noCapo")}
           </Label>
         </View>
@@ -50,6 +54,7 @@ export function TopBar({ instrument, overlay, width, onOpen }: Props): ReactElem
             accessibilityHint={overlayName}
             look="marked"
             lines={2}
+            maxTextScale={textScale}
             style={styles.overlay}
           />
         )}

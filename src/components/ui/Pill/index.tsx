@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { type Palette, RADIUS, usePalette } from "@/themes/tokens";
 import { Icon, type IconName } from "../Icon";
-import { Label } from "../Label";
+import { Label, MAX_TEXT_SCALE } from "../Label";
 import { Tappable, type TappableProps } from "../Tappable";
 
 const LOOKS = {
@@ -21,6 +21,7 @@ interface Props extends Omit<TappableProps, "children"> {
   icon?: IconName;
   look?: keyof typeof LOOKS;
   lines?: number;
+  maxTextScale?: number;
 }
 
 export function Pill({
@@ -29,6 +30,7 @@ export function Pill({
   icon,
   look = "plain",
   lines = 1,
+  maxTextScale = MAX_TEXT_SCALE,
   style,
   ...rest
 }: Props): ReactElement {
@@ -44,7 +46,13 @@ export function Pill({
       {glass && <GlassView style={styles.glass} />}
       {icon && <Icon name={icon} tone={ink} size={text === null ? 20 : 14} />}
       {text !== null && (
-        <Label type="control" tone={ink} numberOfLines={lines} style={styles.text}>
+        <Label
+          type="control"
+          tone={ink}
+          numberOfLines={lines}
+          maxFontSizeMultiplier={maxTextScale}
+          style={styles.text}
+        >
           {text}
         </Label>
       )}
