@@ -3,7 +3,7 @@ import { type ReactElement, useMemo, useRef } from "react";
 import { type AccessibilityRole, Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useNeckGesture } from "@/hooks/useNeckGesture";
-import { usePrimaryButtonOnly } from "@/hooks/usePrimaryButtonOnly";
+import { useNeckEvents } from "@/hooks/useNeckEvents";
 import { t } from "@/i18n";
 import type { Hands } from "@/lib/instrument/hands";
 import type { Instrument } from "@/lib/instrument/instrument";
@@ -47,7 +47,7 @@ export function Fingerboard(props: Props): ReactElement {
   );
   const { gesture, touchPlayer } = useNeckGesture(geometry, area, hands, props.playable);
   const screen = useRef<View>(null);
-  usePrimaryButtonOnly(screen);
+  useNeckEvents(screen);
 
   return (
     <View ref={screen} style={StyleSheet.absoluteFill}>

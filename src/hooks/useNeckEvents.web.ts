@@ -1,18 +1,26 @@
 import { type RefObject, useEffect } from "react";
 import type { View } from "react-native";
 
-/** Keeps other mouse buttons from the view's gestures: a context menu swallows the lift. */
-export function usePrimaryButtonOnly(view: RefObject<View | null>): void {
+/** Sorts the browser's events around the neck's gesture. */
+export function useNeckEvents(view: RefObject<View | null>): void {
   useEffect(() => {
     const element = view.current as unknown as HTMLElement;
     const listeners = new AbortController();
     const options = { capture: true, signal: listeners.signal };
+    // Only the primary mouse button plays: a context menu would swallow the lift.
     element.addEventListener(
       "pointerdown",
       (event) => event.button !== 0 && event.stopPropagation(),
       options,
     );
     element.addEventListener("contextmenu", (event) => event.preventDefault(), options);
+    // Once the gesture has had a move, React and its responder system need not spend the frame on it.
+    for (const type of ["pointermove", "touchmove"]) {
+      element.addEventListener(type, (event) => event.stopPropagation(), {
+        signal: listeners.signal,
+        passive: true,
+      });
+    }
     return () => listeners.abort();
   }, [view]);
 }
