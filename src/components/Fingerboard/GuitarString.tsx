@@ -1,10 +1,10 @@
 import { clamp } from "es-toolkit";
-import { memo, type ReactElement } from "react";
-import { View, type ViewStyle } from "react-native";
-import { useShallow } from "zustand/react/shallow";
+import { memo, type ReactElement, useEffect } from "react";
+import type { ViewStyle } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { stringNumber } from "@/lib/instrument/instrument";
 import { centreOf, type NeckGeometry } from "@/lib/playing/neckGeometry";
-import { useLive } from "@/store/live";
+import { type LiveState, useLive } from "@/store/live";
 import { usePalette } from "@/themes/tokens";
 import { placedAt } from "./layout";
 import { Swing } from "./Swing";
@@ -17,47 +17,76 @@ interface Props {
 /** A muted string looks as dead as it sounds. */
 const MUTED_OPACITY = 0.3;
 
+/** Turns a view of the string's whole length about one end, towards the finger, and cuts it at `toX`. */
+function stretch(length: number, endX: number, toX: number, fingerX: number, push: number) {
+  "worklet";
+  const angle = push === 0 ? 0 : Math.atan(push / (fingerX - endX));
+  const scaleX = Math.abs(toX - endX) / length / Math.cos(angle);
+  return { transform: [{ rotate: `${angle}rad` }, { scaleX }] };
+}
+
 /** One string. It bows from its stopped fret to the bridge end, and follows a finger that bends it. */
 export const GuitarString = memo(function GuitarString({
   geometry,
   stringIndex,
 }: Props): ReactElement {
   const backgroundColor = usePalette().string;
-  const fret = useLive((live) => live.voices[stringIndex]?.fret ?? 0);
-  const bend = useLive(useShallow((live) => live.held.bends[stringIndex]));
   const isMuted = useLive((live) => live.held.mutedStrings.includes(stringIndex));
-
   const { instrument, strumColumn, rowHeight } = geometry;
-  const { x: fingerX, y } = centreOf(geometry.cellRect({ stringIndex, fret: bend?.fret ?? 1 }));
   const [nutX, bridgeX] = [geometry.edgeX(1), geometry.edgeX(strumColumn + 1)];
   const width = Math.abs(bridgeX - nutX);
 
-  /** From one end of the string towards the finger. Only the transform varies, which needs no layout. */
-  function stretch(endX: number, toX: number, height: number): ViewStyle {
-    const angle = Math.atan((bend?.push ?? 0) / (fingerX - endX));
-    const scaleX = Math.abs(toX - endX) / width / Math.cos(angle);
-    return {
-      ...placedAt({ x: Math.min(nutX, bridgeX), y: y - height / 2, width, height }),
-      transformOrigin: endX < toX ? "left" : "right",
-      transform: [{ rotate: `${angle}rad` }, { scaleX }],
-    };
-  }
+  const stopX = useSharedValue(nutX);
+  /** At the nut while nothing bends. */
+  const fingerX = useSharedValue(nutX);
+  const push = useSharedValue(0);
+  // Outside React, so that slides and bends render nothing.
+  useEffect(() => {
+    function follow({ voices, held }: LiveState): void {
+      const { capo, fretCount } = geometry.instrument;
+      const bend = held.bends[stringIndex];
+      stopX.set(geometry.edgeX(Math.min(capo + (voices[stringIndex]?.fret ?? 0), fretCount) + 1));
+      fingerX.set(bend ? centreOf(geometry.columnsRect(bend.fret)).x : geometry.edgeX(1));
+      push.set(bend?.push ?? 0);
+    }
+    follow(useLive.getState());
+    return useLive.subscribe((live, before) => {
+      const isSame =
+        live.voices[stringIndex]?.fret === before.voices[stringIndex]?.fret &&
+        live.held.bends[stringIndex] === before.held.bends[stringIndex];
+      if (!isSame) follow(live);
+    });
+  }, [geometry, stringIndex, stopX, fingerX, push]);
 
+  const headSide = useAnimatedStyle(() =>
+    stretch(width, nutX, fingerX.get(), fingerX.get(), push.get()),
+  );
+  const bridgeSide = useAnimatedStyle(() =>
+    stretch(width, bridgeX, fingerX.get(), fingerX.get(), push.get()),
+  );
+  const swinging = useAnimatedStyle(() =>
+    stretch(width, bridgeX, stopX.get(), fingerX.get(), push.get()),
+  );
+
+  const { y } = centreOf(geometry.cellRect({ stringIndex, fret: 0 }));
+  const x = Math.min(nutX, bridgeX);
+  const fixedAt = (endX: number, height: number): ViewStyle => ({
+    ...placedAt({ x, y: y - height / 2, width, height }),
+    transformOrigin: endX === x ? "left" : "right",
+  });
   const thickness = clamp(1.25 + (64 - instrument.tuning[stringIndex]) / 12, 1, 4);
   const wire = { backgroundColor, opacity: isMuted ? MUTED_OPACITY : 1 };
-  const stoppedFret = Math.min(instrument.capo + fret, instrument.fretCount);
-  const stopX = geometry.edgeX(stoppedFret + 1);
   const reach = rowHeight * 0.18;
   const number = stringNumber(instrument, stringIndex);
 
   return (
     <>
-      {bend && <View style={[stretch(nutX, fingerX, thickness), wire]} />}
-      <View
+      <Animated.View style={[fixedAt(nutX, thickness), wire, headSide]} />
+      <Animated.View
         testID={`string-${number}`}
-        style={[stretch(bridgeX, bend ? fingerX : nutX, thickness), wire]}
+        style={[fixedAt(bridgeX, thickness), wire, bridgeSide]}
       />
-      <View style={stretch(bridgeX, stopX, 2 * (reach + thickness))}>
+      <Animated.View style={[fixedAt(bridgeX, 2 * (reach + thickness)), swinging]}>
         <Swing
           stringIndex={stringIndex}
           string={number}
@@ -65,7 +94,7 @@ export const GuitarString = memo(function GuitarString({
           reach={reach}
           thickness={thickness}
         />
-      </View>
+      </Animated.View>
     </>
   );
 });
