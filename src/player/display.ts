@@ -1,4 +1,4 @@
-import { isEqual, throttle } from "es-toolkit";
+import { isEqual } from "es-toolkit";
 import type { AudioEngine, Voice } from "@/audio/types";
 import { stringNumber } from "@/lib/instrument/instrument";
 import type { LastNote } from "@/lib/instrument/schemas";
@@ -23,7 +23,7 @@ export class Display {
   private look?: () => Held;
   private isDue = false;
   private unreadNote?: LastNote;
-  private bentNote: LiveState["bentNote"] = null;
+  private readOutAtMs = -Infinity;
 
   constructor(private readonly engine: AudioEngine) {}
 
@@ -55,19 +55,19 @@ export class Display {
     const [voices, held] = [this.takeVoices(live.voices), this.look?.() ?? live.held];
     this.look = undefined;
     if (voices !== live.voices || !isEqual(held, live.held)) useLive.setState({ voices, held });
-
-    const bent = Object.values(voices).find((voice) => held.bends[voice!.stringIndex]);
-    const bentNote = bent ? { ...noteOf(bent), cents: held.bends[bent.stringIndex]!.cents } : null;
-    const isNews = this.unreadNote || !isEqual(bentNote, this.bentNote);
-    this.bentNote = bentNote;
-    if (isNews) this.readOut();
+    this.readOut(useLive.getState());
   }
 
-  private readonly readOut = throttle(() => {
-    const lastNote = this.unreadNote ?? useLive.getState().lastNote;
+  /** Only within a frame: text that changes between frames is laid out when the next touch comes. */
+  private readOut({ voices, held, ...shown }: LiveState): void {
+    const bent = Object.values(voices).find((voice) => held.bends[voice!.stringIndex]);
+    const bentNote = bent ? { ...noteOf(bent), cents: held.bends[bent.stringIndex]!.cents } : null;
+    if (!this.unreadNote && isEqual(bentNote, shown.bentNote)) return;
+    if (performance.now() - this.readOutAtMs < READOUT_MS) return this.showSoon();
+    this.readOutAtMs = performance.now();
+    useLive.setState({ lastNote: this.unreadNote ?? shown.lastNote, bentNote });
     this.unreadNote = undefined;
-    useLive.setState({ lastNote, bentNote: this.bentNote });
-  }, READOUT_MS);
+  }
 
   private takeVoices(before: LiveState["voices"]): LiveState["voices"] {
     let voices = before;
