@@ -1,6 +1,6 @@
 import type { AudioEngine } from "@/audio/types";
 import { type InstrumentSetup, openNote } from "@/lib/instrument/instrument";
-import { TAP_STRENGTH } from "@/lib/playing/playingRules";
+import { TAP_STRENGTH } from "@/lib/playing/playedString";
 import { handStringsTo } from "@/store/live";
 
 /** A3, E4 and A4: low enough for fuzz to growl, and high enough for a phone's speaker. */

@@ -18,7 +18,13 @@ interface Props {
 const MUTED_OPACITY = 0.3;
 
 /** Turns a view of the string's whole length about one end, towards the finger, and cuts it at `toX`. */
-function stretch(length: number, endX: number, toX: number, fingerX: number, push: number) {
+function stretch(
+  length: number,
+  endX: number,
+  toX: number,
+  fingerX: number,
+  push: number,
+): Pick<ViewStyle, "transform"> {
   "worklet";
   const angle = push === 0 ? 0 : Math.atan(push / (fingerX - endX));
   const scaleX = Math.abs(toX - endX) / length / Math.cos(angle);

@@ -37,7 +37,7 @@ export interface CellNote {
   fretFromCapo: number;
 }
 
-/** What a cell sounds, or null behind the capo. Touch, dots, readout and Listen all ask here. */
+/** What a cell sounds, or null behind the capo. Touch, dots and Listen all ask here. */
 export function noteAt({ tuning, capo }: Neck, cell: Cell): CellNote | null {
   const fretFromCapo = cell.fret - capo;
   if (fretFromCapo < 0) return null;

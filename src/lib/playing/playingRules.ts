@@ -10,8 +10,6 @@ export interface Touch extends Point {
   id: number;
 }
 
-export { TAP_STRENGTH };
-
 const SLOWEST_STRUM_STRENGTH = 0.5;
 /** Keeps a strum in order when its moves arrive bunched. */
 const MIN_PLUCK_GAP_SECONDS = 0.002;
