@@ -1,9 +1,10 @@
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import { GuitarEngine } from "./engine";
-import type { AudioOutput, NoteOptions, Voice } from "./types";
+import type { AudioOutput, Fingering, NoteOptions, Voice } from "./types";
 
 export type EngineCall =
   | { name: "noteOn"; stringIndex: number; midi: number; options?: NoteOptions }
+  | { name: "retune"; stringIndex: number; midi: number; options?: Fingering; wasRinging: boolean }
   | { name: "noteOff"; stringIndex: number }
   | { name: "releaseAll" }
   | { name: "setEffects"; settings: EffectSettings };
@@ -61,6 +62,12 @@ export class SilentEngine extends GuitarEngine {
   override noteOn(stringIndex: number, midi: number, options?: NoteOptions): void {
     this.calls.push({ name: "noteOn", stringIndex, midi, options });
     super.noteOn(stringIndex, midi, options);
+  }
+
+  override retune(stringIndex: number, midi: number, options?: Fingering): void {
+    const wasRinging = this.isRinging(stringIndex);
+    this.calls.push({ name: "retune", stringIndex, midi, options, wasRinging });
+    super.retune(stringIndex, midi, options);
   }
 
   override noteOff(stringIndex: number, at?: number): void {

@@ -1,13 +1,9 @@
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Sound } from "@/lib/instrument/sounds";
+import type { Fingering as OnNeck } from "@/lib/playing/strings";
 
-/** How a string is held. */
-export interface Fingering {
-  /** Counted from the capo. Left out for a note that is not on the drawn neck. */
-  fret?: number;
-  /** Above the note's own pitch. */
-  bendCents?: number;
-}
+/** A note that is not on the drawn neck has no fret. */
+export type Fingering = Partial<OnNeck>;
 
 export interface NoteOptions extends Fingering {
   /** Linear level, where 1 is the hardest pluck. A softer one is also darker. */

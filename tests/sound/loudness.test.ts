@@ -4,9 +4,11 @@ import { range } from "es-toolkit";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { SOUNDS } from "@/lib/instrument/sounds";
 import { listenRoute } from "@/lib/playing/listenRoute";
+import { TAP_STRENGTH } from "@/lib/playing/playedString";
 import { findOverlay } from "@/lib/theory/overlay";
 import { playRoute } from "@/player/playRoute";
 import { assertWithin } from "../support/assertWithin";
+import { SONG } from "../support/chordShapes";
 import { lufs } from "../support/lufs";
 import { perform, quarterLevelSamples } from "../support/phone-engine/perform";
 import { LEVEL, SILENT, SINE, sines } from "../support/phone-engine/sines";
@@ -23,7 +25,6 @@ test("the meter reads a 1 kHz tone at -23 dBFS as -23 LUFS, and gates out its qu
 });
 
 const { tuning } = STANDARD_GUITAR;
-const TAP = 0.8;
 /** "Ode to Joy", as [string index, fret]. */
 const [C, D, E, F, G] = [
   [4, 1],
@@ -33,12 +34,12 @@ const [C, D, E, F, G] = [
   [5, 3],
 ];
 const MELODY = [E, E, F, G, G, F, E, D, C, C, D, E, E, D, D];
-/** G, D, Em, C, F and Bm, from string 6 to string 1. */
-const SONG = ["320003", "xx0232", "022000", "x32010", "133211", "x24432"];
 
 function tapMelody(engine, at) {
   MELODY.forEach(([string, fret], beat) => {
-    at(beat / 2, () => engine.noteOn(string, tuning[string] + fret, { fret, strength: TAP }));
+    at(beat / 2, () =>
+      engine.noteOn(string, tuning[string] + fret, { fret, strength: TAP_STRENGTH }),
+    );
     at(beat / 2 + 0.35, () => engine.noteOff(string));
   });
 }

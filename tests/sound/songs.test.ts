@@ -6,7 +6,7 @@ import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { SOUNDS } from "@/lib/instrument/sounds";
 import { frequencyHz } from "@/lib/theory/pitch";
 import { seededRandom } from "../../scripts/samples/random";
-import { GUITAR_SHAPES, notesOf, placesFor } from "../support/chordShapes";
+import { GUITAR_SHAPES, notesOf, placesFor, SONG } from "../support/chordShapes";
 import { fingersOn, STRUM } from "../support/fingers";
 import { assertWithin } from "../support/assertWithin";
 import { lufs } from "../support/lufs";
@@ -14,7 +14,6 @@ import { perform } from "../support/phone-engine/perform";
 import { between, cents, centsOff, decibels, peak, peakHz, rms, spectrum } from "../support/signal";
 
 const RATE = 48000;
-const SONG = ["G", "D", "Em", "C", "F", "Bm"].map((name) => GUITAR_SHAPES[name]);
 const BAR_SECONDS = 2.4;
 const FIRST_BAR = 0.6;
 const STROKE_SECONDS = 0.064;

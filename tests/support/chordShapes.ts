@@ -12,6 +12,7 @@ export const GUITAR_SHAPES = {
   F: "133211",
   Bm: "x24432",
 };
+export const SONG = (["G", "D", "Em", "C", "F", "Bm"] as const).map((name) => GUITAR_SHAPES[name]);
 export const UKULELE_SHAPES = { C: "0003", F: "2010", G: "0232", Bm: "4222" };
 
 /** Where a player's fingers go for a shape in Two hands: a mute, a barre, and cells. */

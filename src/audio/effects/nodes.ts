@@ -14,7 +14,7 @@ export const STEREO = { ...MONO, channelCount: 2 } as const;
 export const IN_LINE = { channelCount: 1, channelCountMode: "max" } as const;
 export type Channels = typeof MONO | typeof STEREO | typeof IN_LINE;
 
-const BLOCK_FRAMES = 128;
+export const BLOCK_FRAMES = 128;
 const CURVE_STEPS = 1024;
 
 /** Both engines render this much at a time. */

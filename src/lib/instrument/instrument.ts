@@ -47,7 +47,7 @@ export function noteAt({ tuning, capo }: Neck, cell: Cell): CellNote | null {
 export const openNote = (neck: Neck, stringIndex: number): CellNote =>
   noteAt(neck, { stringIndex, fret: neck.capo })!;
 
-export const allCells = ({ stringCount, fretCount }: Neck): Cell[] =>
+const allCells = ({ stringCount, fretCount }: Neck): Cell[] =>
   range(stringCount).flatMap((stringIndex) =>
     range(fretCount + 1).map((fret) => ({ stringIndex, fret })),
   );

@@ -1,6 +1,8 @@
+/** How a string is held. */
 export interface Fingering {
   /** Counted from the capo. */
   fret: number;
+  /** Above the note's own pitch. */
   bendCents: number;
 }
 

@@ -1,10 +1,9 @@
 // Runs in the page. Samples leave it as the base64 of their bytes.
 import { install } from "@sinonjs/fake-timers";
 import { remove } from "es-toolkit";
+import { BLOCK_FRAMES } from "@/audio/effects/nodes";
 import { createOfflineContext, fetchSample, startEngine } from "./engine";
 import { playScore, type Score } from "./score";
-
-const BLOCK_FRAMES = 128;
 
 const toBase64 = (samples: Float32Array): string =>
   btoa(Array.from(new Uint8Array(samples.buffer), (byte) => String.fromCharCode(byte)).join(""));

@@ -1,7 +1,6 @@
 import { install } from "@sinonjs/fake-timers";
+import { BLOCK_FRAMES } from "@/audio/effects/nodes";
 import { addon } from "./addon";
-
-export const BLOCK_FRAMES = 128;
 
 /** Runs an action between two of the driver's pulls, as a touch would. */
 export type At = (seconds: number, action: () => unknown) => void;

@@ -9,27 +9,19 @@ export { BARRE, SIZE, STRUM } from "../../../../tests/support/fingers";
 export async function player(instrument = guitar(), hands = "one") {
   const engine = new SilentEngine();
   await engine.start();
-  const sounds = [];
-  const noteOn = engine.noteOn.bind(engine);
-  const retune = engine.retune.bind(engine);
-  engine.noteOn = (stringIndex, midi, options) => {
-    sounds.push({ stringIndex, midi, options, plucked: true });
-    noteOn(stringIndex, midi, options);
-  };
-  engine.retune = (stringIndex, midi, options) => {
-    if (engine.isRinging(stringIndex)) sounds.push({ stringIndex, midi, options });
-    retune(stringIndex, midi, options);
-  };
-  const nameOf = ({ midi, options: { bendCents }, plucked }) =>
-    (plucked ? "" : "~") + pitchName(midi) + (bendCents ? `+${Math.round(bendCents)}` : "");
+  const sounds = (calls) => calls.filter(({ name, wasRinging }) => name === "noteOn" || wasRinging);
+  const nameOf = ({ name, midi, options: { bendCents } }) =>
+    (name === "noteOn" ? "" : "~") +
+    pitchName(midi) +
+    (bendCents ? `+${Math.round(bendCents)}` : "");
 
   return {
     engine,
     ...fingersOn(engine, instrument, hands, () => Date.now()),
     wait: (ms) => jest.advanceTimersByTime(ms),
-    notes: () => [...sounds],
+    notes: () => sounds(engine.calls),
     /** What has sounded since the last look: ~ marks a change with no pluck, + a bend in cents. */
-    heard: () => sounds.splice(0).map(nameOf).join(" "),
+    heard: () => sounds(engine.calls.splice(0)).map(nameOf).join(" "),
     ringing(afterMs = 400) {
       jest.advanceTimersByTime(afterMs);
       return engine.activeVoices.map(({ midi }) => pitchName(midi)).join(" ");
