@@ -3,7 +3,7 @@ import { execFileSync } from "node:child_process";
 import { mkdirSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { SAMPLE_ROOTS } from "../../src/audio/sampleRoots";
+import { SAMPLE_ROOTS } from "../../src/audio/samples/sampleRoots";
 import { type Sound, SOUNDS } from "../../src/lib/instrument/sounds";
 import { makeSample, type SampleSet } from "./sample";
 import { SAMPLE_RATE } from "./units";
@@ -39,12 +39,12 @@ function writeFlac(file: string, samples: Float32Array): void {
 function sampleFilesModule(): string {
   const entries = SOUNDS.flatMap((sound) => [
     `  ${sound}: {`,
-    ...SAMPLE_ROOTS.map((root) => `    ${root}: require("../../${samplePath(sound, root)}"),`),
+    ...SAMPLE_ROOTS.map((root) => `    ${root}: require("../../../${samplePath(sound, root)}"),`),
     "  },",
   ]);
   return [
     "// Written by scripts/samples/generate.ts, since Metro bundles only literal paths.",
-    'import type { Sound } from "../lib/instrument/sounds";',
+    'import type { Sound } from "../../lib/instrument/sounds";',
     "",
     "/** Asset ids by sound and root note. */",
     "export const SAMPLE_FILES: Record<Sound, Record<number, number>> = {",
@@ -67,4 +67,4 @@ for (const sound of SOUNDS) {
   }
   console.log(`${sound}: ${SAMPLE_ROOTS.length} files, ${bytes} bytes`);
 }
-writeFileSync(path.join(PROJECT, "src/audio/sampleFiles.ts"), sampleFilesModule());
+writeFileSync(path.join(PROJECT, "src/audio/samples/sampleFiles.ts"), sampleFilesModule());

@@ -1,6 +1,6 @@
 import { range, sortBy } from "es-toolkit";
 
-import { CLOSING_FADE_SECONDS } from "../../src/audio/sampleRoots";
+import { CLOSING_FADE_SECONDS } from "../../src/audio/samples/sampleRoots";
 import { RING_SECONDS, type Sound } from "../../src/lib/instrument/sounds";
 import { between, correlation, decibels, peak } from "../../tests/support/signal";
 import { attackMs } from "../../tests/support/timbre/features";

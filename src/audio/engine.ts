@@ -1,9 +1,9 @@
 import { DEFAULT_EFFECTS, type EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Sound } from "@/lib/instrument/sounds";
-import { OutputLink } from "./outputLink";
+import { OutputLink } from "./output/outputLink";
 import type { AudioEngine, AudioOutput, Fingering, Note, NoteOptions, Voice } from "./types";
-import { VoicePool } from "./voicePool";
-import { WaitingNotes } from "./waitingNotes";
+import { VoicePool } from "./voices/voicePool";
+import { WaitingNotes } from "./voices/waitingNotes";
 
 /** How long a tap is held when it had to wait for the output. */
 const LATE_TAP_SECONDS = 0.15;

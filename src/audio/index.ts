@@ -1,10 +1,10 @@
 import { Asset } from "expo-asset";
 import { AudioContext } from "react-native-audio-api";
-import { createContextOutput } from "./contextOutput";
+import { createContextOutput } from "./output/contextOutput";
 import { GuitarEngine } from "./engine";
-import { SampleBank } from "./sampleBank";
-import { SAMPLE_FILES } from "./sampleFiles";
-import { activateSession } from "./session";
+import { SampleBank } from "./samples/sampleBank";
+import { SAMPLE_FILES } from "./samples/sampleFiles";
+import { activateSession } from "./output/session";
 import type { AudioEngine } from "./types";
 
 // By path, never by asset id: browsers reject an id, and Android would decode it in JavaScript.

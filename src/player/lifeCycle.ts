@@ -1,6 +1,6 @@
 import { once } from "es-toolkit";
 import type { AudioEngine } from "@/audio/types";
-import { watchMuting } from "@/audio/volume";
+import { watchMuting } from "@/audio/output/volume";
 import { useLive } from "@/store/live";
 import { showNotice } from "@/store/notices";
 

@@ -1,4 +1,4 @@
-import { FADES } from "@/audio/envelope";
+import { FADES } from "@/audio/voices/envelope";
 import { decibels, rms } from "../support/signal";
 import {
   expect,

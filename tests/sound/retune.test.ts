@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "es-toolkit";
 import { AudioContext } from "react-native-audio-api";
-import { SampleBank } from "@/audio/sampleBank";
+import { SampleBank } from "@/audio/samples/sampleBank";
 import { RING_SECONDS, SOUNDS } from "@/lib/instrument/sounds";
 import { frequencyHz } from "@/lib/theory/pitch";
 import { assertWithin } from "../support/assertWithin";

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { promisify } from "node:util";
 import { sumBy } from "es-toolkit";
-import { SampleBank } from "@/audio/sampleBank";
+import { SampleBank } from "@/audio/samples/sampleBank";
 import { SOUNDS } from "@/lib/instrument/sounds";
 import { assertWithin } from "../support/assertWithin";
 import { loadBundledSample, perform } from "../support/phone-engine/perform";

@@ -3,7 +3,7 @@ import { readdirSync, statSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { mean, median, memoize, minBy, windowed } from "es-toolkit";
-import { SAMPLE_ROOTS } from "@/audio/sampleRoots";
+import { SAMPLE_ROOTS } from "@/audio/samples/sampleRoots";
 import { frequencyHz } from "@/lib/theory/pitch";
 import { SOUNDS } from "@/lib/instrument/sounds";
 import { assertWithin } from "../support/assertWithin";

@@ -1,6 +1,6 @@
 import { groupBy, range, sumBy } from "es-toolkit";
 
-import { sampleRootFor } from "../../../src/audio/sampleRoots";
+import { sampleRootFor } from "../../../src/audio/samples/sampleRoots";
 import { frequencyHz } from "../../../src/lib/theory/pitch";
 import type { Sound } from "../../../src/lib/instrument/sounds";
 import { hann } from "../../../tests/support/signal";

@@ -7,7 +7,7 @@ import { parseArgs } from "node:util";
 import { mapValues, mean, without } from "es-toolkit";
 import { z } from "zod";
 
-import { sampleRootFor } from "../../../src/audio/sampleRoots";
+import { sampleRootFor } from "../../../src/audio/samples/sampleRoots";
 import { type Sound, SOUNDS } from "../../../src/lib/instrument/sounds";
 import { timbreDistanceDb } from "../../../tests/support/timbre/distance";
 import { REFERENCE_GUITARS, type ReferenceNote } from "../../../tests/support/timbre/reference";

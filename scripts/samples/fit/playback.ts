@@ -1,4 +1,4 @@
-import { sampleRootFor } from "../../../src/audio/sampleRoots";
+import { sampleRootFor } from "../../../src/audio/samples/sampleRoots";
 import { frequencyHz } from "../../../src/lib/theory/pitch";
 import { type Note, noteOf } from "../../../tests/support/timbre/note";
 import { SAMPLE_RATE } from "../units";

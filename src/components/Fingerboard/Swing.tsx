@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
-import { FADES } from "@/audio/envelope";
+import { FADES } from "@/audio/voices/envelope";
 import type { Voice } from "@/audio/types";
 import { useLive } from "@/store/live";
 import { usePalette } from "@/themes/tokens";

@@ -2,7 +2,7 @@ import { listenRoute } from "@/lib/playing/listenRoute";
 import { findOverlay } from "@/lib/theory/overlay";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { playRoute } from "../playRoute";
-import { FADES } from "@/audio/envelope";
+import { FADES } from "@/audio/voices/envelope";
 import { SilentEngine } from "@/audio/silentEngine";
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,7 +1,7 @@
 import { test } from "node:test";
 import { range, sum } from "es-toolkit";
-import { SampleBank } from "@/audio/sampleBank";
-import { takesFor } from "@/audio/sampleRoots";
+import { SampleBank } from "@/audio/samples/sampleBank";
+import { takesFor } from "@/audio/samples/sampleRoots";
 import { SAMPLE_RATE as FILES_SAMPLE_RATE } from "../../../scripts/samples/units";
 import { assertWithin } from "../../support/assertWithin";
 import { inChromium } from "../../support/browser-engine/open";

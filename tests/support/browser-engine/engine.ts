@@ -1,8 +1,8 @@
 // Runs in the page.
 import { type AudioContext, OfflineAudioContext } from "react-native-audio-api";
-import { createContextOutput } from "@/audio/contextOutput";
+import { createContextOutput } from "@/audio/output/contextOutput";
 import { GuitarEngine } from "@/audio/engine";
-import { SampleBank } from "@/audio/sampleBank";
+import { SampleBank } from "@/audio/samples/sampleBank";
 import type { AudioEngine } from "@/audio/types";
 import type { Sound } from "@/lib/instrument/sounds";
 import { startForScore } from "../startForScore";

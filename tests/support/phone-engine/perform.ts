@@ -1,10 +1,10 @@
 import path from "node:path";
 import { AudioContext } from "react-native-audio-api";
-import { createContextOutput } from "@/audio/contextOutput";
+import { createContextOutput } from "@/audio/output/contextOutput";
 import { GuitarEngine } from "@/audio/engine";
-import { SOLO_GAIN } from "@/audio/headroom";
-import { sampleRootFor } from "@/audio/sampleRoots";
-import { SampleBank, type SampleLoader } from "@/audio/sampleBank";
+import { SOLO_GAIN } from "@/audio/voices/headroom";
+import { sampleRootFor } from "@/audio/samples/sampleRoots";
+import { SampleBank, type SampleLoader } from "@/audio/samples/sampleBank";
 import type { AudioEngine, NoteOptions } from "@/audio/types";
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import { PLAYABLE_MIDI } from "@/lib/instrument/limits";

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
 import type { AudioEngine } from "@/audio/types";
-import { MAX_VOICES } from "@/audio/voicePool";
+import { MAX_VOICES } from "@/audio/voices/voicePool";
 import { frequencyHz } from "@/lib/theory/pitch";
 import { samplesOf } from "./perform";
 

@@ -1,6 +1,6 @@
 import { setAudioModeAsync, setIsAudioActiveAsync } from "expo-audio";
 import { AudioManager } from "react-native-audio-api";
-import { preferOutputBuffer } from "../../modules/output-buffer";
+import { preferOutputBuffer } from "../../../modules/output-buffer";
 
 /** A note waits for the next buffer, and the default one is over 20 ms long. */
 const BUFFER_SECONDS = 0.005;

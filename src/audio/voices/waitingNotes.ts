@@ -1,5 +1,5 @@
 import { remove } from "es-toolkit";
-import type { Fingering, Note } from "./types";
+import type { Fingering, Note } from "../types";
 
 interface WaitingNote {
   note: Note;

@@ -1,12 +1,12 @@
 import { sumBy } from "es-toolkit";
 import type { AudioNode } from "react-native-audio-api";
 import { gainAmong } from "./headroom";
-import type { Sample } from "./sample";
-import type { SampleBank } from "./sampleBank";
+import type { Sample } from "../samples/sample";
+import type { SampleBank } from "../samples/sampleBank";
 import { SampledVoice, type Stage } from "./sampledVoice";
 import { SampleSource } from "./sampleSource";
 import { createToneInputs } from "./tone";
-import type { Note, Playback } from "./types";
+import type { Note, Playback } from "../types";
 
 /** Strings at one pitch can cancel. Inverting the newcomer keeps it within 90 degrees of them. */
 function polarityBeside(unisons: SampledVoice[], sample: Sample, at: number): number {

@@ -1,5 +1,5 @@
 import { AudioManager } from "react-native-audio-api";
-import { readMediaVolume } from "../../modules/media-volume";
+import { readMediaVolume } from "../../../modules/media-volume";
 
 /** Watches can overlap while audio starts, and Android throws if told twice to stop observing. */
 let watchCount = 0;

@@ -1,9 +1,9 @@
 import { setAudioModeAsync, setIsAudioActiveAsync } from "expo-audio";
 import { AudioContext, AudioManager } from "react-native-audio-api";
-import { preferOutputBuffer } from "../../../modules/output-buffer";
+import { preferOutputBuffer } from "../../../../modules/output-buffer";
 
 test("iOS plays through the silent switch with a 5 ms buffer, set up before a context is made", async () => {
-  await jest.requireActual("../index").engine.start();
+  await jest.requireActual("../../index").engine.start();
 
   expect(setAudioModeAsync.mock.calls).toEqual([
     [{ playsInSilentMode: true, interruptionMode: "mixWithOthers" }],

@@ -1,8 +1,8 @@
 import { memoize } from "es-toolkit";
 import type { AudioNode } from "react-native-audio-api";
 import { frequencyHz } from "@/lib/theory/pitch";
-import { createFilter, MONO } from "./effects/nodes";
-import type { Note } from "./types";
+import { createFilter, MONO } from "../effects/nodes";
+import type { Note } from "../types";
 
 const SHELF_HZ = 1700;
 const SOFT_PLUCK = { strength: 0.5, cutDb: 12 };

@@ -4,8 +4,8 @@ import {
   type BaseAudioContext,
   GainNode,
 } from "react-native-audio-api";
-import type { Sample } from "./sample";
-import type { Fade } from "./types";
+import type { Sample } from "../samples/sample";
+import type { Fade } from "../types";
 
 /** The audio thread may render a block while a change is on its way; starting it late would click. */
 const LEAD_SECONDS = 0.003;

@@ -1,7 +1,7 @@
 import { TimeoutError, withTimeout } from "es-toolkit";
 import type { Sound } from "@/lib/instrument/sounds";
 import { Faults } from "./faults";
-import type { AudioOutput, Note } from "./types";
+import type { AudioOutput, Note } from "../types";
 
 interface Owner {
   onRunning(output: AudioOutput): void;

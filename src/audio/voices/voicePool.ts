@@ -1,6 +1,6 @@
 import { RING_SECONDS } from "@/lib/instrument/sounds";
 import { ATTACK_SECONDS, FADES } from "./envelope";
-import type { AudioOutput, Fade, Fingering, Note, Playback, Voice, VoiceState } from "./types";
+import type { AudioOutput, Fade, Fingering, Note, Playback, Voice, VoiceState } from "../types";
 
 export const MAX_VOICES = 16;
 

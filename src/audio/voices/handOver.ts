@@ -1,4 +1,4 @@
-import type { Sample } from "./sample";
+import type { Sample } from "../samples/sample";
 
 /** Any more would lift a faint sample's last bits into hearing. */
 const MAX_BOOST = 4;

@@ -1,9 +1,9 @@
 import { delay } from "es-toolkit";
 import type { AudioContext } from "react-native-audio-api";
-import { createRack, type Rack } from "./effects/rack";
-import type { SampleBank } from "./sampleBank";
-import { Sampler } from "./sampler";
-import type { AudioOutput } from "./types";
+import { createRack, type Rack } from "../effects/rack";
+import type { SampleBank } from "../samples/sampleBank";
+import { Sampler } from "../voices/sampler";
+import type { AudioOutput } from "../types";
 
 const POLL_MS = 5;
 const START_LIMIT_MS = 2000;

@@ -4,12 +4,12 @@ import { RING_SECONDS } from "@/lib/instrument/sounds";
 import { FADES } from "./envelope";
 import { findHandOver } from "./handOver";
 import { powerLeft } from "./headroom";
-import type { Sample } from "./sample";
-import type { SampleBank } from "./sampleBank";
-import { CLOSING_FADE_SECONDS, suits } from "./sampleRoots";
+import type { Sample } from "../samples/sample";
+import type { SampleBank } from "../samples/sampleBank";
+import { CLOSING_FADE_SECONDS, suits } from "../samples/sampleRoots";
 import { GLIDE_TIME_CONSTANT, type SampleSource } from "./sampleSource";
 import { makeUpGain, trebleCutDb } from "./tone";
-import type { Fade, Note, Playback } from "./types";
+import type { Fade, Note, Playback } from "../types";
 
 /** A fast slide changes its sample this often at most. */
 const REVIEW_SECONDS = 0.05;

@@ -1,4 +1,4 @@
-import type { Fade } from "./types";
+import type { Fade } from "../types";
 
 /** How long a voice reports the attack state. */
 export const ATTACK_SECONDS = 0.02;
