@@ -40,7 +40,8 @@ export interface Pluck {
   polarity: number;
 }
 
-const pitchOf = ({ midi, bendCents = 0 }: Note): number => midi + bendCents / 100;
+const pitchOf = ({ midi, bendCents = 0, vibratoCents = 0 }: Note): number =>
+  midi + (bendCents + vibratoCents) / 100;
 
 const usable = (sample: Sample): number => sample.buffer.duration - CLOSING_FADE_SECONDS;
 

@@ -67,7 +67,7 @@ export class VoicePool {
   retune(stringIndex: number, pitch: Fingering & { midi: number }, at: number): void {
     for (const slot of this.ringing(stringIndex, at)) {
       const isNewNote = pitch.midi !== slot.note.midi;
-      slot.note = { ...slot.note, bendCents: 0, ...pitch };
+      slot.note = { ...slot.note, bendCents: 0, vibratoCents: 0, ...pitch };
       slot.playback.retune(slot.note);
       if (isNewNote && slot.reported) this.announce(slot, slot.reported);
     }

@@ -4,6 +4,8 @@ export interface Fingering {
   fret: number;
   /** Above the note's own pitch. */
   bendCents: number;
+  /** Added to the bend. It is heard, but not read out. */
+  vibratoCents?: number;
 }
 
 /** The part of the audio engine that the playing rules use. */
