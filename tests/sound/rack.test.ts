@@ -6,6 +6,7 @@ import { assertWithin } from "../support/assertWithin";
 import { perform, quarterLevelSamples } from "../support/phone-engine/perform";
 import { decibels, difference, peak, rms } from "../support/signal";
 import { ALL_ON, OPEN_E_MAJOR, peakDb, playWith, SILENT_DB, strum } from "./support/effects";
+import { blip, throughRack } from "./support/rack";
 
 const MAXIMUM = {
   ...ALL_ON,
@@ -81,4 +82,15 @@ test("going to the background leaves no tail, and the effects work on return", a
   assert.ok(peakDb(heard, 0.9, 1) > -30);
   assert.ok(peakDb(heard, 1, 3.5) < SILENT_DB);
   assert.ok(peakDb(heard, 4.5) > -40);
+});
+
+test("sound that joins after the fuzz stays clean and has its tail, with fuzz on or off", async () => {
+  const setup = { seconds: 5, wave: (s) => blip(s % 1) };
+  const expected = await throughRack({ ...setup, effects: { ...ALL_ON, fuzzOn: false } });
+  assert.ok(peakDb(expected, 0.3, 0.5) > -30);
+  for (const fuzzOn of [false, true]) {
+    const joining = { ...setup, into: "afterFuzz", effects: { ...ALL_ON, fuzzOn } };
+    const heard = await throughRack(joining, [[1.02, { fuzzOn: !fuzzOn }]]);
+    assert.ok(peak(difference(heard.left, expected.left)) < 1e-6);
+  }
 });

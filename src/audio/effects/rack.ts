@@ -13,6 +13,8 @@ import { createReverb } from "./reverb";
 export interface Rack extends Pacer<EffectSettings> {
   /** The mono sum of all voices. */
   input: AudioNode;
+  /** For sound that stays clean, and still gets the echo and the reverb. */
+  afterFuzz: AudioNode;
 }
 
 /** Phones switch off the nodes behind a source that has ended, and with them every tail. */
@@ -43,5 +45,5 @@ export function createRack(context: BaseAudioContext): Rack {
     echo(settings, settings.echoOn && settings.echoMix > 0, moment);
     reverb(settings, settings.reverbOn && settings.reverbMix > 0, moment);
   });
-  return { input, ...pacer };
+  return { input, afterFuzz, ...pacer };
 }

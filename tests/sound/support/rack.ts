@@ -22,7 +22,10 @@ export function lowChord(s) {
 }
 
 /** Plays `wave`, a function of seconds, and makes each [seconds, change] to the settings in turn. */
-export function throughRack({ seconds, sampleRate = RATE, wave, effects }, changes = []) {
+export function throughRack(
+  { seconds, sampleRate = RATE, wave, effects, into = "input" },
+  changes = [],
+) {
   return render(seconds, sampleRate, async (at) => {
     const context = new AudioContext({ sampleRate });
     await context.resume();
@@ -37,7 +40,7 @@ export function throughRack({ seconds, sampleRate = RATE, wave, effects }, chang
     buffer.copyToChannel(input, 0);
     const source = context.createBufferSource();
     source.buffer = buffer;
-    source.connect(rack.input);
+    source.connect(rack[into]);
     source.start();
     at(seconds, () => {
       rack.stop();
