@@ -26,6 +26,8 @@ type Role = "frets" | "barre" | Strummer;
 export class PlayingRules {
   /** Whether a swipe has crossed a string while two or more were held. */
   hasStrummedChord = false;
+  /** Goes up with each string that a finger in the strum zone strikes, muted or not. */
+  strumCount = 0;
   private readonly played: PlayedString[];
   private readonly hand: FrettingHand;
   private readonly roles = new Map<number, Role>();
@@ -116,6 +118,7 @@ export class PlayingRules {
   private pluck(strummer: Strummer, stringIndex: number, strength: number, at: number): void {
     const string = this.played[stringIndex];
     if (!string) return;
+    this.strumCount++;
     strummer.lastPluckAt = Math.max(at, strummer.lastPluckAt + MIN_PLUCK_GAP_SECONDS);
     string.strum(strength, strummer.lastPluckAt);
   }

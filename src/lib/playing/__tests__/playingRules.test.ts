@@ -240,6 +240,35 @@ describe("strumming", () => {
     expect(strengths[2]).toBe(1);
   });
 
+  test("however slow a stroke is, it plucks at half strength", async () => {
+    const p = await player();
+    p.down(0, 6, STRUM);
+    for (let rows = 0; rows <= 1; rows += 0.01) {
+      p.wait(16);
+      p.move(0, 6, STRUM, rows);
+    }
+    expect(p.notes().map(({ options }) => options.strength)).toEqual([0.8, 0.5]);
+  });
+
+  test("a lift counts as a last move", async () => {
+    const p = await player();
+    p.down(0, 6, STRUM);
+    p.wait(30);
+    p.up(0, 4, STRUM);
+    expect(p.heard()).toBe("E2 A2 D3");
+  });
+
+  test("strings struck in the strum zone are counted, and no others", async () => {
+    const p = await player();
+    p.down(0, 3, 5);
+    p.down(1, 1, STRUM, 0.9);
+    expect(p.rules.strumCount).toBe(0);
+    p.down(2, 6, STRUM);
+    expect(p.rules.strumCount).toBe(1);
+    p.move(2, 4, STRUM);
+    expect(p.rules.strumCount).toBe(3);
+  });
+
   test("a cell plucks at full level, however soon after a strum", async () => {
     const p = await player();
     p.down(0, 6, STRUM);
