@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { flattenObject } from "es-toolkit";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
+import { DEFAULT_SESSION } from "@/lib/instrument/schemas";
 import { useLive } from "../live";
 import { showNotice, useNotices } from "../notices";
 import * as saved from "../saved";
@@ -29,17 +31,29 @@ import {
   wholeSession,
   write,
 } from "./fakeStorage";
+import everyField from "./fixtures/v1-every-field.json";
 
 const { useSaved } = saved;
 
-test("data stored in format v1 opens whole, and is not rewritten", async () => {
-  await launch(v1);
-  expect({ ...useSaved.getState(), session: wholeSession() }).toEqual({
-    loaded: true,
-    instruments: v1[INSTRUMENTS],
-    session: { ...LATER_FIELDS, ...v1[SESSION] },
-  });
+test.each([
+  ["its first fields", v1],
+  ["every field", everyField],
+])("data stored in format v1 with %s opens whole, and is not rewritten", async (_, fixture) => {
+  await launch(fixture);
+  const { loaded, instruments } = useSaved.getState();
+  expect([loaded, instruments, wholeSession()]).toEqual([
+    true,
+    fixture[INSTRUMENTS],
+    { ...LATER_FIELDS, ...fixture[SESSION] },
+  ]);
+  expect(active().id).toBe(fixture[SESSION].activeInstrumentId);
   expect([notices(), AsyncStorage.setItem.mock.calls]).toEqual([[], []]);
+});
+
+test("no default can pass for a field of the fixture that has them all", () => {
+  const fields = flattenObject(everyField[SESSION]);
+  const defaults = Object.entries(flattenObject(DEFAULT_SESSION));
+  expect(defaults.filter(([field, value]) => fields[field] === value)).toEqual([]);
 });
 
 test("a session without the optional labels field opens with no complaint", async () => {
