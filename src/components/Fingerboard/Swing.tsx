@@ -1,5 +1,6 @@
 import { memo, type ReactElement, useEffect } from "react";
 import Animated, {
+  cancelAnimation,
   Easing,
   useAnimatedStyle,
   useReducedMotion,
@@ -58,6 +59,8 @@ export const Swing = memo(function Swing({ stringIndex, string, ...bow }: Props)
       if (voice.id !== before?.id) amplitude.set(0.4 + 0.6 * voice.strength);
       else if (!isReleased) return;
       const duration = isReleased ? FADES.release.seconds * 1000 : voice.endsAt - voice.startedAt;
+      // Or the new timing would take over the start of the old one, which has the same target.
+      cancelAnimation(amplitude);
       amplitude.set(withTiming(0, { duration, easing: DYING_AWAY }));
     }
     return useLive.subscribe((live, before) =>
