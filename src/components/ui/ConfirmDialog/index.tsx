@@ -17,6 +17,7 @@ export function ConfirmDialog(props: Props): ReactElement {
   return (
     <Dialog
       title={props.title}
+      isQuestion
       onDismiss={props.onCancel}
       actions={
         <>

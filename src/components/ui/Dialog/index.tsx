@@ -11,18 +11,23 @@ interface Props {
   title: string;
   children: ReactNode;
   actions: ReactNode;
+  /**
+   * A second tap on whatever opened it, however late, must not answer it. So a tap outside does
+   * nothing, and the buttons keep left, away from the column of a list's bins.
+   */
+  isQuestion?: boolean;
   onDismiss(): void;
 }
 
 /** Drawn within its screen: `Alert` does nothing in browsers. */
-export function Dialog({ title, children, actions, onDismiss }: Props): ReactElement {
+export function Dialog({ title, children, actions, isQuestion, onDismiss }: Props): ReactElement {
   const palette = usePalette();
   const card = useRef<View>(null);
   useModalKeys(card, onDismiss);
 
   return (
     <SafeAreaView style={[styles.backdrop, { backgroundColor: palette.scrim }]}>
-      <Scrim onPress={onDismiss} />
+      {!isQuestion && <Scrim onPress={onDismiss} />}
       <View
         ref={card}
         role="dialog"
@@ -38,7 +43,7 @@ export function Dialog({ title, children, actions, onDismiss }: Props): ReactEle
             </ScrollView>
           )}
         </ScrollCue>
-        <View style={styles.actions}>{actions}</View>
+        <View style={[styles.actions, !isQuestion && styles.right]}>{actions}</View>
       </View>
     </SafeAreaView>
   );
@@ -61,5 +66,6 @@ const styles = StyleSheet.create({
     borderCurve: "continuous",
   },
   content: { gap: 4 },
-  actions: { flexDirection: "row", justifyContent: "flex-end", gap: 8 },
+  actions: { flexDirection: "row", gap: 8 },
+  right: { justifyContent: "flex-end" },
 });
