@@ -1,75 +1,63 @@
-import { isEqual, isPlainObject } from "es-toolkit";
+import { attempt, isPlainObject } from "es-toolkit";
 import type { Instrument } from "@/lib/instrument/instrument";
-import {
-  DEFAULT_SESSION,
-  type Session,
-  sessionSchema,
-  storedInstrumentSchema,
-} from "@/lib/instrument/schemas";
-import { parseJson, repairObject, splitEntries } from "./damagedJson";
+import { type Session, sessionSchema, storedInstrumentSchema } from "@/lib/instrument/schemas";
 import type { Notice } from "./notices";
-
-export interface Parsed<T> {
-  value: T;
-  /** Of a damaged text, at least all that may not have made it into the value. */
-  unread?: string;
-}
 
 export interface StoredFormat<T> {
   key: string;
-  /** What a missing key means. */
-  empty: T;
   unreadable: Notice;
-  parse(text: string): Parsed<T>;
+  /** `damaged` is the text that has to be kept. It is empty if only punctuation was lost. */
+  parse(text?: string): { value: T; damaged?: string };
+  /** With `damaged`, a text in which `parse` finds it again. */
+  print(value: T, damaged?: string): string;
 }
 
-/** A longer list is not kept twice, which could fill the storage. */
-const LONGEST_WHOLE_COPY = 100_000;
-
+/** Before `{"a` and after `a"}`, which no JSON string can hold. Either one parts two entries. */
+const ENTRY_EDGE = /,?(?=\{\s*"\w)|(?<=\w"\s*\}),?/;
 /** No instrument fits in less. Junk can come in very many pieces, and each failed parse is slow. */
 const SHORTEST_ENTRY = 80;
+const INTACT_FIELD = /"\w+":(?:"[\w-]*"|0|[1-9]\d*|true|false)(?=[,}])/g;
 
-function readEntry(entry: string): { instrument?: Instrument; intact?: boolean } {
-  if (entry.length < SHORTEST_ENTRY) return {};
-  const json = parseJson(entry);
-  const instrument = storedInstrumentSchema.safeParse(json ?? repairObject(entry)).data;
-  return { instrument, intact: json !== null };
-}
+const parseJson = (text: string): unknown => attempt(() => JSON.parse(text))[1];
+const entriesOf = (list: unknown[]): string[] => list.map((entry) => JSON.stringify(entry));
 
 export const INSTRUMENTS_FORMAT: StoredFormat<Instrument[]> = {
   key: "configurable-guitar:v1:instruments",
-  empty: [],
   unreadable: "instrumentsUnreadable",
-  parse(text) {
+  parse(text = "[]") {
     const json = parseJson(text);
     const isList = Array.isArray(json);
-    const entries = isList ? json.map((entry) => JSON.stringify(entry)) : splitEntries(text);
     const byId = new Map<string, Instrument>();
     const unread: string[] = [];
-    for (const entry of entries) {
-      const { instrument, intact } = readEntry(entry);
-      const loads = instrument && !byId.has(instrument.id);
-      if (loads) byId.set(instrument.id, instrument);
-      if (!loads || !intact) unread.push(entry);
+    for (const entry of isList ? entriesOf(json) : text.replace(/^\[|]$/g, "").split(ENTRY_EDGE)) {
+      const found =
+        entry.length >= SHORTEST_ENTRY && storedInstrumentSchema.safeParse(parseJson(entry)).data;
+      if (found && !byId.has(found.id)) byId.set(found.id, found);
+      else unread.push(entry);
     }
-    const value = [...byId.values()];
-    if (isList && unread.length === 0) return { value };
-    return { value, unread: text.length > LONGEST_WHOLE_COPY ? unread.join("") : text };
+    const damaged = isList ? unread.join() || undefined : unread.join("");
+    return { value: [...byId.values()], damaged };
   },
+  print: (list, damaged) => `[${entriesOf(list).concat(damaged || [])}]`,
 };
+
+const wasReset = (stored: unknown, read: unknown): boolean =>
+  isPlainObject(stored) && isPlainObject(read)
+    ? Object.keys(read).some((field) => wasReset(stored[field], read[field]))
+    : stored !== undefined && stored !== read;
 
 export const SESSION_FORMAT: StoredFormat<Session> = {
   key: "configurable-guitar:v1:session",
-  empty: DEFAULT_SESSION,
   unreadable: "sessionUnreadable",
-  parse(text) {
-    const intact = parseJson(text);
-    const json = intact ?? repairObject(text);
-    if (!isPlainObject(json)) return { value: DEFAULT_SESSION, unread: text };
-    const value = sessionSchema.parse(json);
-    const reset = Object.entries(value).some(
-      ([key, field]) => key in json && !isEqual(json[key], field),
-    );
-    return intact && !reset ? { value } : { value, unread: text };
+  parse(text = "{}") {
+    const json = parseJson(text);
+    if (isPlainObject(json)) {
+      const value = sessionSchema.parse(json);
+      return { value, damaged: wasReset(json, value) ? text : json.unreadable };
+    }
+    const fields = JSON.parse(`{${text.match(INTACT_FIELD) ?? ""}}`);
+    const value = sessionSchema.parse({ ...fields, effects: fields, lastNote: fields });
+    return { value, damaged: text };
   },
+  print: (session, damaged) => JSON.stringify({ ...session, unreadable: damaged }),
 };

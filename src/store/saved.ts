@@ -1,14 +1,16 @@
-import { omit, randomInt } from "es-toolkit";
+import { omit, randomInt, toMerged } from "es-toolkit";
 import { useMemo } from "react";
 import { create } from "zustand";
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Instrument, InstrumentSetup } from "@/lib/instrument/instrument";
-import { freeCopyName, isNameTaken } from "@/lib/instrument/names";
+import { mergeInstruments } from "@/lib/instrument/merge";
+import { freeCopyName, namesBesides } from "@/lib/instrument/names";
 import { findOverlay, type Overlay } from "@/lib/theory/overlay";
 import { PRESETS, STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { DEFAULT_SESSION, type Settings } from "@/lib/instrument/schemas";
-import { type Change, changeListeners } from "./changes";
 import { useLive } from "./live";
+
+export type Choice = Partial<Omit<Settings, "effects">> & { effects?: Partial<EffectSettings> };
 
 export interface SavedState {
   /** False until the first read has ended, or has taken too long. */
@@ -16,21 +18,24 @@ export interface SavedState {
   /** The player's own; presets are never stored. */
   instruments: Instrument[];
   session: Settings;
+  /** The fields that the player set last. Storage needs them even where they changed nothing here. */
+  choice: Choice;
+  /** As picked or saved in this tab, whatever others do to the list. Null until it is known. */
+  inHand: Instrument | null;
 }
 
 export const useSaved = create<SavedState>(() => ({
   loaded: false,
   instruments: [],
   session: omit(DEFAULT_SESSION, ["lastNote"]),
+  choice: {},
+  inHand: null,
 }));
 
-export function findInstrument(state: SavedState, id?: string): Instrument | undefined {
-  const hasId = (instrument: Instrument): boolean => instrument.id === id;
-  return PRESETS.find(hasId) ?? state.instruments.find(hasId);
-}
+export const findInstrument = (state: SavedState, id?: string): Instrument | undefined =>
+  PRESETS.concat(state.instruments, state.inHand ?? []).find((found) => found.id === id);
 
-export const activeInstrument = (state: SavedState): Instrument =>
-  findInstrument(state, state.session.activeInstrumentId) ?? STANDARD_GUITAR;
+export const activeInstrument = (state: SavedState): Instrument => state.inHand ?? STANDARD_GUITAR;
 
 export const activeOverlay = ({ session }: SavedState): Overlay | null =>
   findOverlay(session.overlayMode, session.overlayRoot, session.overlayTypeId);
@@ -42,38 +47,21 @@ export function useOverlay(): Overlay | null {
   return useMemo(() => findOverlay(mode, root, typeId), [mode, root, typeId]);
 }
 
-function changeSettings(change: Change<Settings>): void {
-  useSaved.setState(({ session }) => ({ session: change.apply(session) }));
-  for (const listener of changeListeners) listener.settings(change);
-}
-
-function changeInstruments(change: Change<Instrument[]>): void {
-  useSaved.setState(({ instruments }) => ({ instruments: change.apply(instruments) }));
-  for (const listener of changeListeners) listener.instruments(change);
-}
-
-export function updateSession(changes: Partial<Settings>): void {
-  changeSettings({
-    subject: Object.keys(changes).join(),
-    apply: (settings) => ({ ...settings, ...changes }),
+export function updateSession(choice: Choice): void {
+  useSaved.setState((state) => {
+    const { effects } = choice.effects ? toMerged(state.session, choice) : state.session;
+    const inHand = findInstrument(state, choice.activeInstrumentId) ?? state.inHand;
+    return { session: { ...state.session, ...choice, effects }, choice, inHand };
   });
 }
 
-export function updateEffects(changes: Partial<EffectSettings>): void {
-  changeSettings({
-    subject: Object.keys(changes).join(),
-    apply: (settings) => ({ ...settings, effects: { ...settings.effects, ...changes } }),
-  });
-}
+export const updateEffects = (effects: Partial<EffectSettings>): void => updateSession({ effects });
 
 /** The last note goes too: its string and fret mean nothing on another neck. */
 export function selectInstrument(id: string): void {
   useLive.setState({ lastNote: null });
   updateSession({ activeInstrumentId: id });
 }
-
-const namesBesides = (list: Instrument[], id?: string): string[] =>
-  list.filter((instrument) => instrument.id !== id).map(({ name }) => name);
 
 /** The names that the instrument with this id may not take. */
 export const takenNames = (id?: string): string[] =>
@@ -85,34 +73,23 @@ export const newInstrumentId = (): string =>
     (digit === "x" ? randomInt(16) : randomInt(8, 12)).toString(16),
   );
 
-/** Adds the instrument, or replaces the one with its id. */
-export const withInstrument = (list: Instrument[], instrument: Instrument): Instrument[] =>
-  list.some(({ id }) => id === instrument.id)
-    ? list.map((old) => (old.id === instrument.id ? instrument : old))
-    : [...list, instrument];
-
-export function saveInstrument(id: string, setup: InstrumentSetup): void {
+/** Of an edit, only what differs from `opened` counts, since another tab may have saved meanwhile. */
+export function saveInstrument(id: string, setup: InstrumentSetup, opened?: Instrument): void {
+  const state = useSaved.getState();
   const updatedAt = new Date().toISOString();
-  const createdAt = findInstrument(useSaved.getState(), id)?.createdAt ?? updatedAt;
-  changeInstruments({
-    subject: id,
-    apply(list) {
-      // The stored list may hold names that the editor could not see.
-      const taken = namesBesides(list, id);
-      const name = isNameTaken(setup.name, taken) ? freeCopyName(setup.name, taken) : setup.name;
-      return withInstrument(list, { ...setup, name, id, builtIn: false, createdAt, updatedAt });
-    },
-  });
+  const createdAt = findInstrument(state, id)?.createdAt ?? updatedAt;
+  const edited = { ...setup, id, builtIn: false, createdAt, updatedAt };
+  const instruments = mergeInstruments(opened ? [opened] : [], [edited], state.instruments);
+  const saved = findInstrument({ ...state, instruments }, id);
+  useSaved.setState({ instruments, inHand: state.inHand?.id === id ? saved : state.inHand });
 }
 
 export function duplicateInstrument(instrument: Instrument): void {
-  saveInstrument(newInstrumentId(), {
-    ...instrument,
-    name: freeCopyName(instrument.name, takenNames()),
-  });
+  const name = freeCopyName(instrument.name, takenNames());
+  saveInstrument(newInstrumentId(), { ...instrument, name });
 }
 
 export function deleteInstrument(id: string): void {
   if (useSaved.getState().session.activeInstrumentId === id) selectInstrument(STANDARD_GUITAR.id);
-  changeInstruments({ subject: id, apply: (list) => list.filter((old) => old.id !== id) });
+  useSaved.setState((state) => ({ instruments: state.instruments.filter((old) => old.id !== id) }));
 }

@@ -9,8 +9,10 @@ test("names are checked, kept as typed, and saved once by a double tap", async (
   await press(guitar, "Instrument", "New");
   for (const [name, problem] of [
     [" ", "Name required"],
+    ["\u3164", "Name required"],
     ["GUITARRO\u0301N ", "already taken"],
     ["x".repeat(31), "too long"],
+    ["\u2800", "Name required"],
   ]) {
     await typeName(guitar, name);
     await press(guitar, "Save");
@@ -51,7 +53,8 @@ test("on damaged storage the app plays, says so, and keeps what is readable", as
   await expect(page.getByRole("heading")).toHaveText("Own 0");
   await guitar.tap("cell-1-5");
   await expect(page.getByTestId("readout")).toContainText("A4");
-  expect(await page.evaluate(() => Object.values(localStorage))).toContain(cutOff);
+  const entry = cutOff.slice(cutOff.lastIndexOf("{"));
+  expect(await page.evaluate(() => Object.values(localStorage))).toContain(entry);
 });
 
 test("a list of 100 instruments draws only the rows near the screen", async ({ guitar, page }) => {
@@ -75,3 +78,41 @@ test("above an open keyboard, the name, its error and Save are in reach", async 
     await expect(part).toBeInViewport({ ratio: 1 });
   }
 });
+
+for (const [width, height, notched] of [
+  [568, 320],
+  [667, 375],
+  [667, 375, "with a notch"],
+  [844, 390, "with a notch"],
+  [768, 1024],
+  [1366, 1024],
+]) {
+  test(`a second tap on a bin leaves the question open at ${width}x${height} ${notched ?? ""}`, async ({
+    guitar,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    if (notched) await guitar.addNotch();
+    await guitar.open({
+      instruments: Array.from({ length: 30 }, () => ({})),
+      session: { activeInstrumentId: "own-15" },
+    });
+    await press(guitar, "Instrument");
+    const bin = await guitar.button("Delete Own 15").boundingBox();
+    await press(guitar, "Delete Own 15");
+    // Rows scroll to any height, so the bins' whole column has to be clear.
+    const answers = await Promise.all(
+      ["Cancel", "Delete"].map((name) => guitar.button(name).boundingBox()),
+    );
+    for (const answer of answers) expect(bin.x - answer.x - answer.width).toBeGreaterThan(44);
+
+    for (const y of [60, answers[1].y - 40, answers[1].y + 22, height - 30]) {
+      await expect(page.getByTestId("tap-shield")).toHaveCount(0);
+      await guitar.tap({ x: bin.x + bin.width / 2, y });
+      await page.waitForTimeout(100);
+      await expect(page.getByRole("dialog")).toContainText("Own 15");
+    }
+    await press(guitar, "Cancel");
+    await expect(guitar.choice("Own 15")).toBeChecked();
+  });
+}

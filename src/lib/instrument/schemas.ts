@@ -25,32 +25,41 @@ const nameRule = (holds: (name: string) => boolean, problem: NameProblem) =>
 
 const integer = ({ min, max }: Limits) => z.int().check(z.gte(min), z.lte(max));
 
-/** Checks the editor's form and, with no names taken, each stored instrument. */
+/** Names that show nothing have been stored, and their instruments must still open. */
+const storedName = z.string().check(
+  z.trim(),
+  nameRule((name) => name !== "", "required"),
+  nameRule((name) => characters(name).length <= NAME_LENGTH.max, "tooLong"),
+);
+
+const storedSetup = z
+  .object({
+    name: storedName,
+    sound: z.enum(SOUNDS),
+    stringCount: integer(STRING_LIMITS),
+    fretCount: integer(FRET_LIMITS),
+    capo: integer(capoLimits(FRET_LIMITS.max)),
+    leftHanded: z.boolean(),
+    tuning: z.array(integer(OPEN_STRING_MIDI)),
+  })
+  .check(
+    z.refine(({ capo, fretCount }) => capo <= capoLimits(fretCount).max),
+    z.refine(({ tuning, stringCount }) => tuning.length === stringCount),
+  );
+
+/** Checks the editor's form. */
 export const setupSchema = (takenNames: string[]) =>
-  z
-    .object({
-      name: z.string().check(
-        z.trim(),
-        nameRule((name) => nameKey(name) !== "", "required"),
-        nameRule((name) => characters(name).length <= NAME_LENGTH.max, "tooLong"),
-        nameRule((name) => !isNameTaken(name, takenNames), "taken"),
-      ),
-      sound: z.enum(SOUNDS),
-      stringCount: integer(STRING_LIMITS),
-      fretCount: integer(FRET_LIMITS),
-      capo: integer(capoLimits(FRET_LIMITS.max)),
-      leftHanded: z.boolean(),
-      tuning: z.array(integer(OPEN_STRING_MIDI)),
-    })
-    .check(
-      z.refine(({ capo, fretCount }) => capo <= capoLimits(fretCount).max),
-      z.refine(({ tuning, stringCount }) => tuning.length === stringCount),
-    );
+  z.safeExtend(storedSetup, {
+    name: storedName.check(
+      nameRule((name) => nameKey(name) !== "", "required"),
+      nameRule((name) => !isNameTaken(name, takenNames), "taken"),
+    ),
+  });
 
 const dateSchema = z.catch(z.iso.datetime({ offset: true }), new Date(0).toISOString());
 
 /** A fault in what the player never sees, such as a date, does not cost the instrument. */
-export const storedInstrumentSchema = z.safeExtend(setupSchema([]), {
+export const storedInstrumentSchema = z.safeExtend(storedSetup, {
   id: z.string().check(z.refine((id) => id !== "" && !PRESETS.some((preset) => preset.id === id))),
   builtIn: z.catch(z.literal(false), false),
   createdAt: dateSchema,

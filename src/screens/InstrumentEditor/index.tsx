@@ -41,7 +41,7 @@ export function InstrumentEditor({
 
   function save(setup: InstrumentSetup): void {
     saved.current = true;
-    saveInstrument(id, setup);
+    saveInstrument(id, setup, source);
     selectInstrument(id);
     navigation.popTo("Play");
   }

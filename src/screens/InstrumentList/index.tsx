@@ -1,3 +1,4 @@
+import { unionBy } from "es-toolkit";
 import { type ReactElement, useCallback, useRef, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
@@ -22,7 +23,8 @@ export function InstrumentList({ navigation }: ScreenProps<"InstrumentList">): R
   const active = useSaved(activeInstrument);
   const [doomed, setDoomed] = useState<Instrument>();
   const list = useRef<FlatList<Instrument>>(null);
-  const instruments = [...PRESETS, ...own];
+  // The active one stays listed even if another tab has deleted it.
+  const instruments = unionBy([...PRESETS, ...own], [active], ({ id }) => id);
   const revealActive = useRef(true);
   const revealCopy = useRef(false);
   const create = (): void => navigation.navigate("InstrumentEditor", {});
@@ -80,7 +82,7 @@ export function InstrumentList({ navigation }: ScreenProps<"InstrumentList">): R
             ref={list}
             data={instruments}
             renderItem={({ item }) => (
-              <InstrumentRow instrument={item} active={item === active} onAction={onAction} />
+              <InstrumentRow instrument={item} active={item.id === active.id} onAction={onAction} />
             )}
             getItemLayout={(_, index) => ({
               index,
@@ -92,7 +94,7 @@ export function InstrumentList({ navigation }: ScreenProps<"InstrumentList">): R
             windowSize={5}
             onLayout={(event) => {
               watchers.onLayout(event);
-              const index = instruments.indexOf(active);
+              const index = instruments.findIndex(({ id }) => id === active.id);
               if (revealActive.current)
                 list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
               revealActive.current = false;

@@ -1,11 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { range, sum } from "es-toolkit";
-import { jsonrepair } from "jsonrepair";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { DEFAULT_SESSION } from "@/lib/instrument/schemas";
 import { INSTRUMENTS_FORMAT } from "../formats";
+import { dismissNotice } from "../notices";
 import * as saved from "../saved";
 import {
+  A4,
   addBass,
   disk,
   fail,
@@ -14,10 +15,13 @@ import {
   LATER_FIELDS,
   launch,
   names,
+  never,
   notices,
+  play,
   SESSION,
   setAside,
   stored,
+  sync,
   tenor,
   v1,
   wait,
@@ -25,48 +29,77 @@ import {
   write,
 } from "./fakeStorage";
 
-jest.mock("jsonrepair", () => ({
-  jsonrepair: jest.fn(jest.requireActual("jsonrepair").jsonrepair),
-}));
-
 const { useSaved } = saved;
 const many = (count) => range(count).map((n) => ({ ...tenor, id: `id-${n}`, name: `Own ${n}` }));
 
+function limitStorageTo(characters) {
+  AsyncStorage.setItem.mockImplementation((key, value) => {
+    const used = sum(Object.values({ ...disk, [key]: value }).map(({ length }) => length));
+    return used > characters ? fail() : write(key, value);
+  });
+}
+
 const text = JSON.stringify(v1[INSTRUMENTS]);
 const beside = (changes) => JSON.stringify([tenor, { ...guitarron, ...changes }]);
+const [first, second] = v1[INSTRUMENTS].map((entry) => JSON.stringify(entry));
+const upToSound = (whole) => whole.slice(0, whole.indexOf("electric"));
+const loseQuote = (whole) => whole.replace('"capo"', '"capo');
+const badField = (changes) => [
+  beside(changes),
+  ["Tenor"],
+  [JSON.stringify({ ...guitarron, ...changes })],
+];
 test.each([
-  ["cut-off JSON", text.slice(0, text.indexOf("electric")), ["Tenor"]],
-  ["JSON cut inside the first entry", text.slice(0, 30), []],
-  ["an object for the list", JSON.stringify(tenor), ["Tenor"]],
-  ["a missing quote mark", text.replace('"capo"', '"capo'), [guitarron.name, "1"]],
-  ["a missing comma", text.replace("},{", "}{"), names(v1[INSTRUMENTS])],
-  ["a byte order mark", `\ufeff${text}`, names(v1[INSTRUMENTS])],
-  ["a megabyte of brackets", "[{".repeat(500_000), []],
-  ["entries of the wrong type", JSON.stringify([null, 7, tenor, "x"]), ["Tenor"]],
-  ["a field of the wrong type", beside({ tuning: "EADGBE" }), ["Tenor"]],
-  ["too many frets", beside({ fretCount: 24 }), ["Tenor"]],
-  ["a capo past the last fret", beside({ fretCount: 5 }), ["Tenor"]],
-  ["a tuning of the wrong length", beside({ stringCount: 2 }), ["Tenor"]],
-  ["a note out of range", beside({ tuning: [27, 45, 50, 55, 59, 64] }), ["Tenor"]],
-  ["an id used twice", beside({ id: tenor.id }), ["Tenor"]],
-  ["a preset's id", beside({ id: "standard" }), ["Tenor"]],
-])("with %s, what is readable loads and the text is set aside", async (_, damaged, readable) => {
+  ["cut-off JSON", upToSound(text), ["Tenor"], [upToSound(second)]],
+  ["JSON cut inside the first entry", text.slice(0, 30), [], [text.slice(1, 30)]],
+  ["an entry that a guess would complete", `[${first.slice(0, -9)}`, [], [first.slice(0, -9)]],
+  ["an object for the list", first, ["Tenor"], []],
+  ["a missing quote mark", loseQuote(text), [guitarron.name, "1"], [loseQuote(first)]],
+  ["a missing comma", text.replace("},{", "}{"), names(v1[INSTRUMENTS]), []],
+  ["a byte order mark", `\ufeff${text}`, names(v1[INSTRUMENTS]), ["\ufeff["]],
+  ["a megabyte of brackets", "{[".repeat(500_000), [], ["{[".repeat(500_000)]],
+  ["entries of the wrong type", JSON.stringify([null, 7, tenor, "x"]), ["Tenor"], ['null,7,"x"']],
+  ["a field of the wrong type", ...badField({ tuning: "EADGBE" })],
+  ["too many frets", ...badField({ fretCount: 24 })],
+  ["a capo past the last fret", ...badField({ fretCount: 5 })],
+  ["a tuning of the wrong length", ...badField({ stringCount: 2 })],
+  ["a note out of range", ...badField({ tuning: [27, 45, 50, 55, 59, 64] })],
+  ["an id used twice", ...badField({ id: tenor.id })],
+  ["a preset's id", ...badField({ id: "standard" })],
+])("with %s, intact entries load and the rest is set aside", async (_, damaged, intact, rest) => {
   await launch({ [INSTRUMENTS]: damaged });
-  expect([names(), notices()]).toEqual([readable, ["instrumentsUnreadable"]]);
+  expect([names(), notices()]).toEqual([intact, ["instrumentsUnreadable"]]);
   addBass();
   await wait();
   await launch();
-  expect([names(), notices(), setAside()]).toEqual([[...readable, "Bass"], [], [damaged]]);
+  expect([names(), notices(), setAside()]).toEqual([[...intact, "Bass"], [], rest]);
 });
 
-test("damaged text stays in place while no copy of it can be written", async () => {
-  AsyncStorage.setItem.mockImplementation((key, value) =>
-    key === INSTRUMENTS ? write(key, value) : fail(),
-  );
-  await launch({ [INSTRUMENTS]: "[{" });
+test("damaged text stays in place, and does not grow, while no copy of it can be written", async () => {
+  AsyncStorage.setItem.mockImplementation((key, value) => (key in v1 ? write(key, value) : fail()));
+  await launch({ [INSTRUMENTS]: loseQuote(text), [SESSION]: '{"hands":"tw' });
   addBass();
+  saved.updateSession({ overlayRoot: 4 });
   await wait();
-  expect(disk[INSTRUMENTS]).toBe("[{");
+  const size = JSON.stringify(disk).length;
+  await launch();
+  expect([names().at(-1), wholeSession().overlayRoot]).toEqual(["Bass", 4]);
+  expect(JSON.stringify(disk)).toHaveLength(size);
+
+  AsyncStorage.setItem.mockImplementation(write);
+  await launch();
+  await launch();
+  expect([notices(), setAside()]).toEqual([[], [loseQuote(first), '{"hands":"tw']]);
+});
+
+test("damage that cannot be written over is told once, and copied once", async () => {
+  AsyncStorage.setItem.mockImplementation((key, value) => (key in v1 ? fail() : write(key, value)));
+  await launch({ [INSTRUMENTS]: loseQuote(text) });
+  dismissNotice();
+  await wait(1000);
+  sync();
+  await wait();
+  expect([notices(), setAside()]).toEqual([[], [loseQuote(first)]]);
 });
 
 test("a bad session field resets only that field", async () => {
@@ -105,6 +138,13 @@ test("an unknown instrument or scale id gives Standard guitar and no overlay, an
     null,
   ]);
   expect(state.session.effects).toEqual(v1[SESSION].effects);
+});
+
+test("a note on the stand-in for a damaged instrument leaves that one the stored choice", async () => {
+  await launch({ ...v1, [INSTRUMENTS]: upToSound(text) });
+  play();
+  await wait(500);
+  expect(stored(SESSION)).toMatchObject({ activeInstrumentId: guitarron.id, lastNote: A4 });
 });
 
 test("a cut-off session keeps the fields before the cut", async () => {
@@ -152,34 +192,76 @@ test.each([0, 2])(
   },
 );
 
-test("of 4,000 instruments, only the damaged one is repaired", () => {
-  jsonrepair.mockClear();
+test("of 4,000 instruments, only the damaged one is lost", () => {
   const { value } = INSTRUMENTS_FORMAT.parse(JSON.stringify(many(4000)).replace('"id"', 'id"'));
-  expect(value).toEqual(many(4000));
-  expect(sum(jsonrepair.mock.calls.map(([piece]) => piece.length))).toBeLessThan(300);
+  expect(value).toEqual(many(4000).slice(1));
+});
+
+test("a session's field that is cut short takes its default, not a guess", async () => {
+  await launch({ [SESSION]: '{"effects":{"fuzzOn":true,"fuzzDrive":10' });
+  expect(wholeSession().effects).toEqual({ ...DEFAULT_SESSION.effects, fuzzOn: true });
 });
 
 describe("with no room for the damaged text twice", () => {
   async function saveBeside(damaged) {
-    AsyncStorage.setItem.mockImplementation((key, value) => {
-      const used = sum(Object.values({ ...disk, [key]: value }).map(({ length }) => length));
-      return used > 1.5 * damaged.length ? fail() : write(key, value);
-    });
+    limitStorageTo(1.5 * damaged.length);
     await launch({ [INSTRUMENTS]: damaged });
     addBass();
     await wait();
     expect(notices()).toEqual(["instrumentsUnreadable"]);
   }
 
-  test("junk is moved aside whole, and a new instrument is saved", async () => {
+  test("junk is kept whole, and a new instrument is saved", async () => {
     const junk = "x".repeat(2_700_000);
     await saveBeside(junk);
-    expect([names(stored(INSTRUMENTS)), setAside()]).toEqual([["Bass"], [junk]]);
+    await launch();
+    expect([names(), disk[INSTRUMENTS].includes(junk)]).toEqual([["Bass"], true]);
   });
 
   test("of a long list, only what did not load is set aside", async () => {
-    await saveBeside(JSON.stringify(many(1000)).replace('"capo"', '"capo'));
+    await saveBeside(loseQuote(JSON.stringify(many(1000))));
     expect(names(stored(INSTRUMENTS))).toEqual([...names(many(1000)).slice(1), "Bass"]);
     expect(setAside()).toEqual([expect.stringContaining('"name":"Own 0"')]);
   });
 });
+
+test.each([0, 1, 2])("a recovery that is killed after %i writes loses nothing", async (writes) => {
+  AsyncStorage.setItem.mockImplementation((key, value) =>
+    writes-- > 0 ? write(key, value) : never(),
+  );
+  await launch({ [INSTRUMENTS]: beside({ fretCount: 24 }) });
+  AsyncStorage.setItem.mockImplementation(write);
+  await launch();
+  expect(names(stored(INSTRUMENTS))).toEqual(["Tenor"]);
+  expect(setAside().join()).toContain(JSON.stringify({ ...guitarron, fretCount: 24 }));
+});
+
+test.each([
+  ["a bad field", JSON.stringify({ ...guitarron, fretCount: 24 })],
+  ["a lost quote mark", loseQuote(second)],
+])("in full storage, instruments beside %s can be deleted, and it is kept", async (_, entry) => {
+  const damaged = `[${entry},${JSON.stringify(many(3)).slice(1)}`;
+  limitStorageTo(damaged.length);
+  await launch({ [INSTRUMENTS]: damaged });
+  saved.deleteInstrument("id-0");
+  await wait();
+  expect(notices()).toEqual(["instrumentsUnreadable"]);
+  await launch();
+  expect([names(), setAside()]).toEqual([["Own 1", "Own 2"], []]);
+  expect(disk[INSTRUMENTS]).toContain(entry);
+
+  saved.deleteInstrument("id-1");
+  await wait();
+  await launch();
+  expect([names(stored(INSTRUMENTS)), setAside()]).toEqual([["Own 2"], [entry]]);
+});
+
+test.each(Object.keys(DEFAULT_SESSION.effects))(
+  "a session that lacks %s takes its default, with no message",
+  async (field) => {
+    const { effects } = v1[SESSION];
+    await launch({ [SESSION]: { ...v1[SESSION], effects: { ...effects, [field]: undefined } } });
+    expect(wholeSession().effects).toEqual({ ...effects, [field]: DEFAULT_SESSION.effects[field] });
+    expect([notices(), setAside()]).toEqual([[], []]);
+  },
+);

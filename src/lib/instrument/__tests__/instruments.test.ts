@@ -1,3 +1,4 @@
+import { range } from "es-toolkit";
 import { NeckGeometry } from "@/lib/playing/neckGeometry";
 import { characters, freeCopyName } from "../names";
 import { PRESETS, resizeTuning } from "../presets";
@@ -33,7 +34,29 @@ test.each(["", "   ", "\u00a0\t", "\u200b"])("the blank name %j is refused", (na
   expect(check(name)).toBe("required");
 });
 
+test("no character that shows nothing makes a name, or another name", () => {
+  const ignorable = range(0x110000)
+    .map((code) => String.fromCodePoint(code))
+    .filter((character) => /[\p{DI}\p{Cc}\p{White_Space}]/u.test(character));
+  expect(ignorable).toEqual(expect.arrayContaining(["\u3164", "\uffa0", "\u202e", "\ufe0f"]));
+  const passing = [...ignorable, ..."\u2800\ufff9\ufffc\u{13441}\u{16fe4}\u{1d159}"].filter(
+    (blank) =>
+      check(blank) !== "required" ||
+      check(`${blank} \u2800${blank}`) !== "required" ||
+      check(`Tenor${blank}`, ["Tenor"]) !== "taken",
+  );
+  expect(passing.map((blank) => blank.codePointAt(0).toString(16))).toEqual([]);
+});
+
+test("flags that differ only in their invisible tags are different names", () => {
+  const flag = (region) =>
+    String.fromCodePoint(0x1f3f4, ...[...region].map((c) => 0xe0000 + c.charCodeAt(0)), 0xe007f);
+  expect(check(flag("gbsct"), [flag("gbwls")])).toBe(flag("gbsct"));
+});
+
 test.each([
+  "⠛⠥⠊",
+  "기타",
   "Guitarrón",
   "Балалайка",
   "三味線",
@@ -53,6 +76,8 @@ test.each([
   ["Guitarro\u0301n", "GUITARRÓN"],
   ["Ｔｅｎｏｒ", "Tenor"],
   ["my\u00a0 bass ", "My bass"],
+  ["My\u3164bass", "My\u2800bass"],
+  ["My\tba\u034fss", "My bass"],
   ["STRASSE", "Straße"],
 ])("%s is taken by %s", (name, taken) => {
   expect(check(name, [taken])).toBe("taken");
