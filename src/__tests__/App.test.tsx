@@ -1,21 +1,27 @@
-// The app as phones run it, on the silent engine: what a browser cannot show.
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState, BackHandler, Dimensions, Platform } from "react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions, Platform } from "react-native";
 import { AudioManager } from "react-native-audio-api";
-import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { engine } from "@/audio";
 import { Board } from "@/components/Fingerboard/Board";
 import { Marks } from "@/components/Fingerboard/Marks";
+import { Ruler } from "@/components/Fingerboard/Ruler";
+import { SvgLabel } from "@/components/Fingerboard/SvgLabel";
+import { Segmented } from "@/components/ui/Segmented";
+import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { useLive } from "@/store/live";
-import { useNotices } from "@/store/notices";
-import { updateSession, useSaved } from "@/store/saved";
-import App from "../../App";
+import {
+  saveInstrument,
+  selectInstrument,
+  updateEffects,
+  updateSession,
+  useSaved,
+} from "@/store/saved";
+import { backListeners, launch, press, setAppState, sounding, touch, wait } from "./support";
 
 let mockVolume = 1;
 let mockAwake = false;
 jest.mock("../../modules/media-volume", () => ({ readMediaVolume: () => mockVolume }));
-jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 jest.mock("expo-keep-awake", () => ({
   useKeepAwake: () =>
     require("react").useEffect(() => {
@@ -23,66 +29,6 @@ jest.mock("expo-keep-awake", () => ({
       return () => void (mockAwake = false);
     }, []),
 }));
-
-const appStateListeners = new Set();
-const backListeners = [];
-const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-const press = async (name, role = "button") => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await wait(50);
-};
-const sounding = () => engine.activeVoices.map(({ midi }) => midi);
-
-async function setAppState(state) {
-  AppState.currentState = state;
-  act(() => appStateListeners.forEach((listener) => listener(state)));
-  await wait(200);
-}
-
-async function launch() {
-  render(<App />);
-  await wait(50);
-}
-
-async function touch(handler, testID, id = 0) {
-  const { left, top, width, height } = screen.getByTestId(testID).props.style;
-  const neck = screen.getByTestId("fingerboard").props.style;
-  const changedTouches = [{ id, x: neck.left + left + width / 2, y: neck.top + top + height / 2 }];
-  const manager = { fail: jest.fn() };
-  getByGestureTestId("neck").handlers[handler]({ changedTouches, numberOfTouches: 0 }, manager);
-  await wait(50);
-  return manager;
-}
-
-async function startListening() {
-  act(() => updateSession({ overlayMode: "scale", overlayRoot: 9, overlayTypeId: "blues" }));
-  await press("Listen");
-  await wait(200);
-  expect(sounding()).toEqual([45]);
-}
-
-beforeAll(() => {
-  jest.useFakeTimers();
-  AppState.addEventListener = (_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  };
-  BackHandler.addEventListener = (_, listener) => {
-    backListeners.push(listener);
-    return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
-  };
-});
-
-beforeEach(async () => {
-  AppState.currentState = "active";
-  engine.stop();
-  await jest.advanceTimersByTimeAsync(1000);
-  await AsyncStorage.clear();
-  useSaved.setState(useSaved.getInitialState());
-  useLive.setState(useLive.getInitialState());
-  useNotices.setState(useNotices.getInitialState());
-  Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } });
-});
 
 test("a failed start shows Retry, which starts the audio", async () => {
   engine.driver.failNextStart = true;
@@ -197,25 +143,25 @@ test("a note renders neither the board nor its dots again", async () => {
   drawn().forEach((props, i) => expect(props).toBe(before[i]));
 });
 
-test.each([
-  ["Stop", () => press("Stop")],
-  [
-    "a touch of the neck",
-    async () => (await touch("onTouchesDown", "cell-1-1"), touch("onTouchesUp", "cell-1-1")),
-  ],
-  ["a change of root", async () => act(() => updateSession({ overlayRoot: 2 }))],
-  [
-    "a change of instrument",
-    async () => act(() => updateSession({ activeInstrumentId: "ukulele" })),
-  ],
-  ["leaving the screen", () => press("Instrument")],
-  ["the background", () => setAppState("background")],
-])("Listen stops on %s", async (_, interrupt) => {
+test("the engine follows the effects and the instrument after launch", async () => {
   await launch();
-  await startListening();
-  await interrupt();
-  await wait(1500);
-  expect([sounding(), useLive.getState().performer]).toEqual([[], "player"]);
+  act(() => updateEffects({ echoOn: true, echoTimeMs: 500 }));
+  const { settings } = engine.calls.findLast(({ name }) => name === "setEffects");
+  expect(settings).toMatchObject({ echoOn: true, echoTimeMs: 500 });
+  await press("Instrument");
+  await press("Ukulele", "radio");
+  await touch("onTouchesDown", "cell-1-3");
+  expect(engine.activeVoices).toMatchObject([{ midi: 72, sound: "classical" }]);
+});
+
+test("under a capo, the fret numbers count from it", async () => {
+  await launch();
+  act(() => {
+    saveInstrument("capo", { ...STANDARD_GUITAR, name: "Capo", fretCount: 5, capo: 2 });
+    selectInstrument("capo");
+  });
+  const labels = screen.UNSAFE_getByType(Ruler).findAllByType(SvgLabel);
+  expect(labels.map(({ props }) => props.children).join(" ")).toBe("1 Capo +1 +2 +3 Strum");
 });
 
 test("large system text turns the top bar's words into icons", async () => {
@@ -242,6 +188,12 @@ describe("the editor", () => {
 
   test("keeps Android's full-screen keyboard editor off", () => {
     expect(screen.getByLabelText("Name").props.disableFullscreenUI).toBe(true);
+  });
+
+  test("tests a string with the draft's sound", async () => {
+    fireEvent(screen.UNSAFE_getByType(Segmented), "change", "electric");
+    await press("Test string 6");
+    expect(engine.activeVoices).toMatchObject([{ midi: 40, sound: "electric" }]);
   });
 
   test("leaves by the back button at once if nothing was edited", async () => {

@@ -8,3 +8,14 @@ test("overlapping watches start and stop the system's observer once", () => {
   stopSecond();
   expect(AudioManager.observeVolumeChanges.mock.calls).toEqual([[true], [false]]);
 });
+
+test("a volume that falls to zero is noticed", () => {
+  const onMuted = jest.fn();
+  const stop = watchMuting(onMuted);
+  const [, turnTo] = AudioManager.addSystemEventListener.mock.lastCall;
+  turnTo({ value: 0.1 });
+  expect(onMuted).not.toHaveBeenCalled();
+  turnTo({ value: 0 });
+  expect(onMuted).toHaveBeenCalledTimes(1);
+  stop();
+});
