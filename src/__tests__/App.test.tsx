@@ -10,6 +10,7 @@ import { SvgLabel } from "@/components/Fingerboard/SvgLabel";
 import { Segmented } from "@/components/ui/Segmented";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { useLive } from "@/store/live";
+import { showNotice } from "@/store/notices";
 import {
   saveInstrument,
   selectInstrument,
@@ -79,6 +80,24 @@ test("“Volume is muted” shows once per launch", async () => {
   await setAppState("background");
   await setAppState("active");
   expect(screen.queryByText("Volume is muted")).toBeNull();
+});
+
+test("a notice waits for the app to return to the front", async () => {
+  await launch();
+  await setAppState("background");
+  act(() => showNotice("writeFailed"));
+  await wait(8000);
+  await setAppState("active");
+  expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+});
+
+test("choosing Two hands says how mute and barre are held, in place of the hint to choose it", async () => {
+  await launch();
+  act(() => showNotice("tryTwoHands"));
+  await press("Two hands", "radio");
+  expect(screen.getByText(/^Hold .* barre, .* mute/)).toBeOnTheScreen();
+  await press("One hand", "radio");
+  expect(screen.queryByText(/barre/)).toBeNull();
 });
 
 test("the screen stays awake only on Play", async () => {

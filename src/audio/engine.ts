@@ -1,14 +1,22 @@
 import { DEFAULT_EFFECTS, type EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Sound } from "@/lib/instrument/sounds";
 import { OutputLink } from "./output/outputLink";
-import type { AudioEngine, AudioOutput, Fingering, Note, NoteOptions, Voice } from "./types";
+import type {
+  AudioEngine,
+  AudioOutput,
+  Fingering,
+  Guitar,
+  Note,
+  NoteOptions,
+  Voice,
+} from "./types";
+import type { Performer } from "./voices/stringId";
 import { VoicePool } from "./voices/voicePool";
 import { WaitingNotes } from "./voices/waitingNotes";
 
 /** How long a tap is held when it had to wait for the output. */
 const LATE_TAP_SECONDS = 0.15;
-/** The longest that a stopped driver goes unnoticed while voices are alive. */
-const WATCH_MS = 250;
+const PLAYER = "player" as Performer;
 
 /** Routes notes to the voice pool of the open output, or holds them until it is ready. */
 export class GuitarEngine implements AudioEngine {
@@ -48,49 +56,68 @@ export class GuitarEngine implements AudioEngine {
     return this.link.now();
   }
 
-  noteOn(stringIndex: number, midi: number, { at, ...options }: NoteOptions = {}): void {
-    const { sound = this.link.sound, strength = 1 } = options;
-    const note = { ...options, stringIndex, midi, sound, strength };
+  canSound(midi: number): boolean {
+    return this.link.running?.isLoaded({ sound: this.link.sound, midi }) ?? false;
+  }
+
+  guitarOf(performer: Performer): Guitar {
+    return {
+      now: () => this.now(),
+      noteOn: (index, midi, options) => this.noteOn(index, midi, options, performer),
+      retune: (index, midi, fingering) => this.retune(index, midi, fingering, performer),
+      noteOff: (index, at) => this.noteOff(index, at, performer),
+      mute: (index) => this.mute(index, performer),
+      isRinging: (index) => this.isRinging(index, performer),
+      anticipate: (index, midi, fingering) => this.anticipate(index, midi, fingering, performer),
+      releaseAll: () => this.releaseAll(performer),
+    };
+  }
+
+  noteOn(stringIndex: number, midi: number, options: NoteOptions = {}, performer = PLAYER): void {
+    const { at, sound = this.link.sound, strength = 1, ...fingering } = options;
+    const note = { bendCents: 0, ...fingering, performer, stringIndex, midi, sound, strength };
     const output = this.link.running;
     if (output?.isLoaded(note)) return this.play(note, at);
     this.waiting.add(note);
     if (output) this.link.load(note, () => this.playWaiting());
-    else void this.start();
+    // A browser may keep the output waiting for as long as the finger stays down.
+    else void this.start({ patient: true });
   }
 
-  noteOff(stringIndex: number, at?: number): void {
+  noteOff(stringIndex: number, at?: number, performer = PLAYER): void {
     const { pool } = this;
-    this.waiting.release(stringIndex, !pool);
-    pool?.noteOff(stringIndex, this.outputTime(at));
+    this.waiting.release({ performer, stringIndex }, !pool);
+    pool?.noteOff({ performer, stringIndex }, this.outputTime(at));
     this.reportAfter(0);
   }
 
-  retune(stringIndex: number, midi: number, fingering?: Fingering): void {
-    const pitch = { ...fingering, midi };
-    this.waiting.retune(stringIndex, pitch);
-    this.pool?.retune(stringIndex, pitch, this.outputTime());
+  retune(stringIndex: number, midi: number, fingering?: Fingering, performer = PLAYER): void {
+    const pitch = { bendCents: 0, vibratoCents: 0, ...fingering, midi };
+    this.waiting.retune({ performer, stringIndex }, pitch);
+    this.pool?.retune({ performer, stringIndex }, pitch, this.outputTime());
   }
 
-  mute(stringIndex: number): void {
-    this.waiting.drop(stringIndex);
-    this.pool?.mute(stringIndex, this.outputTime());
+  mute(stringIndex: number, performer = PLAYER): void {
+    this.waiting.drop({ performer, stringIndex });
+    this.pool?.mute({ performer, stringIndex }, this.outputTime());
     this.reportAfter(0);
   }
 
-  isRinging(stringIndex: number): boolean {
-    if (this.waiting.isRinging(stringIndex)) return true;
-    return this.pool?.isRinging(stringIndex, this.outputTime()) ?? false;
+  isRinging(stringIndex: number, performer = PLAYER): boolean {
+    if (this.waiting.isRinging({ performer, stringIndex })) return true;
+    return this.pool?.isRinging({ performer, stringIndex }, this.outputTime()) ?? false;
   }
 
-  anticipate(stringIndex: number, midi: number, fingering?: Fingering): void {
-    const note = { ...fingering, stringIndex, midi, sound: this.link.sound, strength: 1 };
-    const output = this.link.running;
+  anticipate(stringIndex: number, midi: number, fingering?: Fingering, performer = PLAYER): void {
+    const { sound, running: output } = this.link;
+    const note = { ...fingering, performer, stringIndex, midi, sound, strength: 1 };
     if (output?.isLoaded(note)) output.anticipate(note);
   }
 
-  releaseAll(): void {
-    this.waiting.clear();
-    this.pool?.releaseAll(this.outputTime());
+  releaseAll(performer?: Performer): void {
+    const isMeant = (note: Note): boolean => !performer || note.performer === performer;
+    this.waiting.clear(isMeant);
+    this.pool?.releaseAll(isMeant, this.outputTime());
     this.reportAfter(0);
   }
 
@@ -101,10 +128,10 @@ export class GuitarEngine implements AudioEngine {
 
   report(): void {
     const { pool } = this;
-    if (!pool) return this.link.closeIfStopped();
+    if (!pool) return;
     const now = this.outputTime();
     const next = pool.advance(now);
-    if (next < Infinity) this.reportAfter(Math.min(Math.ceil((next - now) * 1000), WATCH_MS));
+    if (next < Infinity) this.reportAfter(Math.ceil((next - now) * 1000));
   }
 
   onVoice(listener: (voice: Voice) => void): () => void {
@@ -139,7 +166,7 @@ export class GuitarEngine implements AudioEngine {
 
   private play(note: Note, at?: number): void {
     this.openPool!.noteOn(note, this.outputTime(at));
-    this.waiting.drop(note.stringIndex);
+    this.waiting.drop(note);
     this.reportAfter(0);
   }
 

@@ -1,6 +1,7 @@
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import { GuitarEngine } from "./engine";
 import type { AudioOutput, Fingering, NoteOptions, Voice } from "./types";
+import type { Performer } from "./voices/stringId";
 
 export type EngineCall =
   | { name: "noteOn"; stringIndex: number; midi: number; options?: NoteOptions }
@@ -26,6 +27,7 @@ function silentOutput(driver: Driver): AudioOutput {
     },
     close: async () => {},
     keepOnly: async () => {},
+    losePatience() {},
     load: async () => {},
     isLoaded: () => true,
     play: () => ({ retune() {}, fade() {}, cancel() {} }),
@@ -59,25 +61,25 @@ export class SilentEngine extends GuitarEngine {
     return this.voiceChanges.filter(({ state, stolen }) => stolen && state === "free");
   }
 
-  override noteOn(stringIndex: number, midi: number, options?: NoteOptions): void {
+  override noteOn(stringIndex: number, midi: number, options?: NoteOptions, by?: Performer): void {
     this.calls.push({ name: "noteOn", stringIndex, midi, options });
-    super.noteOn(stringIndex, midi, options);
+    super.noteOn(stringIndex, midi, options, by);
   }
 
-  override retune(stringIndex: number, midi: number, options?: Fingering): void {
-    const wasRinging = this.isRinging(stringIndex);
+  override retune(stringIndex: number, midi: number, options?: Fingering, by?: Performer): void {
+    const wasRinging = this.isRinging(stringIndex, by);
     this.calls.push({ name: "retune", stringIndex, midi, options, wasRinging });
-    super.retune(stringIndex, midi, options);
+    super.retune(stringIndex, midi, options, by);
   }
 
-  override noteOff(stringIndex: number, at?: number): void {
+  override noteOff(stringIndex: number, at?: number, by?: Performer): void {
     this.calls.push({ name: "noteOff", stringIndex });
-    super.noteOff(stringIndex, at);
+    super.noteOff(stringIndex, at, by);
   }
 
-  override releaseAll(): void {
+  override releaseAll(by?: Performer): void {
     this.calls.push({ name: "releaseAll" });
-    super.releaseAll();
+    super.releaseAll(by);
   }
 
   override setEffects(settings: EffectSettings): void {

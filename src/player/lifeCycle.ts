@@ -22,6 +22,7 @@ export class LifeCycle {
   }
 
   enterBackground(): void {
+    this.engine.releaseAll();
     this.engine.stop();
   }
 

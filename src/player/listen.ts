@@ -1,7 +1,7 @@
 import { isEqual } from "es-toolkit";
 import type { AudioEngine } from "@/audio/types";
 import { listenRoute } from "@/lib/playing/listenRoute";
-import { handStringsTo, useLive } from "@/store/live";
+import { useLive } from "@/store/live";
 import { showNotice } from "@/store/notices";
 import { activeInstrument, activeOverlay, type SavedState, useSaved } from "@/store/saved";
 import { playRoute } from "./playRoute";
@@ -11,8 +11,10 @@ function subjectOf(state: SavedState): unknown[] {
   return [activeInstrument(state), overlayMode, overlayRoot, overlayTypeId];
 }
 
-/** Plays the overlay's notes on the active instrument, for as long as it has the strings. */
+/** Plays the overlay's notes on a second guitar, tuned as the active instrument. */
 export class Listen {
+  private cleanUps: (() => void)[] = [];
+
   constructor(private readonly engine: AudioEngine) {}
 
   start(): void {
@@ -22,21 +24,15 @@ export class Listen {
     if (!overlay) return;
     const route = listenRoute(activeInstrument(state), overlay);
     if (route.length === 0) return showNotice("nothingToListenTo");
-    this.engine.releaseAll();
-    handStringsTo("listen");
-
-    // All that ends Listen: its last note, a change to what it plays, or another performer.
-    const ringOn = overlay.mode === "chord";
-    const cleanUps = [
-      playRoute(this.engine, route, { ringOn, onEnd: () => this.stop() }),
+    useLive.setState({ isListening: true });
+    this.cleanUps = [
+      playRoute(this.engine, route, { ringOn: overlay.mode === "chord", onEnd: () => this.stop() }),
       useSaved.subscribe((next) => isEqual(subjectOf(next), subjectOf(state)) || this.stop()),
-      useLive.subscribe(({ performer }) => {
-        if (performer !== "listen") cleanUps.forEach((cleanUp) => cleanUp());
-      }),
     ];
   }
 
   stop(): void {
-    handStringsTo("player");
+    for (const cleanUp of this.cleanUps.splice(0)) cleanUp();
+    useLive.setState({ isListening: false });
   }
 }

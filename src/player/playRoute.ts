@@ -18,28 +18,28 @@ interface ListenOptions {
   onEnd(): void;
 }
 
-/** Plays a route on the audio clock. Returns a function that stops it, unless it has ended. */
+/** Plays a route on the audio clock, once all of it can sound. Returns a function that stops it. */
 export function playRoute(engine: AudioEngine, route: Dot[], options: ListenOptions): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
   let queued = 0;
-  let nextAt = 0;
+  let nextAt = -Infinity;
+  const guitar = engine.guitarOf("listen");
   const strings = uniq(route.map(({ cell }) => cell.stringIndex));
 
   function queueNext(): void {
     const { cell, midi, fretFromCapo, isRoot } = route[queued++];
-    engine.noteOn(cell.stringIndex, midi, {
+    guitar.noteOn(cell.stringIndex, midi, {
       fret: fretFromCapo,
       strength: isRoot ? ROOT_STRENGTH : OTHER_STRENGTH,
-      highlight: true,
       at: nextAt,
     });
     if (queued < route.length) {
       nextAt += BEAT_SECONDS;
-      if (!options.ringOn) engine.noteOff(cell.stringIndex, nextAt);
+      if (!options.ringOn) guitar.noteOff(cell.stringIndex, nextAt);
     } else {
       nextAt += LAST_NOTE_BEATS * BEAT_SECONDS;
-      for (const stringIndex of strings) engine.noteOff(stringIndex, nextAt);
+      for (const stringIndex of strings) guitar.noteOff(stringIndex, nextAt);
     }
   }
 
@@ -48,22 +48,19 @@ export function playRoute(engine: AudioEngine, route: Dot[], options: ListenOpti
     const finished = queued === route.length && now >= nextAt;
     stopped = finished || !engine.isRunning();
     if (stopped) return options.onEnd();
-    // After a stall longer than the queue, carry on from here rather than rush to catch up.
+    timer = setTimeout(refill, REFILL_MS);
+    if (queued === 0 && !route.every(({ midi }) => engine.canSound(midi))) return;
+    // Also after a stall longer than the queue: carry on from here rather than rush to catch up.
     if (nextAt < now) nextAt = now + FIRST_NOTE_SECONDS;
     while (queued < route.length && nextAt <= now + QUEUE_AHEAD_SECONDS) queueNext();
-    timer = setTimeout(refill, REFILL_MS);
   }
 
-  void engine.start().then(() => {
-    if (stopped) return;
-    nextAt = engine.now() + FIRST_NOTE_SECONDS;
-    refill();
-  });
+  void engine.start().then(() => stopped || refill());
 
   return () => {
     if (stopped) return;
     stopped = true;
     clearTimeout(timer);
-    engine.releaseAll();
+    guitar.releaseAll();
   };
 }

@@ -2,7 +2,9 @@ import type { AudioEngine } from "@/audio/types";
 import type { Hands } from "@/lib/instrument/hands";
 import type { NeckGeometry } from "@/lib/playing/neckGeometry";
 import { Display } from "./display";
+import { Drone } from "./drone";
 import { followSettings } from "./followSettings";
+import { explainTwoHands } from "./hints";
 import { LifeCycle } from "./lifeCycle";
 import { Listen } from "./listen";
 import { Previews } from "./previews";
@@ -12,23 +14,40 @@ import { TouchPlayer } from "./touchPlayer";
 export class Player {
   readonly lifeCycle: LifeCycle;
   readonly listen: Listen;
+  readonly drone: Drone;
   readonly previews: Previews;
-  private readonly display: Display;
+  /** Goes up whenever the strum zone plucks. */
+  strumCount = 0;
+  private readonly display = new Display();
 
   constructor(private readonly engine: AudioEngine) {
     this.lifeCycle = new LifeCycle(engine);
     this.listen = new Listen(engine);
+    this.drone = new Drone(engine);
     this.previews = new Previews(engine);
-    this.display = new Display(engine);
   }
 
   /** Ties the engine to the stores. Returns a function that unties it. */
   connect(): () => void {
-    const ties = [followSettings(this.engine), this.display.connect(), this.lifeCycle.connect()];
-    return () => ties.forEach((untie) => untie());
+    const ties = [
+      followSettings(this.engine),
+      this.engine.onVoice((voice) => this.display.showVoice(voice)),
+      explainTwoHands(),
+      this.lifeCycle.connect(),
+    ];
+    return () => {
+      // While still tied, so that no voice stays on show.
+      this.engine.stop();
+      for (const untie of ties) untie();
+    };
   }
 
   onNeck(geometry: NeckGeometry, hands: Hands): TouchPlayer {
-    return new TouchPlayer(this.engine, this.display, geometry, hands);
+    return new TouchPlayer(this.engine, this.display, geometry, hands, () => this.strumCount++);
+  }
+
+  endAccompaniment(): void {
+    this.listen.stop();
+    this.drone.stop();
   }
 }

@@ -1,7 +1,6 @@
 import type { AudioEngine } from "@/audio/types";
 import { type InstrumentSetup, openNote } from "@/lib/instrument/instrument";
 import { TAP_STRENGTH } from "@/lib/playing/playedString";
-import { handStringsTo } from "@/store/live";
 
 /** A3, E4 and A4: low enough for fuzz to growl, and high enough for a phone's speaker. */
 const POWER_CHORD = [57, 64, 69];
@@ -14,7 +13,7 @@ export class Previews {
 
   /** A short stab, which leaves room for repeats and tails. */
   playPowerChord(): void {
-    handStringsTo("player");
+    this.wake();
     const now = this.engine.now();
     POWER_CHORD.forEach((midi, i) => {
       this.engine.noteOn(i, midi, { strength: TAP_STRENGTH, at: now + i * STRUM_GAP_SECONDS });
@@ -24,11 +23,17 @@ export class Previews {
 
   /** An open string of an instrument that need not be active, or saved. */
   playOpenString(draft: InstrumentSetup, stringIndex: number): void {
+    this.wake();
     const { midi } = openNote(draft, stringIndex);
     this.engine.noteOn(stringIndex, midi, { sound: draft.sound, strength: TAP_STRENGTH });
   }
 
   silence(): void {
     this.engine.releaseAll();
+  }
+
+  /** A button is a finished gesture, so an output that stays silent now has failed. */
+  private wake(): void {
+    if (!this.engine.isRunning()) void this.engine.start();
   }
 }

@@ -1,12 +1,9 @@
 import type { AudioEngine } from "@/audio/types";
 import type { Hands } from "@/lib/instrument/hands";
-import type { Held } from "@/lib/playing/frettingHand";
 import type { NeckGeometry, Point } from "@/lib/playing/neckGeometry";
 import { PlayingRules, type Touch } from "@/lib/playing/playingRules";
-import { handStringsTo } from "@/store/live";
-import { showNotice } from "@/store/notices";
-import { updateSession, useSaved } from "@/store/saved";
 import type { Display } from "./display";
+import { suggestTwoHands } from "./hints";
 import { later } from "./later";
 
 export type TouchPhase = "down" | "move" | "up" | "cancel";
@@ -26,19 +23,29 @@ export class TouchPlayer {
     private readonly display: Display,
     geometry: NeckGeometry,
     private readonly hands: Hands,
+    private readonly onStrum: () => void,
   ) {
-    this.rules = new PlayingRules(geometry, engine, later, hands);
+    this.rules = new PlayingRules(geometry, engine.guitarOf("player"), later, hands);
   }
 
   /** Times count only between the events of one finger. */
   handle(phase: TouchPhase, touches: Touch[], timeMs: number): void {
-    if (phase === "down") handStringsTo("player");
+    const { rules, engine } = this;
+    const { strumCount } = rules;
     // A finger that was let go, as in the background, must open no audio.
-    const isLift = phase === "up" && touches.some((touch) => this.rules.isDown(touch));
-    for (const touch of touches) this.rules[phase](touch, timeMs);
+    const isLift = phase === "up" && touches.some((touch) => rules.isDown(touch));
+    for (const touch of touches) rules[phase](touch, timeMs);
     // A browser unlocks audio when the first finger lifts.
-    if (isLift && !this.engine.isRunning()) void this.engine.start();
-    this.display.showHeld(this.afterTouches);
+    if (isLift && !engine.isRunning()) void engine.start();
+    // Not left to the engine's timer, which Chromium holds back for 100 ms after a touch.
+    engine.report();
+    this.display.showHeld(rules.held);
+    const isStrum = rules.strumCount > strumCount;
+    if (isStrum) this.onStrum();
+    if (isStrum || (this.hands === "two" && phase !== "move")) {
+      later(() => rules.anticipateStrum(), 0);
+    }
+    if (isLift && this.hands === "one" && rules.hasStrummedChord) suggestTwoHands();
   }
 
   /** Plays a place as a short touch would. */
@@ -52,18 +59,7 @@ export class TouchPlayer {
   }
 
   letGo(): void {
-    handStringsTo("player");
     this.rules.reset();
-    this.display.showHeld(() => this.rules.held);
+    this.display.showHeld(this.rules.held);
   }
-
-  private readonly afterTouches = (): Held => {
-    this.rules.anticipateStrum();
-    const needsHint = this.hands === "one" && this.rules.hasStrummedChord;
-    if (needsHint && !useSaved.getState().session.twoHandsHintShown) {
-      updateSession({ twoHandsHintShown: true });
-      showNotice("tryTwoHands");
-    }
-    return this.rules.held;
-  };
 }

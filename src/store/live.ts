@@ -5,27 +5,29 @@ import { type Held, NOTHING_HELD } from "@/lib/playing/frettingHand";
 
 export interface LiveState {
   held: Held;
-  /** The newest voice of each string, by string index, until it is free. */
-  voices: Partial<Record<number, Voice>>;
-  /** Storage keeps a copy for the next launch. */
+  /** Those on the neck, the player's and Listen's, the oldest first. */
+  voices: Voice[];
+  /** The note that changed last, before its bend. Storage keeps a copy for the next launch. */
   lastNote: LastNote | null;
-  /** A string that rings bent, which the readout shows instead. */
-  bentNote: (LastNote & { cents: number }) | null;
-  /** Who has the strings. */
-  performer: "player" | "listen";
+  bendCents: number;
+  isListening: boolean;
+  isDroning: boolean;
   audioFailed: boolean;
 }
 
 /** What is happening now. */
 export const useLive = create<LiveState>(() => ({
   held: NOTHING_HELD,
-  voices: {},
+  voices: [],
   lastNote: null,
-  bentNote: null,
-  performer: "player",
+  bendCents: 0,
+  isListening: false,
+  isDroning: false,
   audioFailed: false,
 }));
 
-export function handStringsTo(performer: LiveState["performer"]): void {
-  useLive.setState((live) => (live.performer === performer ? live : { performer }));
+/** The voice that moves a string: its newest that rings, or else its newest that fades. */
+export function voiceOn({ voices }: LiveState, stringIndex: number): Voice | undefined {
+  const own = voices.filter((voice) => voice.stringIndex === stringIndex);
+  return own.findLast(({ state }) => state !== "release") ?? own.at(-1);
 }

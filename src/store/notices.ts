@@ -1,9 +1,10 @@
-import { uniq } from "es-toolkit";
+import { uniq, without } from "es-toolkit";
 import { create } from "zustand";
 
 export type Notice =
   | "muted"
   | "tryTwoHands"
+  | "muteAndBarre"
   | "nothingToListenTo"
   | "storageSlow"
   | "instrumentsUnreadable"
@@ -20,6 +21,6 @@ export function showNotice(notice: Notice): void {
   useNotices.setState({ notices: uniq(queue) });
 }
 
-export function dismissNotice(): void {
-  useNotices.setState(({ notices }) => ({ notices: notices.slice(1) }));
+export function dismissNotice(notice: Notice): void {
+  useNotices.setState(({ notices }) => ({ notices: without(notices, notice) }));
 }

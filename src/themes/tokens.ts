@@ -32,6 +32,8 @@ const light = {
   nut: "#78716c",
   string: "#8a837d",
   stringBlur: "#ffe766",
+  listen: "#2563eb",
+  listenFill: "#cfe0fe",
 };
 
 export type Palette = typeof light;
@@ -60,6 +62,8 @@ const dark: Palette = {
   nut: "#d1d5db",
   string: "#9ca3af",
   stringBlur: "#857000",
+  listen: "#60a5fa",
+  listenFill: "#1e3260",
 };
 
 export const useIsDark = (): boolean => useColorScheme() === "dark";

@@ -46,3 +46,37 @@ for (const [name, answer] of [
     await expectPitches(page, await nthNote(page, before + 1), [42]);
   });
 }
+
+test("where sound unlocks at a lift, a first touch of 3 s shows no error, and sounds", async ({
+  guitar,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.resumesHang = true;
+    addEventListener("pointerup", () => (window.resumesHang = false), { capture: true });
+  });
+  await guitar.open();
+  await guitar.touch({ 0: "cell-1-5" });
+  await page.waitForTimeout(3000);
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  await guitar.lift();
+  await expect(page.getByTestId("readout")).toContainText("A4");
+});
+
+test("when the clock stands still, the notes end, and the next touch opens a new output", async ({
+  guitar,
+  page,
+}) => {
+  await guitar.open();
+  await unlockAudio(guitar);
+  await guitar.tap("strum-6");
+  await expect(page.getByTestId("vibrating-6")).toBeAttached();
+  const stuck = await page.evaluateHandle(() => {
+    const { context } = window.recorder;
+    return Object.defineProperty(context, "currentTime", { value: context.currentTime });
+  });
+  await expect(page.getByTestId("vibrating-6")).toHaveCount(0);
+  await guitar.touch({ 0: "cell-1-5" });
+  await expectPitches(page, await nthNote(page, 2), [69]);
+  expect(await stuck.evaluate(({ state }) => state)).toBe("closed");
+});

@@ -4,7 +4,6 @@ import { range } from "es-toolkit";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { SOUNDS } from "@/lib/instrument/sounds";
 import { listenRoute } from "@/lib/playing/listenRoute";
-import { TAP_STRENGTH } from "@/lib/playing/playedString";
 import { findOverlay } from "@/lib/theory/overlay";
 import { playRoute } from "@/player/playRoute";
 import { assertWithin } from "../support/assertWithin";
@@ -13,6 +12,7 @@ import { lufs } from "../support/lufs";
 import { perform, quarterLevelSamples } from "../support/phone-engine/perform";
 import { LEVEL, SILENT, SINE, sines } from "../support/phone-engine/sines";
 import { between, decibels, difference, peak, rms } from "../support/signal";
+import { MELODY, tapMelody } from "./support/melody";
 
 const RATE = 48000;
 
@@ -25,24 +25,6 @@ test("the meter reads a 1 kHz tone at -23 dBFS as -23 LUFS, and gates out its qu
 });
 
 const { tuning } = STANDARD_GUITAR;
-/** "Ode to Joy", as [string index, fret]. */
-const [C, D, E, F, G] = [
-  [4, 1],
-  [4, 3],
-  [5, 0],
-  [5, 1],
-  [5, 3],
-];
-const MELODY = [E, E, F, G, G, F, E, D, C, C, D, E, E, D, D];
-
-function tapMelody(engine, at) {
-  MELODY.forEach(([string, fret], beat) => {
-    at(beat / 2, () =>
-      engine.noteOn(string, tuning[string] + fret, { fret, strength: TAP_STRENGTH }),
-    );
-    at(beat / 2 + 0.35, () => engine.noteOff(string));
-  });
-}
 
 /** Two seconds a chord, down and up in turn, with 8 ms between strings. */
 const strumSong = (strokes, strengths) => (engine, at) => {

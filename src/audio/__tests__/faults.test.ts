@@ -1,4 +1,9 @@
+import { STANDARD_GUITAR } from "@/lib/instrument/presets";
+import { NeckGeometry } from "@/lib/playing/neckGeometry";
+import { Player } from "@/player/player";
 import { GuitarEngine } from "../engine";
+import { SampleBank } from "../samples/sampleBank";
+import { sampleRootFor } from "../samples/sampleRoots";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -8,34 +13,31 @@ const MIDIS = [40, 45, 50, 55, 59, 64];
 
 /** An engine on an output whose steps a test can delay or break. Each note has its own sample. */
 function rig(steps = {}) {
-  const loads = new Map();
-  const loaded = new Set();
-  const state = { steps, opened: 0, running: false, failed: false, played: [] };
-  function load(midi) {
-    if (!loads.has(midi)) {
-      const loading = Promise.resolve(state.steps.load?.(midi)).then(() => loaded.add(midi));
-      loading.catch(() => loads.delete(midi));
-      loads.set(midi, loading);
-    }
-    return loads.get(midi);
-  }
+  const state = { steps, opened: 0, running: false, failed: false, played: [], asked: [] };
+  const context = { sampleRate: 48000 };
+  const bank = new SampleBank(
+    async (_context, _sound, root) => {
+      const midi = MIDIS.find((note) => sampleRootFor(note) === root);
+      state.asked.push(midi);
+      await state.steps.load?.(midi);
+    },
+    (midi) => [sampleRootFor(midi)],
+  );
   const engine = new GuitarEngine(async () => {
     state.opened++;
     const openedAtMs = Date.now();
     return {
       isRunning: () => state.running,
-      now: () => (Date.now() - openedAtMs) / 1000,
+      now: () => state.stuckAt ?? (Date.now() - openedAtMs) / 1000,
       async resume() {
         await state.steps.resume?.();
         state.running = true;
       },
       close: async () => state.steps.close?.(),
-      keepOnly(_, midis) {
-        for (const midi of loads.keys()) if (!midis.includes(midi)) loads.delete(midi);
-        return Promise.all(midis.map(load));
-      },
-      load: ({ midi }) => load(midi),
-      isLoaded: ({ midi }) => loaded.has(midi),
+      keepOnly: (sound, midis) => bank.keepOnly(context, sound, midis),
+      losePatience: () => bank.losePatience(),
+      load: ({ sound, midi }) => bank.load(context, sound, midi),
+      isLoaded: ({ sound, midi }) => bank.get(context, sound, midi) !== undefined,
       play: () => new Proxy({}, { get: () => () => {} }),
       setEffects() {},
     };
@@ -47,15 +49,22 @@ function rig(steps = {}) {
   return { engine, state };
 }
 
+/** A finger on string 6, open. */
+function touchOn(engine) {
+  const geometry = new NeckGeometry(STANDARD_GUITAR, { width: 800, height: 300 });
+  const neck = new Player(engine).onNeck(geometry, "one");
+  return (...phases) => phases.forEach((phase) => neck.handle(phase, [{ id: 0, x: 9, y: 290 }], 0));
+}
+
 test("an output that waits for the first gesture is no fault", async () => {
   const { state } = rig({ resume: never });
   await wait(60_000);
   expect(state.failed).toBe(false);
 });
 
-test("an output that never answers is reported within 3 s of a note, and a new one plays", async () => {
+test("an output that never answers is reported within 3 s of a tap, and a new one plays", async () => {
   const { engine, state } = rig({ resume: never, close: never });
-  engine.noteOn(0, 40);
+  touchOn(engine)("down", "up");
   await wait(3000);
   expect(state.failed).toBe(true);
   state.steps = {};
@@ -69,7 +78,7 @@ test("an output that never answers is reported within 3 s of a note, and a new o
 
 test("an output that answers late takes its message back", async () => {
   const { engine, state } = rig({ resume: () => new Promise((done) => setTimeout(done, 4000)) });
-  engine.noteOn(0, 40);
+  touchOn(engine)("down", "up");
   await wait(3000);
   expect(state.failed).toBe(true);
   await wait(1100);
@@ -122,4 +131,58 @@ test("the clock runs on when the output reopens, and timed notes keep their time
   expect(state.played).toEqual([]);
   await wait(10);
   expect(state.played).toEqual([40]);
+});
+
+test("where sound unlocks at a lift, a long first touch is no fault, and then sounds", async () => {
+  let unlock;
+  const unlocked = new Promise((done) => (unlock = done));
+  const { engine, state } = rig({ resume: () => unlocked });
+  const touch = touchOn(engine);
+  touch("down");
+  await wait(5000);
+  expect(state.failed).toBe(false);
+  touch("up");
+  unlock();
+  await wait(10);
+  expect(state.played).toEqual([40]);
+});
+
+test.each([
+  ["hangs", never],
+  ["fails", () => Promise.reject(new Error("offline"))],
+])("a retry that %s keeps what is decoded, and the late answer still counts", async (_, bad) => {
+  const late = () => new Promise((done) => setTimeout(done, 8000));
+  const { engine, state } = rig({ load: (midi) => midi === 45 && late() });
+  await wait(10);
+  engine.noteOn(1, 45);
+  await wait(3000);
+  Object.assign(state, { steps: { load: bad }, asked: [] });
+  void engine.start();
+  engine.noteOn(0, 40);
+  await wait(3000);
+  expect([state.asked, state.played, state.failed]).toEqual([[45], [40], true]);
+  await wait(2000);
+  engine.noteOn(1, 45);
+  await wait(5);
+  expect([state.played, state.failed]).toEqual([[40, 45], false]);
+});
+
+test("a clock that stands still frees the voices, and the next note opens a new output", async () => {
+  const { engine, state } = rig();
+  await wait(1000);
+  engine.noteOn(0, 40);
+  state.stuckAt = 1;
+  await wait(2000);
+  expect([engine.isRunning(), engine.isRinging(0)]).toEqual([false, false]);
+  state.stuckAt = undefined;
+  engine.noteOn(1, 45);
+  await wait(5);
+  expect([state.opened, state.played, state.failed]).toEqual([2, [40, 45], false]);
+});
+
+test("a clock that never starts is reported", async () => {
+  const { state } = rig();
+  state.stuckAt = 0;
+  await wait(2000);
+  expect(state.failed).toBe(true);
 });

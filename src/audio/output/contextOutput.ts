@@ -14,7 +14,7 @@ export function createContextOutput(context: AudioContext, samples: SampleBank):
   let builtRack: Rack | undefined;
   let builtSampler: Sampler | undefined;
   const rack = (): Rack => (builtRack ??= createRack(context));
-  const sampler = (): Sampler => (builtSampler ??= new Sampler(rack().input, samples));
+  const sampler = (): Sampler => (builtSampler ??= new Sampler(rack(), samples));
 
   return {
     isRunning: () => context.state === "running",
@@ -33,6 +33,7 @@ export function createContextOutput(context: AudioContext, samples: SampleBank):
       return context.close();
     },
     keepOnly: (sound, midis) => samples.keepOnly(context, sound, midis),
+    losePatience: () => samples.losePatience(),
     load: ({ sound, midi }) => samples.load(context, sound, midi),
     isLoaded: ({ sound, midi }) => samples.get(context, sound, midi) !== undefined,
     anticipate: (note) => sampler().anticipate(note),

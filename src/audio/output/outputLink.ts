@@ -1,6 +1,7 @@
-import { TimeoutError, withTimeout } from "es-toolkit";
+import { withTimeout } from "es-toolkit";
 import type { Sound } from "@/lib/instrument/sounds";
 import { Faults } from "./faults";
+import { watchForStop } from "./watchForStop";
 import type { AudioOutput, Note } from "../types";
 
 interface Owner {
@@ -24,6 +25,7 @@ export class OutputLink {
   private output?: AudioOutput;
   private hasRun = false;
   private loading?: Promise<void>;
+  private stopWatching?: () => void;
   private closed = Promise.resolve();
 
   constructor(
@@ -45,7 +47,8 @@ export class OutputLink {
   }
 
   async open(isPatient: boolean): Promise<boolean> {
-    this.closeIfStopped();
+    // A stopped context would replay its old tails, and Android never reopens a failed one.
+    if (this.hasRun && !this.running) this.close();
     this.retrySamples();
     const opening = (this.opening ??= this.closed.then(this.openOutput));
     const starting = this.run(opening);
@@ -61,15 +64,11 @@ export class OutputLink {
     this.openedAt = this.now();
     this.opening = this.output = this.loading = undefined;
     this.hasRun = false;
+    this.stopWatching?.();
     // An output that failed to open or to close is silent, which is all that is wanted.
     if (opening)
       this.closed = withTimeout(async () => (await opening).close(), CLOSE_MS).catch(() => {});
     this.owner.onClosed();
-  }
-
-  /** A stopped context would replay its old tails, and Android never reopens a failed one. */
-  closeIfStopped(): void {
-    if (this.hasRun && !this.running) this.close();
   }
 
   keepOnly(sound: Sound, midis: number[]): void {
@@ -83,7 +82,7 @@ export class OutputLink {
     const output = this.output!;
     const loading = output.load(note).then(() => {
       onLoaded();
-      if (this.faults.of("samples")) this.loadSamples();
+      if (this.faults.has("samples")) this.loadSamples();
     });
     withTimeout(() => loading, ANSWER_MS).catch((error) => {
       if (output === this.output && !output.isLoaded(note)) this.faults.raise("samples", error);
@@ -113,8 +112,16 @@ export class OutputLink {
     if (!this.hasRun) await output.resume();
     if (output !== this.output || this.hasRun) return;
     this.hasRun = true;
+    this.stopWatching = watchForStop(output, () => this.giveUp(output));
     this.owner.onRunning(output);
     this.faults.clear("output");
+  }
+
+  /** The next note opens another. If this one never played, that is unlikely to be enough. */
+  private giveUp(output: AudioOutput): void {
+    const hasPlayed = output.now() > 0;
+    this.close();
+    if (!hasPlayed) this.faults.raise("output", new Error("The audio clock did not start"));
   }
 
   /** A sample that fails leaves the output open, so that the other notes play. */
@@ -127,10 +134,8 @@ export class OutputLink {
   }
 
   private retrySamples(): void {
-    const fault = this.faults.of("samples");
-    if (!fault || !this.running) return;
-    // A load that never answers stays in the bank until it is dropped.
-    if (fault instanceof TimeoutError) void this.running.keepOnly(this.sound, []);
+    if (!this.faults.has("samples") || !this.running) return;
+    this.running.losePatience();
     this.loadSamples();
   }
 }

@@ -11,7 +11,8 @@ export type SampleLoader = (
 ) => Promise<AudioBuffer>;
 
 interface Entry {
-  loading: Promise<unknown>;
+  loading?: Promise<unknown>;
+  isOverdue?: boolean;
   sample?: Sample;
 }
 
@@ -51,30 +52,30 @@ export class SampleBank {
   keepOnly(context: BaseAudioContext, sound: Sound, midis: number[]): Promise<unknown> {
     const roots = uniq(midis.flatMap((midi) => this.rootsFor(midi)));
     this.wanted = new Set(roots.map((root) => keyOf(context, sound, root)));
-    for (const guest of this.guests()) this.entries.delete(guest);
+    this.dropOldGuests();
     return Promise.all(roots.map((root) => this.loadRoot(context, sound, root)));
+  }
+
+  losePatience(): void {
+    for (const entry of this.entries.values()) entry.isOverdue = true;
   }
 
   private loadRoot(context: BaseAudioContext, sound: Sound, root: number): Promise<unknown> {
     const key = keyOf(context, sound, root);
-    const known = this.entries.get(key);
-    if (known) return known.loading;
-    const entry: Entry = {
-      loading: this.loadSample(context, sound, root).then(
-        (buffer) => (entry.sample = new Sample(buffer, root)),
-        (error) => {
-          if (this.entries.get(key) === entry) this.entries.delete(key);
-          throw error;
-        },
-      ),
-    };
+    const entry = this.entries.get(key) ?? {};
     this.entries.set(key, entry);
-    for (const guest of this.guests().slice(0, -MAX_GUESTS)) this.entries.delete(guest);
-    return entry.loading;
+    this.dropOldGuests();
+    if (entry.loading && (entry.sample || !entry.isOverdue)) return entry.loading;
+    const request = this.loadSample(context, sound, root).then(
+      (buffer) => (entry.sample ??= new Sample(buffer, root)),
+    );
+    const loading = entry.loading ? Promise.any([request, entry.loading]) : request;
+    loading.catch(() => entry.loading === loading && delete entry.loading);
+    return Object.assign(entry, { loading, isOverdue: false }).loading;
   }
 
-  /** The oldest first. */
-  private guests(): string[] {
-    return [...this.entries.keys()].filter((key) => !this.wanted.has(key));
+  private dropOldGuests(): void {
+    const guests = [...this.entries.keys()].filter((key) => !this.wanted.has(key));
+    for (const guest of guests.slice(0, -MAX_GUESTS)) this.entries.delete(guest);
   }
 }

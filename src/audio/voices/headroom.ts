@@ -2,6 +2,8 @@
 
 /** The gain of a note that rings alone. The hardest pluck then peaks at about -4.5 dBFS. */
 export const SOLO_GAIN = 2.4;
+/** The drone's is fixed, and takes nothing from the strings, or a melody would dip at each pluck. */
+export const DRONE_GAINS = { acoustic: 0.54, classical: 0.54, electric: 0.63 };
 /** What all strings may have together, counted in samples played at a gain of 1. */
 const TOTAL_POWER = 7;
 /** A string's power halves in about this time. */

@@ -1,10 +1,11 @@
 import { sumBy } from "es-toolkit";
-import type { AudioNode } from "react-native-audio-api";
-import { gainAmong } from "./headroom";
+import type { Rack } from "../effects/rack";
+import { DRONE_GAINS, gainAmong } from "./headroom";
 import type { Sample } from "../samples/sample";
 import type { SampleBank } from "../samples/sampleBank";
 import { SampledVoice, type Stage } from "./sampledVoice";
 import { SampleSource } from "./sampleSource";
+import { isSameString } from "./stringId";
 import { createToneInputs } from "./tone";
 import type { Note, Playback } from "../types";
 
@@ -17,9 +18,12 @@ function polarityBeside(unisons: SampledVoice[], sample: Sample, at: number): nu
   return agreement < 0 ? -1 : 1;
 }
 
-/** Plucks notes into a bus, each with the sample, level and polarity that suit what is ringing. */
+const isDrone = ({ performer }: Note): boolean => performer === "drone";
+
+/** Plucks notes into the rack, each with the sample, level and polarity that suit what is ringing. */
 export class Sampler {
   private readonly stage: Stage;
+  private readonly droneStage: Stage;
   private readonly unended = new Set<SampleSource>();
   /** By string. */
   private readonly readied = new Map<number, SampleSource>();
@@ -29,15 +33,16 @@ export class Sampler {
   private crowding?: { share: number; at: number };
   private isClosed = false;
 
-  constructor(bus: AudioNode, samples: SampleBank) {
-    const { context } = bus;
+  constructor({ input, afterFuzz }: Pick<Rack, "input" | "afterFuzz">, samples: SampleBank) {
+    const { context } = input;
     this.stage = {
       context,
       samples,
       createSource: (sample) => new SampleSource(context, sample, this.unended),
-      toneInput: createToneInputs(bus),
+      toneInput: createToneInputs(input),
       isOpen: () => !this.isClosed && context.state === "running",
     };
+    this.droneStage = { ...this.stage, toneInput: createToneInputs(afterFuzz) };
   }
 
   /** The note's nearest sample must be decoded, here and in `play`. */
@@ -57,13 +62,16 @@ export class Sampler {
     const at = Math.max(plannedAt, now);
 
     this.voices = this.voices.filter((voice) => !voice.hasFadedBy(now));
-    const others = this.voices.filter((voice) => voice.note.stringIndex !== note.stringIndex);
+    const others = this.voices.filter((voice) => !isSameString(voice.note, note));
     const unisons = others.filter((voice) => voice.note.midi === note.midi);
     const polarity = polarityBeside(unisons, sample, at);
-    const share = gainAmong(1 + sumBy(others, (voice) => voice.powerAt(at)));
-    const voice = new SampledVoice(this.stage, { note, source, at, share, polarity });
+    const rivals = isDrone(note) ? [] : others.filter((voice) => !isDrone(voice.note));
+    const [stage, share] = isDrone(note)
+      ? [this.droneStage, DRONE_GAINS[note.sound]]
+      : [this.stage, gainAmong(1 + sumBy(rivals, (voice) => voice.powerAt(at)))];
+    const voice = new SampledVoice(stage, { note, source, at, share, polarity });
     this.voices.push(voice);
-    if (others.length > 0) this.makeRoom(share, at);
+    if (rivals.length > 0) this.makeRoom(share, at);
     return voice;
   }
 

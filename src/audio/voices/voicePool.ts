@@ -1,6 +1,7 @@
 import { RING_SECONDS } from "@/lib/instrument/sounds";
 import { ATTACK_SECONDS, FADES } from "./envelope";
 import type { AudioOutput, Fade, Fingering, Note, Playback, Voice, VoiceState } from "../types";
+import { isSameString, type StringId } from "./stringId";
 
 export const MAX_VOICES = 16;
 
@@ -49,7 +50,7 @@ export class VoicePool {
 
   noteOn(note: Note, at: number): void {
     const playback = this.output.play(note, at);
-    this.silence(this.onString(note.stringIndex), at);
+    this.silence(this.onString(note), at);
     const busy = this.slots.filter((slot) => slot.end > at).sort((a, b) => a.start - b.start);
     while (busy.length >= MAX_VOICES) this.steal(busy.shift()!, at);
 
@@ -58,31 +59,32 @@ export class VoicePool {
     this.slots.push({ id: ++lastVoiceId, note, playback, start: at, release, end, stolen: false });
   }
 
-  noteOff(stringIndex: number, at: number): void {
-    for (const slot of this.onString(stringIndex)) {
+  noteOff(string: StringId, at: number): void {
+    for (const slot of this.onString(string)) {
       this.fade(slot, Math.max(at, slot.start), FADES.release);
     }
   }
 
-  retune(stringIndex: number, pitch: Fingering & { midi: number }, at: number): void {
-    for (const slot of this.ringing(stringIndex, at)) {
-      const isNewNote = pitch.midi !== slot.note.midi;
-      slot.note = { ...slot.note, bendCents: 0, vibratoCents: 0, ...pitch };
+  retune(string: StringId, pitch: Fingering & { midi: number }, at: number): void {
+    for (const slot of this.ringing(string, at)) {
+      const isNews = pitch.midi !== slot.note.midi || pitch.bendCents !== slot.note.bendCents;
+      slot.note = { ...slot.note, ...pitch };
       slot.playback.retune(slot.note);
-      if (isNewNote && slot.reported) this.announce(slot, slot.reported);
+      if (isNews && slot.reported) this.announce(slot, slot.reported);
     }
   }
 
-  mute(stringIndex: number, at: number): void {
-    this.silence(this.onString(stringIndex), at);
+  mute(string: StringId, at: number): void {
+    this.silence(this.onString(string), at);
   }
 
-  isRinging(stringIndex: number, at: number): boolean {
-    return this.ringing(stringIndex, at).length > 0;
+  isRinging(string: StringId, at: number): boolean {
+    return this.ringing(string, at).length > 0;
   }
 
-  releaseAll(at: number): void {
-    this.silence(this.slots, at);
+  releaseAll(isMeant: (note: Note) => boolean, at: number): void {
+    const meant = this.slots.filter(({ note }) => isMeant(note));
+    this.silence(meant, at);
   }
 
   /** Frees every voice without a call to the output, which has stopped. */
@@ -103,12 +105,12 @@ export class VoicePool {
     return changes.find((change) => change.time > time)?.time ?? Infinity;
   }
 
-  private onString(stringIndex: number): Slot[] {
-    return this.slots.filter((slot) => slot.note.stringIndex === stringIndex);
+  private onString(string: StringId): Slot[] {
+    return this.slots.filter((slot) => isSameString(slot.note, string));
   }
 
-  private ringing(stringIndex: number, at: number): Slot[] {
-    return this.onString(stringIndex).filter((slot) => at < Math.min(slot.release, slot.end));
+  private ringing(string: StringId, at: number): Slot[] {
+    return this.onString(string).filter((slot) => at < Math.min(slot.release, slot.end));
   }
 
   /** Fades what has started by `at`, and cancels what has not. */

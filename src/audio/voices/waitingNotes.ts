@@ -1,5 +1,6 @@
 import { remove } from "es-toolkit";
 import type { Fingering, Note } from "../types";
+import { isSameString, type StringId } from "./stringId";
 
 interface WaitingNote {
   note: Note;
@@ -19,33 +20,33 @@ export class WaitingNotes {
   }
 
   add(note: Note): void {
-    this.drop(note.stringIndex);
+    this.drop(note);
     this.notes.push({ note, released: false, touchedAtMs: Date.now() });
   }
 
   /** Keeps the note. Where the lift `unlocks` a browser's audio, the wait starts only now. */
-  release(stringIndex: number, unlocks: boolean): void {
-    const waiting = this.on(stringIndex);
+  release(string: StringId, unlocks: boolean): void {
+    const waiting = this.on(string);
     if (!waiting) return;
     waiting.released = true;
     if (unlocks) waiting.touchedAtMs = Date.now();
   }
 
-  retune(stringIndex: number, pitch: Fingering & { midi: number }): void {
-    const waiting = this.on(stringIndex);
+  retune(string: StringId, pitch: Fingering & { midi: number }): void {
+    const waiting = this.on(string);
     if (waiting) waiting.note = { ...waiting.note, ...pitch };
   }
 
-  isRinging(stringIndex: number): boolean {
-    return this.on(stringIndex)?.released === false;
+  isRinging(string: StringId): boolean {
+    return this.on(string)?.released === false;
   }
 
-  drop(stringIndex: number): void {
-    remove(this.notes, ({ note }) => note.stringIndex === stringIndex);
+  drop(string: StringId): void {
+    this.clear((note) => isSameString(note, string));
   }
 
-  clear(): void {
-    this.notes = [];
+  clear(isMeant: (note: Note) => boolean = () => true): void {
+    remove(this.notes, ({ note }) => isMeant(note));
   }
 
   /** Takes out the notes that can sound now, and drops those that have waited too long. */
@@ -54,7 +55,7 @@ export class WaitingNotes {
     return remove(this.notes, ({ note }) => isReady(note));
   }
 
-  private on(stringIndex: number): WaitingNote | undefined {
-    return this.notes.find(({ note }) => note.stringIndex === stringIndex);
+  private on(string: StringId): WaitingNote | undefined {
+    return this.notes.find(({ note }) => isSameString(note, string));
   }
 }

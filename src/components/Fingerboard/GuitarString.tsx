@@ -1,10 +1,10 @@
 import { clamp } from "es-toolkit";
 import { memo, type ReactElement, useEffect } from "react";
-import type { ViewStyle } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { stringNumber } from "@/lib/instrument/instrument";
 import { centreOf, type NeckGeometry } from "@/lib/playing/neckGeometry";
-import { type LiveState, useLive } from "@/store/live";
+import { type LiveState, useLive, voiceOn } from "@/store/live";
 import { usePalette } from "@/themes/tokens";
 import { placedAt } from "./layout";
 import { Swing } from "./Swing";
@@ -39,33 +39,39 @@ export const GuitarString = memo(function GuitarString({
   const backgroundColor = usePalette().string;
   const isMuted = useLive((live) => live.held.mutedStrings.includes(stringIndex));
   const { instrument, strumColumn, rowHeight } = geometry;
-  const [nutX, bridgeX] = [geometry.edgeX(1), geometry.edgeX(strumColumn + 1)];
-  const width = Math.abs(bridgeX - nutX);
+  const bridgeX = geometry.edgeX(strumColumn + 1);
+  /** The capo pins the string, or else the nut does. */
+  const headX = instrument.capo
+    ? centreOf(geometry.columnsRect(instrument.capo)).x
+    : geometry.edgeX(1);
+  const width = Math.abs(bridgeX - headX);
 
-  const stopX = useSharedValue(nutX);
-  /** At the nut while nothing bends. */
-  const fingerX = useSharedValue(nutX);
+  const stopX = useSharedValue(headX);
+  /** At the head end while nothing bends. */
+  const fingerX = useSharedValue(headX);
   const push = useSharedValue(0);
   // Outside React, so that slides and bends render nothing.
   useEffect(() => {
-    function follow({ voices, held }: LiveState): void {
+    function follow(live: LiveState): void {
       const { capo, fretCount } = geometry.instrument;
-      const bend = held.bends[stringIndex];
-      stopX.set(geometry.edgeX(Math.min(capo + (voices[stringIndex]?.fret ?? 0), fretCount) + 1));
-      fingerX.set(bend ? centreOf(geometry.columnsRect(bend.fret)).x : geometry.edgeX(1));
+      const bend = live.held.bends[stringIndex];
+      stopX.set(
+        geometry.edgeX(Math.min(capo + (voiceOn(live, stringIndex)?.fret ?? 0), fretCount) + 1),
+      );
+      fingerX.set(bend ? centreOf(geometry.columnsRect(bend.fret)).x : headX);
       push.set(bend?.push ?? 0);
     }
     follow(useLive.getState());
     return useLive.subscribe((live, before) => {
       const isSame =
-        live.voices[stringIndex]?.fret === before.voices[stringIndex]?.fret &&
+        voiceOn(live, stringIndex)?.fret === voiceOn(before, stringIndex)?.fret &&
         live.held.bends[stringIndex] === before.held.bends[stringIndex];
       if (!isSame) follow(live);
     });
-  }, [geometry, stringIndex, stopX, fingerX, push]);
+  }, [geometry, stringIndex, headX, stopX, fingerX, push]);
 
   const headSide = useAnimatedStyle(() =>
-    stretch(width, nutX, fingerX.get(), fingerX.get(), push.get()),
+    stretch(width, headX, fingerX.get(), fingerX.get(), push.get()),
   );
   const bridgeSide = useAnimatedStyle(() =>
     stretch(width, bridgeX, fingerX.get(), fingerX.get(), push.get()),
@@ -75,10 +81,15 @@ export const GuitarString = memo(function GuitarString({
   );
 
   const { y } = centreOf(geometry.cellRect({ stringIndex, fret: 0 }));
-  const x = Math.min(nutX, bridgeX);
-  const fixedAt = (endX: number, height: number): ViewStyle => ({
-    ...placedAt({ x, y: y - height / 2, width, height }),
-    transformOrigin: endX === x ? "left" : "right",
+  /** Turns about its first end. */
+  const span = (fromX: number, toX: number, height: number): ViewStyle => ({
+    ...placedAt({
+      x: Math.min(fromX, toX),
+      y: y - height / 2,
+      width: Math.abs(toX - fromX),
+      height,
+    }),
+    transformOrigin: fromX < toX ? "left" : "right",
   });
   const thickness = clamp(1.25 + (64 - instrument.tuning[stringIndex]) / 12, 1, 4);
   const wire = { backgroundColor, opacity: isMuted ? MUTED_OPACITY : 1 };
@@ -87,12 +98,16 @@ export const GuitarString = memo(function GuitarString({
 
   return (
     <>
-      <Animated.View style={[fixedAt(nutX, thickness), wire, headSide]} />
+      {instrument.capo > 0 && <View style={[span(geometry.edgeX(1), headX, thickness), wire]} />}
+      <Animated.View
+        testID={`string-head-${number}`}
+        style={[span(headX, bridgeX, thickness), wire, headSide]}
+      />
       <Animated.View
         testID={`string-${number}`}
-        style={[fixedAt(bridgeX, thickness), wire, bridgeSide]}
+        style={[span(bridgeX, headX, thickness), wire, bridgeSide]}
       />
-      <Animated.View style={[fixedAt(bridgeX, 2 * (reach + thickness)), swinging]}>
+      <Animated.View style={[span(bridgeX, headX, 2 * (reach + thickness)), swinging]}>
         <Swing
           stringIndex={stringIndex}
           string={number}

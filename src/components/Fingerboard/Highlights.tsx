@@ -1,79 +1,66 @@
-import { maxBy } from "es-toolkit";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import { type Cell, cellsOfPitch, cellTag, type Neck } from "@/lib/instrument/instrument";
-import { inset, type NeckGeometry, type Rect, RULER_HEIGHT } from "@/lib/playing/neckGeometry";
+import { type Cell, cellsOfPitch, cellTag } from "@/lib/instrument/instrument";
+import { inset, type NeckGeometry } from "@/lib/playing/neckGeometry";
 import { type LiveState, useLive } from "@/store/live";
-import { RADIUS, usePalette } from "@/themes/tokens";
+import { type Palette, RADIUS, usePalette } from "@/themes/tokens";
 import { placedAt } from "./layout";
 
-interface Props {
-  geometry: NeckGeometry;
+/** Listen plays one cell, and shows the others of the same pitch. `both` is also held. */
+type Light = "held" | "played" | "samePitch" | "both";
+
+/** Gold alone is faint on the light board, and most of a small cell lies behind its dot. */
+export const heldLook = (palette: Palette): ViewStyle => ({
+  backgroundColor: palette.touch,
+  borderColor: palette.onMark,
+  borderWidth: 1.5,
+  borderRadius: RADIUS.small,
+});
+
+function lookOf(light: Light, palette: Palette): ViewStyle {
+  if (light === "held") return heldLook(palette);
+  return {
+    backgroundColor: light === "both" ? palette.touch : palette.listenFill,
+    borderColor: palette.listen,
+    borderWidth: light === "samePitch" ? 1 : 4,
+    borderRadius: RADIUS.small,
+  };
 }
 
-/** For the other cells of the pitch that Listen plays. */
-const SAME_PITCH_OPACITY = 0.45;
-/** The barre's number, and the fingers on its fret, show through. */
-const BARRE_OPACITY = 0.6;
-
-function Light({
-  testID,
-  rect,
-  opacity,
-}: {
-  testID: string;
-  rect: Rect;
-  opacity: number;
-}): ReactElement {
-  const { touch: backgroundColor, onMark: borderColor } = usePalette();
-  // Gold alone is faint on the light board, and most of a small cell lies behind its dot.
-  const look = { backgroundColor, borderColor, borderWidth: 1.5, borderRadius: RADIUS.small };
-  return <View testID={testID} style={[placedAt(inset(rect, 0.5)), look, { opacity }]} />;
-}
-
-/** Each lit cell and its opacity; where a cell comes twice, the later counts. */
-function litCells({ held, voices }: LiveState, neck: Neck): [Cell, number][] {
-  const shown = Object.values(voices).flatMap((voice) =>
-    voice?.highlight && voice.state !== "release" ? [voice] : [],
-  );
-  const newest = maxBy(shown, ({ id }) => id);
-  const samePitch = newest ? cellsOfPitch(neck, newest.midi) : [];
-  const played = shown.map(({ stringIndex, fret }) => ({ stringIndex, fret: neck.capo + fret! }));
-  return [
-    ...samePitch.map((cell): [Cell, number] => [cell, SAME_PITCH_OPACITY]),
-    ...[...played, ...held.cells].map((cell): [Cell, number] => [cell, 1]),
-  ];
-}
-
-/** Lights the cells that fingers hold, and those of the pitch that Listen plays. */
-export function Highlights({ geometry }: Props): ReactElement[] {
+/** By plain numbers, so that a bend or a strum renders nothing here. */
+function litCells({ held, voices }: LiveState, geometry: NeckGeometry): Map<number, Light> {
   const { instrument, strumColumn } = geometry;
-  // As plain numbers, so that a bend or a strum renders nothing here.
-  const slots = useLive(
-    useShallow(
-      (live) =>
-        new Map(
-          litCells(live, instrument).map(([cell, opacity]) => [
-            cell.stringIndex * strumColumn + cell.fret,
-            opacity,
-          ]),
-        ),
-    ),
+  const slotOf = ({ stringIndex, fret }: Cell): number => stringIndex * strumColumn + fret;
+  const lights = new Map<number, Light>();
+  const played = voices.filter(
+    ({ performer, state }) => performer === "listen" && state !== "release",
   );
-
-  return [...slots].map(([slot, opacity]) => {
-    const cell = { stringIndex: Math.floor(slot / strumColumn), fret: slot % strumColumn };
-    const testID = `lit-${cellTag(instrument, cell)}`;
-    return <Light key={slot} testID={testID} rect={geometry.cellRect(cell)} opacity={opacity} />;
-  });
+  const newest = played.at(-1);
+  for (const cell of newest ? cellsOfPitch(instrument, newest.midi) : []) {
+    lights.set(slotOf(cell), "samePitch");
+  }
+  for (const cell of held.cells) lights.set(slotOf(cell), "held");
+  for (const { stringIndex, fret } of played) {
+    const slot = slotOf({ stringIndex, fret: instrument.capo + fret! });
+    lights.set(slot, lights.get(slot) === "held" ? "both" : "played");
+  }
+  return lights;
 }
 
-/** A gold bar from each held fret number down across the strings. */
-export function Barres({ geometry }: Props): ReactElement[] {
-  const frets = useLive(useShallow((live) => new Set(live.held.barreFrets)));
-  return [...frets].map((fret) => {
-    const rect = { ...geometry.rulerRect(fret), height: RULER_HEIGHT + geometry.boardHeight };
-    return <Light key={fret} testID={`bar-${fret}`} rect={rect} opacity={BARRE_OPACITY} />;
+/** Lights the cells that fingers hold in gold, and rings Listen's in blue. */
+export function Highlights({ geometry }: { geometry: NeckGeometry }): ReactElement[] {
+  const palette = usePalette();
+  const { instrument, strumColumn } = geometry;
+  const lights = useLive(useShallow((live) => litCells(live, geometry)));
+  return [...lights].map(([slot, light]) => {
+    const cell = { stringIndex: Math.floor(slot / strumColumn), fret: slot % strumColumn };
+    return (
+      <View
+        key={slot}
+        testID={`lit-${cellTag(instrument, cell)}`}
+        style={[placedAt(inset(geometry.cellRect(cell), 0.5)), lookOf(light, palette)]}
+      />
+    );
   });
 }

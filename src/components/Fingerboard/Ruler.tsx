@@ -24,7 +24,7 @@ const HEIGHTS = {
 const CAPTION_HEIGHT = 14;
 
 /** Null for the open column, which has no number. */
-function columnTitle(
+export function columnTitle(
   { instrument: { capo }, strumColumn }: NeckGeometry,
   column: number,
 ): string | null {

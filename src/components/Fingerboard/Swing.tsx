@@ -10,7 +10,7 @@ import Animated, {
 import Svg, { Path } from "react-native-svg";
 import { FADES } from "@/audio/voices/envelope";
 import type { Voice } from "@/audio/types";
-import { useLive } from "@/store/live";
+import { useLive, voiceOn } from "@/store/live";
 import { usePalette } from "@/themes/tokens";
 
 /** Slow enough to follow at 60 frames a second. */
@@ -46,7 +46,7 @@ interface Props extends BowProps {
 /** The vibration of a string, which runs off the JS thread. Only a pluck makes it wider. */
 export const Swing = memo(function Swing({ stringIndex, string, ...bow }: Props): ReactElement {
   const reduceMotion = useReducedMotion();
-  const isSounding = useLive((live) => live.voices[stringIndex] !== undefined);
+  const isSounding = useLive((live) => voiceOn(live, stringIndex) !== undefined);
   const amplitude = useSharedValue(0);
 
   // Outside React, so that strumming renders nothing here.
@@ -56,7 +56,7 @@ export const Swing = memo(function Swing({ stringIndex, string, ...bow }: Props)
       if (!voice || reduceMotion) return amplitude.set(voice ? 1 : 0);
       const isReleased = voice.state === "release";
       // A short tap is first seen when it is already released.
-      if (voice.id !== before?.id) amplitude.set(0.4 + 0.6 * voice.strength);
+      if (!before || voice.id > before.id) amplitude.set(0.4 + 0.6 * voice.strength);
       else if (!isReleased) return;
       const duration = isReleased ? FADES.release.seconds * 1000 : voice.endsAt - voice.startedAt;
       // Or the new timing would take over the start of the old one, which has the same target.
@@ -64,7 +64,7 @@ export const Swing = memo(function Swing({ stringIndex, string, ...bow }: Props)
       amplitude.set(withTiming(0, { duration, easing: DYING_AWAY }));
     }
     return useLive.subscribe((live, before) =>
-      follow(live.voices[stringIndex], before.voices[stringIndex]),
+      follow(voiceOn(live, stringIndex), voiceOn(before, stringIndex)),
     );
   }, [stringIndex, amplitude, reduceMotion]);
 

@@ -8,7 +8,7 @@ type Props = Omit<ComponentProps<typeof Pill>, "name" | "onPress"> & { onStart?(
 
 /** Listen, or Stop while it plays. */
 export function ListenPill({ onStart, ...rest }: Props): ReactElement {
-  const listening = useLive((live) => live.performer === "listen");
+  const listening = useLive((live) => live.isListening);
   if (listening) {
     return (
       <Pill

@@ -28,6 +28,6 @@ export function Message({ text, style, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   message: { flexDirection: "row", alignItems: "center", padding: 2, borderRadius: RADIUS.sheet },
-  passive: { minHeight: 28, borderRadius: RADIUS.large, pointerEvents: "none" },
+  passive: { minHeight: 20, borderRadius: RADIUS.large, pointerEvents: "none" },
   text: { flexShrink: 1, paddingHorizontal: 12 },
 });

@@ -1,9 +1,12 @@
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAppState } from "@/hooks/useAppState";
 import { t } from "@/i18n";
+import { RULER_HEIGHT } from "@/lib/playing/neckGeometry";
 import { useLive } from "@/store/live";
 import { dismissNotice, useNotices } from "@/store/notices";
+import { TOP_BAR_HEIGHT } from "../TopBar";
 import { AudioFailure } from "./AudioFailure";
 import { Message } from "./Message";
 
@@ -18,35 +21,45 @@ interface Props {
 export function Notices({ place }: Props): ReactElement | null {
   const audioFailed = useLive((live) => live.audioFailed);
   const notice = useNotices(({ notices }) => notices[0]);
+  const isAway = useAppState() === "background";
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    if (!notice) return;
-    const timer = setTimeout(dismissNotice, NOTICE_MS);
+    if (!notice || isAway) return;
+    const timer = setTimeout(() => dismissNotice(notice), NOTICE_MS);
     return () => clearTimeout(timer);
-  }, [notice]);
+  }, [notice, isAway]);
 
   if (!notice && !audioFailed) return null;
+  const sides = { paddingLeft: insets.left + 2, paddingRight: insets.right + 2 };
   // These reach into the margins that the screen beside them already keeps.
   const margins = {
-    overTopBar: { ...styles.overTopBar, left: Math.max(insets.left - 6, 2), top: insets.top + 2 },
+    overTopBar: { ...styles.overTopBar, top: insets.top },
     above: { paddingTop: insets.top + 2, marginBottom: -insets.top },
     below: { marginTop: 2 - insets.bottom, paddingBottom: Math.max(insets.bottom, MARGIN) },
   };
-  // The right half of the top bar has its buttons. A second message lies over the fret numbers.
-  const first =
-    place === "overTopBar" ? { maxWidth: width / 2 - insets.left, minHeight: 48 } : undefined;
-  const maxWidth = width - insets.left - insets.right - MARGIN;
+  // Retry must be pressed, so it lies over the names, clear of the buttons and the barre keys.
+  const overNames = {
+    ...styles.overNames,
+    left: sides.paddingLeft,
+    maxWidth: width / 2 - insets.left,
+  };
   return (
-    <View style={[styles.strip, { maxWidth }, margins[place]]}>
-      {audioFailed && <AudioFailure style={first} />}
-      {notice && <Message text={t(`notice.${notice}`)} style={audioFailed ? undefined : first} />}
+    <View style={[styles.strip, sides, margins[place]]}>
+      {audioFailed && <AudioFailure style={place === "overTopBar" ? overNames : undefined} />}
+      {notice && <Message text={t(`notice.${notice}`)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { alignSelf: "center", alignItems: "center", gap: 2, pointerEvents: "box-none" },
-  overTopBar: { position: "absolute", alignItems: "flex-start" },
+  strip: { width: "100%", alignItems: "center", gap: 2, pointerEvents: "box-none" },
+  // A notice lies between the readout and the strings.
+  overTopBar: {
+    position: "absolute",
+    height: TOP_BAR_HEIGHT + RULER_HEIGHT,
+    justifyContent: "flex-end",
+  },
+  overNames: { position: "absolute", top: 2 },
 });

@@ -22,10 +22,10 @@ function bendText(cents: number): string {
   return t("neck.bend", { tones: cents === 100 ? "½" : cents < 100 ? "¼" : "¾" });
 }
 
-/** The last note played. */
+/** The note that changed last. A bent one takes the name of the nearest pitch. */
 export function Readout({ neck, overlay, stacked }: Props): ReactElement {
-  const note = useLive((live) => live.bentNote ?? live.lastNote);
-  const cents = useLive((live) => live.bentNote?.cents ?? 0);
+  const note = useLive((live) => live.lastNote);
+  const cents = useLive((live) => live.bendCents);
   const hands = useSaved(({ session }) => session.hands);
   const frame = [styles.readout, stacked && styles.stacked];
   if (!note) {
@@ -38,8 +38,8 @@ export function Readout({ neck, overlay, stacked }: Props): ReactElement {
     );
   }
 
-  const { midi } = note;
-  const pitch = `${spellPitch(overlay, midi)} `;
+  const midi = note.midi + cents / 100;
+  const pitch = `${spellPitch(overlay, Math.round(midi))} `;
   const string = t("neck.string", { string: note.string });
   const place = cents ? bendText(cents) : fretText(neck, note.fret);
   return (
@@ -52,7 +52,7 @@ export function Readout({ neck, overlay, stacked }: Props): ReactElement {
       <Label type="caption" tone="subtle" maxFontSizeMultiplier={1} style={styles.details}>
         <Label type="control" maxFontSizeMultiplier={1}>
           {stacked && pitch}
-          {t("neck.hertz", { hertz: frequencyHz(midi + cents / 100).toFixed(1) })}
+          {t("neck.hertz", { hertz: frequencyHz(midi).toFixed(1) })}
         </Label>
         {`${stacked ? "\n" : " · "}${string}\n${place}`}
       </Label>

@@ -8,6 +8,7 @@ import { useSaved } from "@/store/saved";
 import { ListenPill } from "../ListenPill";
 import { Label, MAX_TEXT_SCALE } from "../ui/Label";
 import { Pill } from "../ui/Pill";
+import { DroneBadge } from "./DroneBadge";
 import { HandsSwitch } from "./HandsSwitch";
 import { Readout } from "./Readout";
 
@@ -15,6 +16,8 @@ export const TOP_BAR_HEIGHT = 52;
 /** With less room than this, the buttons show icons in place of words. */
 const WIDTH_FOR_WORDS = 820;
 const WIDTH_FOR_WIDE_READOUT = 700;
+/** With less, the longest scale and chord names need three small lines. */
+const WIDTH_FOR_LARGE_NAME = 620;
 /** The names just fit in this, so they grow with the system text only on wider screens. */
 const WIDTH_FOR_NAMES = 552;
 
@@ -31,6 +34,7 @@ export function TopBar({ instrument, overlay, width, onOpen }: Props): ReactElem
     ({ session: { effects } }) => effects.fuzzOn || effects.echoOn || effects.reverbOn,
   );
   const compact = width < WIDTH_FOR_WORDS * fontScale;
+  const isNarrow = width < WIDTH_FOR_LARGE_NAME;
   const textScale = clamp(width / WIDTH_FOR_NAMES, 1, MAX_TEXT_SCALE);
   const { name, sound, capo } = instrument;
   const overlayName =
@@ -53,7 +57,8 @@ export function TopBar({ instrument, overlay, width, onOpen }: Props): ReactElem
             text={overlayName}
             accessibilityHint={overlayName}
             look="marked"
-            lines={2}
+            lines={isNarrow ? 3 : 2}
+            textStyle={isNarrow && styles.smallName}
             maxTextScale={textScale}
             style={styles.overlay}
           />
@@ -65,11 +70,14 @@ export function TopBar({ instrument, overlay, width, onOpen }: Props): ReactElem
         stacked={width < WIDTH_FOR_WIDE_READOUT * fontScale}
       />
       <HandsSwitch />
-      <Pill
-        name={t("overlay.title")}
-        {...(compact && { text: null, icon: "notes" })}
-        onPress={() => onOpen("OverlaySheet")}
-      />
+      <View>
+        <Pill
+          name={t("overlay.title")}
+          {...(compact && { text: null, icon: "notes" })}
+          onPress={() => onOpen("OverlaySheet")}
+        />
+        <DroneBadge />
+      </View>
       <Pill
         name={t("effects.title")}
         {...(compact && { text: null, icon: "effects" })}
@@ -90,4 +98,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", gap: 3, height: TOP_BAR_HEIGHT },
   setup: { flex: 1, flexDirection: "row", alignItems: "center", gap: 4 },
   overlay: { flexShrink: 1, paddingHorizontal: 7 },
+  smallName: { fontSize: 11, lineHeight: 13 },
 });

@@ -83,3 +83,16 @@ test("ends when the output stops", async () => {
   await wait(50);
   expect(onEnd).toHaveBeenCalledTimes(1);
 });
+
+test("waits for late samples, starts from its first note, and can be stopped meanwhile", async () => {
+  const [kept, stopped] = [listen("scale", "pentatonic"), listen("scale", "pentatonic")];
+  const arrivalMs = Date.now() + 5000;
+  for (const { engine } of [kept, stopped])
+    engine.canSound = (midi) => midi < 60 || Date.now() > arrivalMs;
+  await wait(4900);
+  expect(kept.attacks()).toEqual([]);
+  stopped.stop();
+  await wait(15_000);
+  expect(kept.attacks().map(({ midi }) => midi)).toEqual(kept.route.map(({ midi }) => midi));
+  expect(stopped.attacks()).toEqual([]);
+});

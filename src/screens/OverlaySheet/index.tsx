@@ -14,6 +14,7 @@ import { OCTAVE } from "@/lib/theory/pitch";
 import { pianoKeyName } from "@/lib/theory/spelling";
 import { updateSession, useOverlay, useSaved } from "@/store/saved";
 import type { ScreenProps } from "@/types";
+import { DroneToggle } from "./DroneToggle";
 import { TypeList } from "./TypeList";
 
 /** Below this, six cards no longer fit in a row. */
@@ -52,6 +53,7 @@ export function OverlaySheet({ navigation }: ScreenProps<"OverlaySheet">): React
         onChange={(overlayLabels) => updateSession({ overlayLabels })}
       />
       <ListenPill disabled={!overlay} onStart={close} style={styles.listen} />
+      <DroneToggle disabled={!overlay} />
     </>
   );
 
@@ -86,7 +88,7 @@ export function OverlaySheet({ navigation }: ScreenProps<"OverlaySheet">): React
 }
 
 const styles = StyleSheet.create({
-  listen: { marginLeft: "auto", flexShrink: 1 },
+  listen: { marginLeft: "auto" },
   closeTogether: { gap: 2 },
   hint: { textAlign: "center", paddingVertical: 40 },
 });

@@ -33,7 +33,8 @@ export function installRecorder() {
     }
     /** A test can hold the clock, so that how busy the machine is decides nothing. */
     get currentTime() {
-      return recorder.heldTime ?? super.currentTime;
+      // It creeps, or the app would take the output for stopped.
+      return recorder.heldTime === undefined ? super.currentTime : (recorder.heldTime += 1e-12);
     }
     resume() {
       if (window.resumesHang) return new Promise(() => {});

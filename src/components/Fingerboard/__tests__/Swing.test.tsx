@@ -3,8 +3,8 @@ import { getAnimatedStyle } from "react-native-reanimated";
 import { useLive } from "@/store/live";
 import { Swing } from "../Swing";
 
-const VOICE = { id: 1, strength: 1, startedAt: 0, endsAt: 4000 };
-const show = (state) => act(() => useLive.setState({ voices: { 0: { ...VOICE, state } } }));
+const VOICE = { id: 1, stringIndex: 0, strength: 1, startedAt: 0, endsAt: 4000 };
+const show = (state) => act(() => useLive.setState({ voices: [{ ...VOICE, state }] }));
 
 async function widestOver(ms) {
   let widest = 0;

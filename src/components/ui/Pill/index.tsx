@@ -1,6 +1,6 @@
 import { GlassView, isLiquidGlassAvailable } from "expo-glass-effect";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { type StyleProp, StyleSheet, type TextStyle } from "react-native";
 import { type Palette, RADIUS, usePalette } from "@/themes/tokens";
 import { Icon, type IconName } from "../Icon";
 import { Label, MAX_TEXT_SCALE } from "../Label";
@@ -22,6 +22,7 @@ interface Props extends Omit<TappableProps, "children"> {
   look?: keyof typeof LOOKS;
   lines?: number;
   maxTextScale?: number;
+  textStyle?: StyleProp<TextStyle>;
 }
 
 export function Pill({
@@ -31,6 +32,7 @@ export function Pill({
   look = "plain",
   lines = 1,
   maxTextScale = MAX_TEXT_SCALE,
+  textStyle,
   style,
   ...rest
 }: Props): ReactElement {
@@ -51,7 +53,7 @@ export function Pill({
           tone={ink}
           numberOfLines={lines}
           maxFontSizeMultiplier={maxTextScale}
-          style={styles.text}
+          style={[styles.text, textStyle]}
         >
           {text}
         </Label>

@@ -1,0 +1,114 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { range, remove } from "es-toolkit";
+import { AudioContext } from "react-native-audio-api";
+import { SOUNDS } from "@/lib/instrument/sounds";
+import { frequencyHz } from "@/lib/theory/pitch";
+import { holdRoot } from "@/player/holdRoot";
+import { assertWithin } from "../support/assertWithin";
+import { lufs } from "../support/lufs";
+import { perform } from "../support/phone-engine/perform";
+import { between, centsOff, decibels, difference, highPass, rms } from "../support/signal";
+import { MELODY, tapMelody } from "./support/melody";
+
+const RATE = 48000;
+const seconds = MELODY.length / 2;
+const drone = (root) => (engine) => holdRoot(engine.guitarOf("drone"), root);
+
+function onSpeaker({ left }) {
+  const heard = highPass(left, RATE, 400);
+  return lufs({ left: heard, right: heard, sampleRate: RATE });
+}
+
+function assertAllWithin(t, name, values, low, high) {
+  for (const value of [Math.min(...values), Math.max(...values)])
+    assertWithin(t, name, value, low, high);
+}
+
+for (const sound of SOUNDS) {
+  test(`the ${sound} drone is in tune, unbroken and under a melody, on every root`, async (t) => {
+    const melody = await perform({ seconds, sound }, tapMelody);
+    const [under, underOnSpeaker, dips, errors] = [[], [], [], []];
+    for (const midi of range(40, 52)) {
+      const heard = await perform({ seconds, sound }, drone(midi % 12));
+      under.push(lufs(melody) - lufs(heard));
+      underOnSpeaker.push(onSpeaker(melody) - onSpeaker(heard));
+      const levels = range(20 * seconds).map((i) =>
+        rms(between(heard.left, RATE, i / 20, (i + 1) / 20)),
+      );
+      dips.push(decibels(Math.min(...levels) / rms(heard.left)));
+      errors.push(
+        centsOff(between(heard.left, RATE, 2.1, 3), RATE, frequencyHz(midi)),
+        centsOff(between(heard.left, RATE, 3.1, 4), RATE, frequencyHz(midi + 12)),
+      );
+    }
+    assertAllWithin(t, "LU under the melody", under, 8, 12);
+    assertAllWithin(t, "the same above 400 Hz", underOnSpeaker, 6, 18);
+    assertAllWithin(t, "quietest 50 ms, dB", dips, -12, 0);
+    assertAllWithin(t, "cents", errors, -1, 1);
+  });
+}
+
+test("fuzz leaves the drone clean, and the drone leaves a melody as it is", async (t) => {
+  const alone = await perform({ seconds }, drone(9));
+  for (const effects of [{}, { fuzzOn: true, fuzzDrive: 100 }]) {
+    const melody = await perform({ seconds, effects }, tapMelody);
+    const both = await perform({ seconds, effects }, (engine, at) => {
+      drone(9)(engine);
+      tapMelody(engine, at);
+    });
+    const rest = difference(difference(both.left, melody.left), alone.left);
+    assertWithin(t, "dB", decibels(rms(rest) / rms(alone.left)), -Infinity, -60);
+  }
+});
+
+test("a stolen drone is back by its next pluck", async () => {
+  const voices = [];
+  const { left } = await perform({ seconds: 2.5 }, (engine, at) => {
+    engine.onVoice((voice) => voice.performer === "drone" && voices.push(voice));
+    drone(9)(engine);
+    at(0.2, () => range(16).forEach((string) => engine.noteOn(string, 70)));
+    at(0.3, () => engine.guitarOf("player").releaseAll());
+  });
+  const midisOf = (has) =>
+    voices
+      .filter(has)
+      .map(({ midi }) => midi)
+      .sort();
+  assert.deepEqual(
+    midisOf(({ stolen, state }) => stolen && state === "free"),
+    [45, 57],
+  );
+  assert.deepEqual(
+    midisOf(({ startedAt, state }) => startedAt > 300 && state === "attack"),
+    [45, 57],
+  );
+  assert.ok(decibels(rms(between(left, RATE, 0.5, 0.9))) < -100);
+  assert.ok(decibels(rms(between(left, RATE, 2, 2.5))) > -40);
+});
+
+test("ten minutes of drone grow no memory", async (t) => {
+  const sources = [];
+  const { createBufferSource } = AudioContext.prototype;
+  AudioContext.prototype.createBufferSource = function () {
+    sources.push(createBufferSource.call(this));
+    return sources.at(-1);
+  };
+  t.after(() => delete AudioContext.prototype.createBufferSource);
+  const megabytes = [];
+  const { left } = await perform({ seconds: 630 }, (engine, at) => {
+    drone(9)(engine);
+    for (const time of range(29.5, 630, 30)) {
+      at(time, async () => {
+        remove(sources, ({ buffer }) => !buffer);
+        assert.equal(sources.length, 2);
+        gc();
+        // Node frees what the collected objects held only on its next turn.
+        await new Promise(setImmediate);
+        megabytes.push(process.memoryUsage.rss() / 1e6);
+      });
+    }
+  });
+  assert.ok(decibels(rms(between(left, RATE, 628, 630))) > -40);
+  assertWithin(t, "growth, MB", megabytes.at(-1) - megabytes[0], -Infinity, 10);
+});

@@ -1,0 +1,114 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { range } from "es-toolkit";
+import { MAX_VOICES } from "@/audio/voices/voicePool";
+import { STANDARD_GUITAR } from "@/lib/instrument/presets";
+import { SOUNDS } from "@/lib/instrument/sounds";
+import { listenRoute } from "@/lib/playing/listenRoute";
+import { findOverlay } from "@/lib/theory/overlay";
+import { frequencyHz } from "@/lib/theory/pitch";
+import { holdRoot } from "@/player/holdRoot";
+import { playRoute } from "@/player/playRoute";
+import { assertWithin } from "../support/assertWithin";
+import { fingersOn, STRUM } from "../support/fingers";
+import { perform, samplesOf } from "../support/phone-engine/perform";
+import { between, centsOff, decibels, peak } from "../support/signal";
+
+const RATE = 48000;
+const LEVEL = 0.3;
+
+const playerOf = (engine, instrument, hands) =>
+  fingersOn(engine.guitarOf("player"), instrument, hands, () => 1000 * engine.now());
+
+test("Listen's pitches and times are the same under a player who bends, mutes and strums", async (t) => {
+  const route = listenRoute(STANDARD_GUITAR, findOverlay("scale", 9, "pentatonic"));
+  // The player's notes lie above Listen's, on silent samples, so that only Listen is heard.
+  const highNeck = { ...STANDARD_GUITAR, tuning: [82, 83, 84, 85, 86, 87] };
+  // A cosine starts with a step, which marks the frame of its pluck.
+  const samples = samplesOf((time, root) =>
+    root < 80 ? LEVEL * Math.cos(2 * Math.PI * frequencyHz(root) * time) : 0,
+  );
+
+  function playOver(engine, at) {
+    const { down, move, up } = playerOf(engine, highNeck, "two");
+    route.forEach(({ cell }, beat) => {
+      const string = 6 - cell.stringIndex;
+      [
+        () => down(0, string, 5),
+        () => down(1, 6, STRUM),
+        () => (move(1, 1, STRUM), up(1)),
+        () => move(0, string, 7),
+        () => move(0, string, 7, 1.2),
+        () => up(0),
+        () => down(2, 1, 0),
+        () => up(2),
+      ].forEach((act, step) => at(beat / 2 + 0.1 + 0.05 * step, act));
+    });
+  }
+
+  async function hear(play) {
+    const voices = [];
+    const { left } = await perform({ seconds: route.length / 2 + 1, samples }, (engine, at) => {
+      engine.onVoice((voice) => voices.push(voice));
+      playRoute(engine, route, { ringOn: false, onEnd() {} });
+      play?.(engine, at);
+      return engine.start();
+    });
+    const plucks = range(1, left.length).filter((i) => Math.abs(left[i] - left[i - 1]) > LEVEL / 4);
+    return {
+      plucks,
+      voices,
+      notes: plucks.map((frame) => between(left.subarray(frame), RATE, 0.2, 0.5)),
+    };
+  }
+
+  const [alone, along] = [await hear(), await hear(playOver)];
+  const played = along.voices.filter(({ performer }) => performer === "player");
+  assert.equal(played.filter(({ state }) => state === "free").length, 6 * route.length);
+  assert.ok(played.some(({ bendCents }) => bendCents === 200));
+  assert.equal(alone.plucks.length, route.length);
+  assert.deepEqual(along.plucks, alone.plucks);
+  const errors = along.notes.map((note, i) => centsOff(note, RATE, frequencyHz(route[i].midi)));
+  assertWithin(t, "cents", Math.max(...errors.map(Math.abs)), 0, 1);
+  // Under six fresh strings it gives up headroom, as any string does, but it is never damped.
+  const ends = along.notes.map((note) => decibels(peak(note.subarray(-1000)) / LEVEL));
+  assertWithin(t, "level at the end of a beat, dB", Math.min(...ends), -10, 0);
+});
+
+for (const sound of SOUNDS) {
+  test(`Listen, the drone and ten fingers keep to 16 ${sound} voices and the ceiling`, async (t) => {
+    const route = listenRoute(STANDARD_GUITAR, findOverlay("chord", 9, "minor-7"));
+    const loudest = {
+      fuzzOn: true,
+      fuzzDrive: 100,
+      echoOn: true,
+      echoMix: 100,
+      reverbOn: true,
+      reverbMix: 100,
+    };
+    for (const effects of [{}, loudest]) {
+      const alive = new Map();
+      let [most, mostPerformers] = [0, 0];
+      const { left, right } = await perform({ seconds: 6, sound, effects }, (engine, at) => {
+        engine.onVoice(({ id, state, performer }) => {
+          if (state === "free") alive.delete(id);
+          else alive.set(id, performer);
+          most = Math.max(most, alive.size);
+          mostPerformers = Math.max(mostPerformers, new Set(alive.values()).size);
+        });
+        playRoute(engine, route, { ringOn: true, onEnd() {} });
+        holdRoot(engine.guitarOf("drone"), 9);
+        const { down, move } = playerOf(engine, STANDARD_GUITAR, "one");
+        for (const stroke of range(20)) {
+          at(1 + 0.23 * stroke, () => {
+            for (const id of range(7)) down(id, 1 + (id % 6), 1 + ((id + stroke) % 12));
+            for (const id of range(7, 10)) (stroke ? move : down)(id, stroke % 2 ? 1 : 6, STRUM);
+          });
+        }
+        return engine.start();
+      });
+      assert.deepEqual([most, mostPerformers], [MAX_VOICES, 3]);
+      assertWithin(t, "peak", Math.max(peak(left), peak(right)), 0.5, 0.981);
+    }
+  });
+}
