@@ -1,8 +1,8 @@
 import { DEFAULT_EFFECTS } from "@/lib/instrument/effectSettings";
 import { expect, press, test } from "./support";
 
-/** The web slider's. */
-const THUMB_POINTS = 20;
+/** Chromium's. */
+const THUMB_POINTS = 16;
 
 for (const [width, height] of [
   [568, 320],
@@ -45,4 +45,66 @@ test("stored values between the steps show as stored, and stay when another slid
   await guitar.reload();
   await press(guitar, "Effects");
   await expect(page.getByRole("dialog")).toContainText(/137 ms.*33 %.*31 %/);
+});
+
+test.describe("Fuzz drive follows", () => {
+  const drive = (page) => page.getByRole("slider", { name: "Fuzz drive" });
+
+  /** Takes it through some values, by a function that goes to a place. */
+  async function expectToFollow(guitar, goTo) {
+    const slider = drive(guitar.page);
+    const { x, y } = await guitar.placeOf(slider);
+    const travel = (await slider.boundingBox()).width - THUMB_POINTS;
+    for (const value of [50, 60, 75, 90, 20]) {
+      await goTo({ x: x + (travel * (value - 50)) / 100, y }, value);
+      if (value !== 50) await expect(slider).toHaveAttribute("aria-valuetext", `${value}`);
+    }
+  }
+
+  test("the first drag of a mouse, which selects no text", async ({ guitar, page }) => {
+    await guitar.open();
+    await press(guitar, "Effects");
+    await expectToFollow(guitar, async ({ x, y }, value) => {
+      await page.mouse.move(x, value === 50 ? y : y + 60);
+      if (value === 50) await page.mouse.down();
+    });
+    await page.mouse.up();
+    expect(await page.evaluate(() => getSelection().toString())).toBe("");
+    await page.keyboard.press("ArrowRight");
+    await expect(drive(page)).toHaveValue("21");
+  });
+
+  for (const motion of ["drags", "taps"]) {
+    test(`a finger that ${motion} it, while another trembles on a fret`, async ({
+      guitar,
+      page,
+    }) => {
+      await guitar.open();
+      const fret = await guitar.centre("cell-6-1");
+      const effects = await guitar.placeOf(guitar.button("Effects"));
+      await guitar.touch({ 0: fret });
+      await guitar.tap(effects);
+      await expectToFollow(guitar, async (place, value) => {
+        if (motion === "taps") await guitar.tap(place);
+        await guitar.touch({
+          0: { ...fret, x: fret.x + value / 30 },
+          ...(motion === "drags" && { 1: place }),
+        });
+      });
+      await expect(page.getByTestId("lit-6-1")).toBeVisible();
+    });
+  }
+
+  for (const [spot, x] of [
+    ["its edge", 6],
+    ["a switch's name", 40],
+  ]) {
+    test(`a finger, while a thumb rests on the sheet at ${spot}`, async ({ guitar, page }) => {
+      await guitar.open();
+      await press(guitar, "Effects");
+      const { y } = await guitar.placeOf(drive(page));
+      for (const drift of [0, 10, 20]) await guitar.touch({ 0: { x: x + drift, y } });
+      await expectToFollow(guitar, (place) => guitar.touch({ 1: place }));
+    });
+  }
 });

@@ -87,6 +87,12 @@ export class GuitarPage {
     return centreOf((await this.page.getByTestId(testId).boundingBox())!);
   }
 
+  /** The centre of a control, once it stands still and nothing covers it. */
+  async placeOf(control: Locator): Promise<Point> {
+    await control.hover({ trial: true });
+    return centreOf((await control.boundingBox())!);
+  }
+
   /** Lands or moves fingers, all in one event. Each is placed by a test id or a point. */
   async touch(places: Record<number, string | Point>): Promise<void> {
     const moving = Object.keys(places).every((id) => this.fingers.has(Number(id)));
@@ -110,6 +116,22 @@ export class GuitarPage {
   async tap(place: string | Point, finger = 15): Promise<void> {
     await this.touch({ [finger]: place });
     await this.lift(finger);
+  }
+
+  /** A fast stroke. Its events bear their own times, so that it is as fast on a slow machine. */
+  async flick(from: Point, to: Point): Promise<void> {
+    const start = Date.now() / 1000;
+    const types = ["touchStart", ...Array(6).fill("touchMove"), "touchEnd"];
+    for (const [index, type] of types.entries()) {
+      const share = Math.min(index / 6, 1);
+      const place = { x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) };
+      const timestamp = start + index * 0.008;
+      await this.devtools.send("Input.dispatchTouchEvent", {
+        type,
+        touchPoints: [place],
+        timestamp,
+      });
+    }
   }
 
   private async send(
