@@ -202,3 +202,19 @@ for (const openers of [["Effects"], ["Scale/Chord"], ["Instrument", "Delete Own 
     await expect(guitar.button(openers.at(-1))).toBeFocused();
   });
 }
+
+test("the page declines translation, which would take its text from React", async ({
+  guitar,
+  page,
+}) => {
+  await guitar.open();
+  await expect(page.getByTestId("readout")).toHaveJSProperty("translate", false);
+});
+
+test("a browser's forced dark mode leaves the dark theme as it is", async ({ guitar, page }) => {
+  await page.emulateMedia({ colorScheme: "dark", reducedMotion: "reduce" });
+  await guitar.open(LONGEST);
+  const own = await page.screenshot();
+  await guitar.devtools.send("Emulation.setAutoDarkModeOverride", { enabled: true });
+  expect((await page.screenshot()).equals(own)).toBe(true);
+});
