@@ -60,6 +60,11 @@ function checkIos(project: string): void {
   const appDelegate = read(sources, "AppDelegate.swift");
   assert.match(appDelegate, /ExpoReactNativeFactoryProvider/, "The scene needs the app's factory");
   assert.doesNotMatch(appDelegate, /startReactNative/, "Only the scene may start React Native");
+  assert.match(
+    appDelegate,
+    /extension UIWindow {\s.* editingInteractionConfiguration: .* { \.none }/,
+    "Three fingers would undo or copy",
+  );
   // Across the whole file, so that a list for the iPad alone counts too.
   const orientations = new Set(captures(plist, /<string>UIInterfaceOrientation(\w+)</g));
   assert.deepEqual(orientations, new Set(["LandscapeLeft", "LandscapeRight"]));
@@ -68,7 +73,9 @@ function checkIos(project: string): void {
   assert.doesNotMatch(plist, /CFBundle(AllowMixed)?Localizations/, "iOS could mirror the layout");
   assert.doesNotMatch(plist, /NSMicrophoneUsageDescription/, "iOS must not ask for a microphone");
   assert.doesNotMatch(plist, /UIBackgroundModes/, "iOS must not run in the background");
-  console.log("iOS: a scene, landscape only, left to right, no microphone, no background mode");
+  console.log(
+    "iOS: a scene, landscape only, left to right, no editing gestures, microphone or background mode",
+  );
 }
 
 function checkAndroid(project: string): void {
@@ -108,17 +115,22 @@ function checkLinkedModules(project: string): void {
   console.log("Modules: the local ones are linked, and Expo's developer menu is not");
 }
 
-/** Reanimated's Gradle script takes any name, so a flag that it has dropped would go unnoticed. */
-function checkAnimationFlag(): void {
-  const flag = "ANDROID_SYNCHRONOUSLY_UPDATE_UI_PROPS";
-  const known = read(
-    ROOT,
-    "node_modules/react-native-reanimated/src/featureFlags/staticFlags.json",
+function checkReanimated(): void {
+  const name = "react-native-reanimated";
+  const library = path.join(ROOT, "node_modules", name);
+  assert.match(
+    read(library, "Common/cpp/reanimated/Fabric/updates/AnimatedPropsRegistry.cpp"),
+    /syncedTags_/,
+    "Reanimated must keep settled values until React has them, which 4.5.1 does not",
   );
-  assert(flag in JSON.parse(known), `Reanimated no longer knows ${flag}`);
-  const chosen = JSON.parse(read(ROOT, "package.json")).reanimated.staticFeatureFlags;
-  assert.equal(chosen[flag], true, "String motion would commit the shadow tree on every frame");
-  console.log("Reanimated: Android moves strings without a commit");
+  const { expo, reanimated } = JSON.parse(read(ROOT, "package.json"));
+  assert(expo.install.exclude.includes(name), "expo install would bring 4.5.1 back");
+  const defaults = JSON.parse(read(library, "src/featureFlags/staticFlags.json"));
+  assert(
+    !{ ...defaults, ...reanimated?.staticFeatureFlags }.ANDROID_SYNCHRONOUSLY_UPDATE_UI_PROPS,
+    "A React commit could mount an older transform over an animation's last frame",
+  );
+  console.log("Reanimated: settled values are kept, and Android commits every frame");
 }
 
 function checkNativeProjects(): void {
@@ -138,6 +150,6 @@ function checkNativeProjects(): void {
   }
 }
 
-checkAnimationFlag();
+checkReanimated();
 checkNativeProjects();
 checkBundles();
