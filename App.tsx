@@ -7,8 +7,8 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import type { ComponentProps, ReactElement } from "react";
-import { ErrorBoundary } from "react-error-boundary";
-import { Platform } from "react-native";
+import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ScreenFrame } from "@/components/ScreenFrame";
@@ -33,6 +33,12 @@ const framedAs =
   ({ children }: { children: ReactElement }): ReactElement => (
     <ScreenFrame kind={kind}>{children}</ScreenFrame>
   );
+
+const showFailure = (props: FallbackProps): ReactElement => (
+  <GestureHandlerRootView>
+    <Failure {...props} />
+  </GestureHandlerRootView>
+);
 
 /** A browser's Back goes back one screen, as Android's does. The address never changes. */
 const BROWSER_HISTORY: LinkingOptions<Routes> = {
@@ -88,14 +94,14 @@ export default function App(): ReactElement {
   const backgroundColor = usePalette().page;
   useLandscape();
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
+    <View style={{ flex: 1, backgroundColor }}>
       <StatusBar />
       {stateLoaded && <Audio />}
       <SafeAreaProvider>
-        <ErrorBoundary FallbackComponent={Failure}>
+        <ErrorBoundary fallbackRender={showFailure}>
           {stateLoaded && fontsLoaded && <Screens />}
         </ErrorBoundary>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }

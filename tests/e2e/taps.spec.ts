@@ -2,16 +2,10 @@ import { expect, press, startedNotes, test, typeName, unlockAudio } from "./supp
 
 const EIGHT = { instruments: Array.from({ length: 8 }, () => ({})) };
 
-async function placeOf(locator) {
-  await locator.click({ trial: true });
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
 /** The page's timers stand still meanwhile, so that a slow machine cannot part the two taps. */
 async function doubleTap(guitar, locator) {
   const { page } = guitar;
-  const place = await placeOf(locator);
+  const place = await guitar.placeOf(locator);
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
   await guitar.tap(place);
   await page.getByTestId("tap-shield").waitFor();
@@ -86,13 +80,13 @@ test.describe("a double tap is one action", () => {
   }) => {
     await guitar.open();
     await press(guitar, "Instrument", "New");
-    const minus = await placeOf(guitar.button("Decrease frets"));
+    const minus = await guitar.placeOf(guitar.button("Decrease frets"));
     await guitar.tap(minus);
     await guitar.tap(minus);
     await expect(page.getByTestId("frets-value")).toHaveText("10");
 
     await press(guitar, "Cancel", "Discard", "Back", "Effects");
-    const close = await placeOf(guitar.button("Close"));
+    const close = await guitar.placeOf(guitar.button("Close"));
     await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
     await guitar.tap(close);
     await expect(page.getByRole("dialog")).toBeHidden();
@@ -145,7 +139,7 @@ for (const spot of ["the name", "a button"]) {
     page,
   }) => {
     await guitar.open();
-    const palm = await placeOf(
+    const palm = await guitar.placeOf(
       spot === "a button" ? guitar.button("Effects") : page.getByRole("heading"),
     );
     for (const drift of [0, 10, 20, 30]) await guitar.touch({ 0: { ...palm, x: palm.x + drift } });
@@ -155,5 +149,89 @@ for (const spot of ["the name", "a button"]) {
     await guitar.lift();
     await expect(page.getByTestId(/^lit-/)).toHaveCount(0);
     await expect(page.getByRole("dialog")).toBeHidden();
+  });
+}
+
+test.describe("on a mobile browser, a tap just after a fast stroke counts", () => {
+  test.use({ isMobile: true });
+
+  async function flickAndTap(guitar, from, to, place) {
+    await guitar.flick(from, to);
+    await guitar.page.waitForTimeout(150);
+    await guitar.tap(place);
+  }
+
+  for (const start of ["strum-1", "readout"]) {
+    test(`down from ${start}`, async ({ guitar, page }) => {
+      await guitar.open();
+      const effects = await guitar.placeOf(guitar.button("Effects"));
+      const from = await guitar.centre(start);
+      await flickAndTap(guitar, from, { ...from, y: 360 }, effects);
+      await expect(page.getByRole("dialog")).toBeVisible();
+    });
+  }
+
+  test("along a slider", async ({ guitar, page }) => {
+    await guitar.open();
+    await press(guitar, "Effects");
+    const close = await guitar.placeOf(guitar.button("Close"));
+    const from = await guitar.placeOf(page.getByRole("slider", { name: "Fuzz drive" }));
+    await flickAndTap(guitar, from, { ...from, x: from.x + 250 }, close);
+    await expect(page.getByRole("dialog")).toBeHidden();
+  });
+
+  test("that throws a sheet away", async ({ guitar, page }) => {
+    await guitar.open();
+    const instrument = await guitar.placeOf(guitar.button("Instrument"));
+    await press(guitar, "Effects");
+    const from = await guitar.placeOf(page.getByRole("heading", { name: "Effects" }));
+    await flickAndTap(guitar, from, { ...from, y: 380 }, instrument);
+    await expect(page.getByRole("heading")).toHaveText("Instruments");
+  });
+});
+
+test("of two buttons tapped together, one acts", async ({ guitar, page }) => {
+  async function tapTogether(...names) {
+    const places = [];
+    for (const name of names) places.push(await guitar.placeOf(guitar.button(name)));
+    await guitar.touch({ ...places });
+    await guitar.lift();
+  }
+  await guitar.open({ instruments: [{}] });
+  await tapTogether("Effects", "Scale/Chord");
+  await expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(1);
+  await press(guitar, "Close", "Instrument");
+  await tapTogether("Duplicate Ukulele", "Edit Own 0");
+  await expect(page.getByRole("radio", { name: /copy/ })).toHaveCount(1);
+  await expect(page.getByRole("heading")).toHaveText("Instruments");
+});
+
+for (const order of ["first", "last"]) {
+  test(`a barre that lands ${order}, on the top bar, presses nothing after a strum`, async ({
+    guitar,
+    page,
+  }) => {
+    await page.clock.install();
+    await guitar.open({ session: { hands: "two" } });
+    const oneHand = await guitar.placeOf(guitar.choice("One hand"));
+    const effects = await guitar.placeOf(guitar.button("Effects"));
+    // Or a slow machine would make resting fingers of these, which press nothing anyway.
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+    for (const barre of [oneHand, effects]) {
+      const landings = [{ 0: barre }, { 1: "cell-4-10" }, { 2: "strum-6" }];
+      for (const finger of order === "first" ? landings : landings.reverse())
+        await guitar.touch(finger);
+      await guitar.touch({ 2: "strum-1" });
+      for (const id of order === "first" ? [2, 1, 0] : [0, 2, 1]) await guitar.lift(id);
+    }
+    await page.clock.resume();
+    await expect(page.getByTestId("readout")).toContainText("String 1");
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await expect(guitar.choice("Two hands")).toBeChecked();
+
+    await guitar.touch({ 1: "cell-4-10" });
+    await guitar.tap("strum-4");
+    await guitar.tap(effects);
+    await expect(page.getByRole("dialog")).toBeVisible();
   });
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { t } from "@/i18n";
 import { usePalette } from "@/themes/tokens";
 import { Notices } from "../Notices";
@@ -25,26 +26,33 @@ export function ScreenFrame({ kind, children }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
   const upright = width < Math.min(height, MIN_WIDTH);
   return (
-    <View onTouchStart={countFingers} style={styles.frame}>
-      <View
-        // Phones keep what lies under a sheet from screen readers by themselves.
-        {...coveredIf(upright || (Platform.OS === "web" && !inFront))}
-        style={[styles.fill, styles[kind], kind === "sheet" && { backgroundColor: scrim }]}
-      >
-        <View style={styles.fill}>{children}</View>
-        {inFront && <Notices place={NOTICE_PLACES[kind]} />}
+    // Each screen has its own root, with none around them. On Android a slider or a scroll cancels
+    // every gesture of its roots, and an outer root keeps the system's cancel from an inner one.
+    <GestureHandlerRootView>
+      <View {...countFingers(kind === "sheet")} style={styles.frame}>
+        <View
+          // Phones keep what lies under a sheet from screen readers by themselves.
+          {...coveredIf(upright || (Platform.OS === "web" && !inFront))}
+          style={[
+            styles.fill,
+            kind !== "page" && styles.played,
+            kind === "sheet" && [styles.sheet, { backgroundColor: scrim }],
+          ]}
+        >
+          <View style={styles.fill}>{children}</View>
+          {inFront && !upright && <Notices place={NOTICE_PLACES[kind]} />}
+        </View>
+        {inFront && upright && <FullMessage title={t("turn.title")} message={t("turn.message")} />}
+        {inFront && <TapShield />}
       </View>
-      {inFront && upright && <FullMessage title={t("turn.title")} message={t("turn.message")} />}
-      {inFront && <TapShield />}
-    </View>
+    </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },
   fill: { flex: 1 },
-  // A browser that takes a resting palm for a scroll or a selection withholds every other finger.
-  stage: { ...Platform.select({ web: { touchAction: "none", userSelect: "none" } as ViewStyle }) },
-  page: {},
+  // A browser that takes a resting palm for a scroll, a pinch or a selection withholds other fingers.
+  played: { ...Platform.select({ web: { touchAction: "none", userSelect: "none" } as ViewStyle }) },
   sheet: { flexDirection: "column-reverse" },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Fingerboard } from "@/components/Fingerboard";
 import { TOP_BAR_HEIGHT, TopBar } from "@/components/TopBar";
+import { preventFlings } from "@/components/ui/preventFlings";
 import { useAppState } from "@/hooks/useAppState";
 import { activeInstrument, useOverlay, useSaved } from "@/store/saved";
 import type { ScreenProps } from "@/types";
@@ -33,14 +34,15 @@ export function Play({ navigation }: ScreenProps<"Play">): ReactElement {
   const height = screen.height - y - Math.max(insets.bottom, BOTTOM_MARGIN);
 
   return (
-    <View style={styles.screen}>
+    <View ref={preventFlings} style={styles.screen}>
       {playable && <StageMode />}
       <View style={[styles.bar, { width, marginLeft: x, marginTop: insets.top }]}>
         <TopBar
           instrument={instrument}
           overlay={overlay}
           width={width}
-          onOpen={navigation.navigate}
+          // A phone takes a moment to cover the bar.
+          onOpen={(route) => navigation.isFocused() && navigation.navigate(route)}
         />
       </View>
       <Fingerboard

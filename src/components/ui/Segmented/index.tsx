@@ -25,7 +25,7 @@ export function Segmented<T extends string>(props: ChoiceProps<T>): ReactElement
       fontStyle={{ ...TYPE.control, color: palette.text }}
       // The default, bold, would send Android to the system font.
       activeFontStyle={{ ...TYPE.control, color: palette.onSelected, fontWeight: "normal" }}
-      style={{ width: SEGMENT_WIDTH * props.options.length, height: TARGET }}
+      style={{ width: SEGMENT_WIDTH * props.options.length, height: TARGET, flexShrink: 1 }}
     />
   );
 }

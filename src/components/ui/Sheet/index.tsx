@@ -7,6 +7,7 @@ import { useModalKeys } from "@/hooks/useModalKeys";
 import { t } from "@/i18n";
 import { RADIUS, usePalette } from "@/themes/tokens";
 import { Pill } from "../Pill";
+import { preventFlings } from "../preventFlings";
 import { Scrim } from "../Scrim";
 import { ScrollCue } from "../ScrollCue";
 
@@ -36,8 +37,7 @@ export function Sheet(props: Props): ReactElement {
   useModalKeys(panel, onClose);
   const drop = useSharedValue(RISE_POINTS);
   useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
-  // Not a transform: Android animates those outside the tree that presses are tested against.
-  const dropStyle = useAnimatedStyle(() => ({ top: drop.get() }));
+  const dropStyle = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   const drag = useMemo(
     () =>
       Gesture.Pan()
@@ -67,7 +67,7 @@ export function Sheet(props: Props): ReactElement {
         style={[styles.panel, tall && styles.tall, { backgroundColor: palette.sheet }, dropStyle]}
       >
         <GestureDetector gesture={drag}>
-          <View collapsable={false} style={styles.top}>
+          <View ref={preventFlings} collapsable={false} style={styles.top}>
             <View style={[styles.handle, { backgroundColor: palette.track }]} />
             <View style={styles.header}>
               {header}

@@ -1,17 +1,39 @@
 import { type ReactElement, useLayoutEffect, useState } from "react";
-import type { GestureResponderEvent, PressableProps } from "react-native";
+import {
+  type GestureResponderEvent,
+  Platform,
+  type PressableProps,
+  type ViewProps,
+} from "react-native";
 import type { Point } from "@/lib/playing/neckGeometry";
+import { player } from "@/player";
 
 const MAX_DRIFT_POINTS = 12;
 /** A hand that stays longer is resting, not tapping. */
 const MAX_TAP_MS = 1000;
 
 let several = false;
+let fingersOutsideSheets = 0;
+let screenChanges = 0;
 
-/** For every screen's `onTouchStart`. */
-export function countFingers({ nativeEvent }: GestureResponderEvent): void {
-  several = nativeEvent.touches.length > 1;
+/** Props for every screen. On iOS a sheet's events leave out the fingers on the screen beneath. */
+export function countFingers(isSheet: boolean): ViewProps {
+  function count({ nativeEvent: { touches } }: GestureResponderEvent): number {
+    if (isSheet && Platform.OS === "ios") return touches.length + fingersOutsideSheets;
+    return (fingersOutsideSheets = touches.length);
+  }
+  return {
+    onTouchStart: (event) => (several = count(event) > 1),
+    onTouchEnd: count,
+    onTouchCancel: count,
+  };
 }
+
+/** The fingers that are down were aimed at a screen that is about to change. */
+export const dropTapsUnderWay = (): void => void screenChanges++;
+
+/** Goes up when a tap is spoilt. A finger that is down during a strum is part of a chord. */
+const interruptions = (): number => screenChanges + player.strumCount;
 
 /** Whether the latest finger landed beside others. `Pressable` then misses or misplaces its taps. */
 export const severalFingers = (): boolean => several;
@@ -23,7 +45,7 @@ export interface ExtraFingerProps {
 
 /** Finds the taps that one control gets while other fingers are down. */
 class ExtraTaps {
-  private landing?: Point & { at: number };
+  private landing?: Point & { at: number; interruptions: number };
   private onTap?: ExtraFingerProps["onTap"];
 
   reportTo(onTap: ExtraFingerProps["onTap"]): void {
@@ -31,13 +53,14 @@ class ExtraTaps {
   }
 
   readonly land = (place: Point): void => {
-    this.landing = { ...place, at: performance.now() };
+    this.landing = { ...place, at: performance.now(), interruptions: interruptions() };
   };
 
   readonly lift = (place: Point): void => {
     const { landing } = this;
     this.landing = undefined;
-    if (!several || !landing || performance.now() - landing.at > MAX_TAP_MS) return;
+    if (!several || landing?.interruptions !== interruptions()) return;
+    if (performance.now() - landing.at > MAX_TAP_MS) return;
     if (Math.hypot(place.x - landing.x, place.y - landing.y) < MAX_DRIFT_POINTS)
       this.onTap?.(place);
   };

@@ -2,6 +2,7 @@ import { selectionAsync } from "expo-haptics";
 import type { ReactElement } from "react";
 import {
   type GestureResponderEvent,
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -10,8 +11,9 @@ import {
 import type { Point } from "@/lib/playing/neckGeometry";
 import { TARGET } from "@/themes/tokens";
 import { isShielded, raiseShield } from "../TapShield";
+import { browserKeys } from "./browserKeys";
 import { ExtraFinger } from "./ExtraFinger";
-import { severalFingers } from "./fingers";
+import { dropTapsUnderWay, severalFingers } from "./fingers";
 
 export interface TappableProps extends Omit<PressableProps, "style" | "onPress"> {
   onPress(): void;
@@ -28,6 +30,7 @@ export function Tappable(props: TappableProps): ReactElement {
   function press(place?: Point): void {
     if (disabled || (place && isShielded(place))) return;
     if (place && !repeatable) raiseShield(place);
+    if (!repeatable) dropTapsUnderWay();
     onPress();
     void selectionAsync();
   }
@@ -43,6 +46,7 @@ export function Tappable(props: TappableProps): ReactElement {
       <Pressable
         role="button"
         {...rest}
+        {...(Platform.OS === "web" && browserKeys(rest.role, !!rest["aria-checked"], repeatable))}
         disabled={disabled}
         onPress={pressAlone}
         style={({ pressed }) => [

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import { player } from "@/player";
 import { Tappable } from "..";
 import { TapShield } from "../../TapShield";
 import { countFingers } from "../fingers";
@@ -16,13 +17,29 @@ function show(props) {
   );
 }
 
+const land = (fingers) =>
+  countFingers(false).onTouchStart({ nativeEvent: { touches: Array(fingers) } });
+
+function strum() {
+  land(3);
+  player.strumCount++;
+}
+
 /** A phone tells both Gesture Handler and `Pressable` of a touch; `Pressable` may miss it. */
-async function tap({ fingers = 1, x = 100, drift = 0, heldMs = 50, pressable = true } = {}) {
+async function tap({
+  fingers = 1,
+  x = 100,
+  drift = 0,
+  heldMs = 50,
+  pressable = true,
+  meanwhile,
+} = {}) {
   const { handlers } = screen.UNSAFE_getAllByType(GestureDetector)[0].props.gesture;
   const at = (absoluteX) => ({ changedTouches: [{ absoluteX, absoluteY: 20 }] });
-  countFingers({ nativeEvent: { touches: Array(fingers) } });
+  land(fingers);
   handlers.onTouchesDown(at(x));
   await wait(heldMs);
+  meanwhile?.();
   handlers.onTouchesUp(at(x + drift), { fail() {} });
   const nativeEvent = { touches: Array(fingers - 1), pageX: x + drift, pageY: 20 };
   if (pressable) fireEvent.press(screen.getByRole("button"), { nativeEvent });
@@ -41,6 +58,8 @@ test.each([
   ["a second finger, which iOS sends to the button", 1, { fingers: 2 }],
   ["a palm that drifts", 0, { fingers: 2, drift: 30 }],
   ["a palm that rests", 0, { fingers: 2, heldMs: 3000 }],
+  ["a barre that lands first, and is strummed", 0, { meanwhile: strum }],
+  ["a barre that lands last, and is strummed", 0, { fingers: 3, meanwhile: strum }],
 ])("%s presses %i times", async (_, presses, touch) => {
   show({ repeatable: true });
   await tap(touch);

@@ -1,0 +1,56 @@
+// A finger on the neck while a sheet opens over it, in the whole app.
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
+import { Dimensions, Platform } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import App from "../../../../App";
+import { severalFingers } from "../../ui/Tappable/fingers";
+
+jest.mock("../../../../modules/media-volume", () => ({ readMediaVolume: () => 1 }));
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+
+const HIDDEN = { includeHiddenElements: true };
+const settle = () => act(() => jest.advanceTimersByTimeAsync(50));
+const send = (view, type, fingers) =>
+  fireEvent(view, type, { nativeEvent: { touches: Array(fingers) } });
+
+async function press(...names) {
+  for (const button of names.map((name) => screen.getByRole("button", { name })))
+    fireEvent.press(button);
+  await settle();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } });
+  render(<App />);
+  await settle();
+});
+
+test("a sheet counts a finger on the neck until it lifts, though iOS leaves it out", async () => {
+  const neck = screen.getByTestId("fingerboard");
+  send(neck, "touchStart", 1);
+  await press("Effects");
+  const close = screen.getByRole("button", { name: "Close" });
+  send(close, "touchStart", Platform.OS === "ios" ? 1 : 2);
+  expect(severalFingers()).toBe(true);
+  send(neck, "touchEnd", 0);
+  send(close, "touchStart", 1);
+  expect(severalFingers()).toBe(false);
+});
+
+test("no gesture root holds both the neck and a slider, whose drag would cancel it", async () => {
+  await press("Effects");
+  const contents = screen.UNSAFE_getAllByType(GestureHandlerRootView).map((root) => ({
+    necks: within(root).queryAllByTestId("fingerboard", HIDDEN).length,
+    sliders: within(root).queryAllByRole("adjustable").length,
+  }));
+  expect(contents).toEqual([
+    { necks: 1, sliders: 0 },
+    { necks: 0, sliders: 6 },
+  ]);
+});
+
+test("a second button, pressed before the sheet covers it, opens nothing", async () => {
+  await press("Effects", "Scale/Chord");
+  expect(screen.getAllByRole("button", { name: "Close", ...HIDDEN })).toHaveLength(1);
+});
