@@ -1,4 +1,4 @@
-import { isEqual, throttle, toMerged } from "es-toolkit";
+import { isEqual, noop, throttle, toMerged } from "es-toolkit";
 import type { Instrument } from "@/lib/instrument/instrument";
 import { mergeInstruments } from "@/lib/instrument/merge";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
@@ -14,6 +14,7 @@ const NOTE_WRITE_INTERVAL_MS = 500;
 export function startPersistence(): { sync(): void; stop(): void } {
   /** As last read or written. */
   let storedList: Instrument[] | undefined;
+  let listWrite = Promise.resolve();
   let unsaved: (Choice & Partial<Pick<Session, "lastNote">>) | undefined;
   let sessionRead = false;
   let { lastNote } = useLive.getState();
@@ -41,7 +42,8 @@ export function startPersistence(): { sync(): void; stop(): void } {
       storedList = stored;
       if (!isEqual(merged, instruments)) useSaved.setState({ instruments: merged });
       takeUpInstrument();
-      await write(merged);
+      listWrite = write(merged);
+      await listWrite;
       storedList = merged;
     },
   });
@@ -59,6 +61,8 @@ export function startPersistence(): { sync(): void; stop(): void } {
       }
       sessionRead = true;
       takeUpInstrument();
+      // In full storage, a deletion may be making the room that this write needs.
+      await listWrite.catch(noop);
       await write(merged);
       if (unsaved === written) unsaved = undefined;
     },

@@ -90,6 +90,6 @@ export function duplicateInstrument(instrument: Instrument): void {
 }
 
 export function deleteInstrument(id: string): void {
-  if (useSaved.getState().session.activeInstrumentId === id) selectInstrument(STANDARD_GUITAR.id);
   useSaved.setState((state) => ({ instruments: state.instruments.filter((old) => old.id !== id) }));
+  if (useSaved.getState().session.activeInstrumentId === id) selectInstrument(STANDARD_GUITAR.id);
 }

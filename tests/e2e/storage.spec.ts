@@ -194,3 +194,27 @@ test("New and Duplicate work over plain http, as from another device", async ({
   await press(guitar, "Instrument", "Duplicate Tenor");
   await expect.poll(() => storedNames(page)).toEqual(["Tenor", "Tenor copy"]);
 });
+
+test("with the quota full and an entry damaged, a deletion holds", async ({ guitar, page }) => {
+  await guitar.open({ instruments: [{}, {}, {}] });
+  await page.evaluate((key) => {
+    localStorage[key] = localStorage[key].replace('"Own 2"', '"Own 2');
+    localStorage.filler = "";
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.filler += "x".repeat(size);
+      } catch {
+        // Half as much may still fit.
+      }
+    }
+  }, INSTRUMENTS_KEY);
+  await guitar.reload();
+  await press(guitar, "Instrument", "Delete Own 0", "Delete");
+  await expect(guitar.choice("Own 0")).toBeHidden();
+  expect(await page.getByText("Could not save").count()).toBe(0);
+  await guitar.reload();
+  await press(guitar, "Instrument");
+  await expect(page.getByRole("radio", { name: /^Own/ })).toHaveText([/^Own 1/]);
+  const { filler: _, ...kept } = await page.evaluate(() => ({ ...localStorage }));
+  expect(Object.values(kept).join()).toContain('"Own 2,');
+});

@@ -265,3 +265,16 @@ test.each(Object.keys(DEFAULT_SESSION.effects))(
     expect([notices(), setAside()]).toEqual([[], []]);
   },
 );
+
+test("in full storage, the session is written into the room that a deletion makes", async () => {
+  const contents = {
+    [INSTRUMENTS]: beside({ fretCount: 24 }),
+    [SESSION]: JSON.stringify({ ...v1[SESSION], activeInstrumentId: tenor.id }),
+  };
+  limitStorageTo(Object.values(contents).join("").length);
+  await launch(contents);
+  saved.deleteInstrument(tenor.id);
+  await wait();
+  expect(notices()).toEqual(["instrumentsUnreadable"]);
+  expect(stored(SESSION).activeInstrumentId).toBe("standard");
+});
