@@ -95,7 +95,7 @@ test("damaged text stays in place, and does not grow, while no copy of it can be
 test("damage that cannot be written over is told once, and copied once", async () => {
   AsyncStorage.setItem.mockImplementation((key, value) => (key in v1 ? fail() : write(key, value)));
   await launch({ [INSTRUMENTS]: loseQuote(text) });
-  dismissNotice();
+  dismissNotice("instrumentsUnreadable");
   await wait(1000);
   sync();
   await wait();
