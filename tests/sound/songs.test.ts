@@ -123,7 +123,7 @@ for (const sound of SOUNDS) {
     // Points across the string, and the semitones that they should give.
     const steps = [
       [8, 0],
-      [30, 1],
+      [38, 1],
       [56, 2],
       [3, 0],
     ];

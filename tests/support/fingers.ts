@@ -1,6 +1,6 @@
 import type { Hands } from "@/lib/instrument/hands";
 import type { InstrumentSetup } from "@/lib/instrument/instrument";
-import { centreOf, NeckGeometry } from "@/lib/playing/neckGeometry";
+import { centreOf, NeckGeometry, type Rect } from "@/lib/playing/neckGeometry";
 import { PlayingRules, type Touch } from "@/lib/playing/playingRules";
 import type { Strings } from "@/lib/playing/strings";
 import { later } from "@/player/later";
@@ -20,6 +20,13 @@ export interface Fingers extends Record<"down" | "move" | "up" | "cancel", Send>
   rules: PlayingRules;
 }
 
+export function areaOf(geometry: NeckGeometry, [string, column]: Place): Rect {
+  const fret = column === STRUM ? geometry.strumColumn : column;
+  return string === BARRE
+    ? geometry.rulerRect(fret)
+    : geometry.cellRect({ stringIndex: geometry.instrument.stringCount - string, fret });
+}
+
 /** Plays the rules by naming places on the neck. */
 export function fingersOn(
   strings: Strings,
@@ -31,13 +38,9 @@ export function fingersOn(
   const rules = new PlayingRules(geometry, strings, later, hands);
   const touches = new Map<number, Touch>();
 
-  function touchAt(id: number, [string, column, rowsUp = 0, right = 0]: Place): Touch {
-    const fret = column === STRUM ? geometry.strumColumn : column;
-    const { x, y } = centreOf(
-      string === BARRE
-        ? geometry.rulerRect(fret)
-        : geometry.cellRect({ stringIndex: instrument.stringCount - string, fret }),
-    );
+  function touchAt(id: number, place: Place): Touch {
+    const [, , rowsUp = 0, right = 0] = place;
+    const { x, y } = centreOf(areaOf(geometry, place));
     return { id, x: x + right, y: y - rowsUp * geometry.rowHeight };
   }
   const send =

@@ -1,9 +1,10 @@
-import { range } from "es-toolkit";
+import { clamp, range } from "es-toolkit";
 import type { Hands } from "@/lib/instrument/hands";
 import type { Cell } from "@/lib/instrument/instrument";
-import { Bend } from "./bend";
 import type { NeckGeometry, Point } from "./neckGeometry";
 import type { PlayedString, Stop } from "./playedString";
+import { type Hand, Press } from "./press";
+import type { Later } from "./strings";
 
 export interface StringBend {
   /** Counted from the nut. */
@@ -24,156 +25,172 @@ export interface Held {
 
 export const NOTHING_HELD: Held = { cells: [], barreFrets: [], mutedStrings: [], bends: {} };
 
-type Press = Stop & Cell & { kind: "press"; bend: Bend };
-type Mute = Cell & { kind: "mute" };
-type Barre = Stop & { kind: "barre" };
-type Grip = Press | Mute | Barre;
-
 /** How far past a fret wire a finger must go, so that resting on one does not flutter. */
 const FRET_SLACK_POINTS = 6;
-/** A bending finger moves in an arc. */
-const BENT_FRET_SLACK_POINTS = 12;
 const STRING_SLACK_ROWS = 0.25;
-/** This many fingers on the frets are a chord, which must stay in tune. */
-const CHORD_FINGERS = 3;
+const CHORD_STRINGS = 3;
 
-/** Turns the places of the fingers on the neck into presses, bends, barres and mutes. */
-export class FrettingHand {
-  private readonly grips = new Map<number, Grip>();
+/** Turns the places of the fingers on the neck into presses, barres and mutes, each by its id. */
+export class FrettingHand implements Hand {
+  private readonly presses = new Map<number, Press>();
+  private readonly barres = new Map<number, Stop>();
+  /** The index of the top string that each damps. */
+  private readonly mutes = new Map<number, number>();
+  /** Fingers that have changed string, and so bend no more. */
+  private readonly sweepers = new Set<number>();
+  /** Since a finger last landed. They are part of its chord, unlike those left ringing before. */
+  private readonly strummed = new Set<PlayedString>();
+  /** In Two hands the open column is for mutes. */
+  private readonly lowestFret: number;
 
   constructor(
-    private readonly geometry: NeckGeometry,
+    readonly geometry: NeckGeometry,
     private readonly strings: PlayedString[],
+    readonly later: Later,
     private readonly hands: Hands,
-  ) {}
+  ) {
+    this.lowestFret = geometry.instrument.capo + (hands === "two" ? 1 : 0);
+  }
 
   get held(): Held {
-    const grips = [...this.grips.values()];
-    const presses = grips.filter((grip) => grip.kind === "press");
+    const presses = [...this.presses.values()];
     const bent = presses.filter(
-      (press) => press.bendCents > 0 && this.strings[press.stringIndex].stopper === press,
+      (press) =>
+        (press.push || press.bendCents) && this.strings[press.stringIndex].stopper === press,
     );
     return {
       cells: presses.map(({ stringIndex, fret }) => ({ stringIndex, fret })),
-      barreFrets: grips.filter(({ kind }) => kind === "barre").map(({ fret }) => fret),
+      barreFrets: [...this.barres.values()].map(({ fret }) => fret),
       mutedStrings: range(this.strings.length).filter((index) => this.strings[index].isMuted),
       bends: Object.fromEntries(
-        bent.map(({ stringIndex, fret, bend }) => [
+        bent.map(({ stringIndex, fret, bendCents, push }) => [
           stringIndex,
-          { fret, cents: bend.cents, push: bend.push },
+          { fret, cents: bendCents, push },
         ]),
       ),
     };
   }
 
-  /** For a finger that lands or moves anywhere but on the fret numbers. */
-  placeFinger(finger: number, point: Point, timeMs: number): void {
-    const from = this.grips.get(finger) as Press | Mute | undefined;
-    if (from?.kind === "press") {
-      if (this.canBend(from)) from.bend.moveTo(point.y, timeMs);
-      else from.bend.holdStill(point.y);
+  holdsChord(): boolean {
+    const inChord = (string: PlayedString): boolean =>
+      string.isHeld || (this.strummed.has(string) && string.isRinging);
+    return this.strings.filter(inChord).length >= CHORD_STRINGS;
+  }
+
+  addToChord(strummed: PlayedString): void {
+    this.strummed.add(strummed);
+  }
+
+  columnFrom(fret: number, x: number): number {
+    const column = this.geometry.columnNear(x, fret, FRET_SLACK_POINTS);
+    return this.hands === "two" ? Math.max(column, this.lowestFret) : column;
+  }
+
+  placeFinger(id: number, point: Point, timeMs: number): void {
+    const { geometry } = this;
+    const press = this.presses.get(id);
+    if (!press) {
+      const stringIndex = Math.floor(geometry.rowsAt(point.y));
+      return this.land(id, { stringIndex, fret: geometry.columnAt(point.x) }, point);
     }
-    const to = this.cellUnder(point, from);
-    if (!to) return this.lift(finger);
-    if (this.hands === "two" && to.fret === this.geometry.instrument.capo) {
-      return this.mute(finger, to);
+    const { stringIndex, fret } = press;
+    const sweeps = press.isOpen || this.sweepers.has(id);
+    if (sweeps ? this.stringFrom(stringIndex, point.y) !== stringIndex : press.slipsAt(point.y)) {
+      this.sweepOneString(id, press, point);
+      return this.placeFinger(id, point, timeMs);
     }
-    if (from?.kind !== "press" || from.stringIndex !== to.stringIndex) {
-      return this.press(finger, {
-        ...to,
-        kind: "press",
-        bendCents: 0,
-        bend: new Bend(point.y, timeMs),
-      });
-    }
-    const string = this.strings[to.stringIndex];
-    const isNewFret = to.fret !== from.fret;
-    if (isNewFret) from.bend.restart(point.y, timeMs);
-    from.fret = to.fret;
-    from.bendCents = from.bend.cents;
-    if (isNewFret && this.hands === "one" && !string.isRinging) string.tap(from);
+    press.moveTo(point, timeMs, !sweeps);
+    const string = this.strings[stringIndex];
+    if (!this.isPlayable(press.fret)) this.liftPress(id);
+    else if (press.fret !== fret && this.hands === "one" && !string.isRinging) string.tap(press);
     else string.follow();
   }
 
   /** Only the place along the neck counts, so that the finger may drift off its number. */
-  placeBarre(finger: number, x: number): void {
-    const from = this.grips.get(finger);
-    const fret = this.geometry.columnNear(x, from?.fret, FRET_SLACK_POINTS);
-    const { capo, fretCount } = this.geometry.instrument;
-    if (fret <= capo || fret > fretCount) return this.lift(finger);
-    if (!from) return this.press(finger, { kind: "barre", fret, bendCents: 0 });
-    from.fret = fret;
-    for (const string of this.strings) string.follow();
-  }
-
-  lift(finger: number): void {
-    const grip = this.grips.get(finger);
-    if (!grip) return;
-    this.grips.delete(finger);
-    if (grip.kind === "mute") this.applyMutes();
-    else for (const string of this.stringsUnder(grip)) string.lift(grip);
-  }
-
-  /** Forgets the fingers, without a sound. */
-  clear(): void {
-    this.grips.clear();
-    for (const string of this.strings) string.clear();
-  }
-
-  private press(finger: number, grip: Press | Barre): void {
-    this.lift(finger);
-    this.grips.set(finger, grip);
-    for (const string of this.stringsUnder(grip)) {
-      if (this.hands === "one") string.tap(grip);
-      else string.press(grip);
-    }
-    for (const other of this.grips.values()) {
-      if (other.kind !== "press" || this.canBend(other)) continue;
-      other.bend.holdStill();
-      other.bendCents = 0;
-      this.strings[other.stringIndex].follow();
+  placeBarre(id: number, x: number): void {
+    const held = this.barres.get(id);
+    const fret = held ? this.columnFrom(held.fret, x) : this.geometry.columnAt(x);
+    if (!this.isPlayable(fret)) return this.lift(id);
+    if (held) {
+      held.fret = fret;
+      for (const string of this.strings) string.follow();
+    } else {
+      const barre = { fret, bendCents: 0, vibratoCents: 0 };
+      this.barres.set(id, barre);
+      for (const string of this.strings) string.press(barre);
     }
   }
 
-  private mute(finger: number, cell: Cell): void {
-    if (this.grips.get(finger)?.kind !== "mute") this.lift(finger);
-    this.grips.set(finger, { ...cell, kind: "mute" });
+  /** Only the place across the neck counts, and the finger cannot fall off the board. */
+  placeMute(id: number, y: number): void {
+    this.mutes.set(id, clamp(this.stringFrom(this.mutes.get(id), y), 0, this.strings.length - 1));
     this.applyMutes();
   }
 
+  lift(id: number): void {
+    this.liftPress(id);
+    this.sweepers.delete(id);
+    const barre = this.barres.get(id);
+    this.barres.delete(id);
+    if (barre) for (const string of this.strings) string.lift(barre);
+    if (this.mutes.delete(id)) this.applyMutes();
+  }
+
+  /** Takes every finger away at once, so that none pulls off. */
+  letGo(): void {
+    for (const press of this.presses.values()) press.endVibrato();
+    for (const fingers of [this.presses, this.barres, this.mutes, this.sweepers]) fingers.clear();
+    for (const string of this.strings) string.letGo();
+  }
+
+  private land(id: number, cell: Cell, point: Point): void {
+    const string = this.strings[cell.stringIndex];
+    if (!string || !this.isPlayable(cell.fret)) return;
+    const press = new Press(this, cell, point, () => string.follow());
+    this.presses.set(id, press);
+    this.strummed.clear();
+    if (this.hands === "one") string.tap(press);
+    else string.press(press);
+  }
+
+  private liftPress(id: number): void {
+    const press = this.presses.get(id);
+    if (!press) return;
+    this.presses.delete(id);
+    press.endVibrato();
+    this.strings[press.stringIndex].lift(press);
+  }
+
+  /** The finger lands where its way to `to` crosses the next string. */
+  private sweepOneString(id: number, press: Press, to: Point): void {
+    const { anchor } = press;
+    const [fromRows, toRows] = [this.geometry.rowsAt(anchor.y), this.geometry.rowsAt(to.y)];
+    const stringIndex = press.stringIndex + Math.sign(toRows - press.stringIndex);
+    const part = clamp((stringIndex + 0.5 - fromRows) / (toRows - fromRows) || 0, 0, 1);
+    const point = {
+      x: anchor.x + (to.x - anchor.x) * part,
+      y: anchor.y + (to.y - anchor.y) * part,
+    };
+    press.slipBack();
+    this.strings[press.stringIndex].follow();
+    this.liftPress(id);
+    this.sweepers.add(id);
+    this.land(id, { stringIndex, fret: this.columnFrom(press.fret, point.x) }, point);
+  }
+
   private applyMutes(): void {
-    const mutes = [...this.grips.values()].filter((grip) => grip.kind === "mute");
-    this.strings.forEach((string, index) =>
-      string.setMuted(mutes.some(({ stringIndex }) => index <= stringIndex)),
-    );
+    const top = Math.max(...this.mutes.values());
+    this.strings.forEach((string, index) => string.setMuted(index <= top));
   }
 
-  private stringsUnder(grip: Press | Barre): PlayedString[] {
-    return grip.kind === "barre" ? this.strings : [this.strings[grip.stringIndex]];
+  private isPlayable(fret: number): boolean {
+    return fret >= this.lowestFret && fret <= this.geometry.instrument.fretCount;
   }
 
-  private canBend(press: Press): boolean {
-    const isOnFrets = ({ fret }: Grip): boolean => fret > this.geometry.instrument.capo;
-    return isOnFrets(press) && [...this.grips.values()].filter(isOnFrets).length < CHORD_FINGERS;
-  }
-
-  /** A finger keeps its string and its fret until it is clearly past their edges. */
-  private cellUnder({ x, y }: Point, held?: Press | Mute): Cell | undefined {
-    const { geometry } = this;
-    const bend = held?.kind === "press" ? held.bend : undefined;
-    const rows = geometry.rowsAt(y);
-    const keepsString =
-      held &&
-      (bend?.keepsString || Math.abs(rows - held.stringIndex - 0.5) < 0.5 + STRING_SLACK_ROWS);
-    const stringIndex = keepsString ? held.stringIndex : Math.floor(rows);
-    const fret = geometry.columnNear(
-      x,
-      held?.fret,
-      bend?.cents ? BENT_FRET_SLACK_POINTS : FRET_SLACK_POINTS,
-    );
-    const { capo, fretCount } = geometry.instrument;
-    return this.strings[stringIndex] && fret >= capo && fret <= fretCount
-      ? { stringIndex, fret }
-      : undefined;
+  /** The string at `y`, or the `held` one until the finger is clearly in another's row. */
+  private stringFrom(held: number | undefined, y: number): number {
+    const rows = this.geometry.rowsAt(y);
+    const isNear = held !== undefined && Math.abs(rows - held - 0.5) < 0.5 + STRING_SLACK_ROWS;
+    return isNear ? held : Math.floor(rows);
   }
 }

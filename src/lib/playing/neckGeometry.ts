@@ -84,10 +84,17 @@ export class NeckGeometry {
     return y >= 0 && x >= -SIDE_REACH && x <= this.size.width + SIDE_REACH;
   }
 
+  /** In the open column (with a capo, the capo's own) or just outside it, but not on a fret. */
+  isByOpenColumn({ x, y }: Point): boolean {
+    const { capo } = this.instrument;
+    const isBeside = y >= this.top - SIDE_REACH && y <= this.top + this.boardHeight + SIDE_REACH;
+    return isBeside && this.columnAt(x) <= capo && this.columnNear(x, capo, SIDE_REACH) === capo;
+  }
+
   /** The column at `x`, or the `held` one until `x` is more than `slack` points outside it. */
-  columnNear(x: number, held: number | undefined, slack: number): number {
+  columnNear(x: number, held: number, slack: number): number {
     const isNear = held === this.columnAt(x - slack) || held === this.columnAt(x + slack);
-    return isNear ? held! : this.columnAt(x);
+    return isNear ? held : this.columnAt(x);
   }
 
   /** Negative before the open column; the strum zone has no far end. */

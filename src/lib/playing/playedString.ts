@@ -1,4 +1,5 @@
 import { maxBy } from "es-toolkit";
+import type { Hands } from "@/lib/instrument/hands";
 import { type Neck, noteAt } from "@/lib/instrument/instrument";
 import type { Fingering, Later, Strings } from "./strings";
 
@@ -6,12 +7,15 @@ import type { Fingering, Later, Strings } from "./strings";
 export interface Stop {
   /** Counted from the nut. */
   fret: number;
-  bendCents: number;
+  readonly bendCents: number;
+  readonly vibratoCents: number;
 }
 
 export const TAP_STRENGTH = 0.8;
 /** Fingers that lift together do so within this time, and make no pull-off. */
 const PULL_OFF_DELAY_MS = 30;
+/** In Two hands, a finger that lands this soon after the last one left finds the string ringing. */
+const TAKE_OVER_MS = 60;
 
 /**
  * A string is at rest or ringing, and one held fret stops it. A pluck gives it energy and damping
@@ -24,17 +28,25 @@ export class PlayedString {
   /** After a tap on a cell the newest finger stops the string; otherwise the highest does. */
   private wasTapped = false;
   private sounding?: Fingering;
-  private callOffPullOff?: () => void;
+  /** Plucked with no finger on it, and neither slid nor bent since. */
+  private goesOnOpen = false;
+  /** Set just after a lift, while the string keeps its pitch and level to see what follows. */
+  private callOffWait?: () => void;
 
   constructor(
     private readonly neck: Neck,
     private readonly index: number,
     private readonly strings: Strings,
     private readonly later: Later,
+    private readonly hands: Hands,
   ) {}
 
   get stopper(): Stop | undefined {
     return this.wasTapped ? this.stops.at(-1) : this.highest;
+  }
+
+  get isHeld(): boolean {
+    return this.stops.length > 0;
   }
 
   get isRinging(): boolean {
@@ -44,7 +56,7 @@ export class PlayedString {
   /** Silent at rest, and a hammer-on while the string rings. */
   press(stop: Stop): void {
     this.stops.push(stop);
-    this.follow();
+    if (stop === this.stopper) this.passToStopper();
   }
 
   /** Presses and plucks in one. */
@@ -59,35 +71,26 @@ export class PlayedString {
     if (!this.isMuted) this.pluck(strength, at);
   }
 
-  /** Brings the pitch into line with the fingers, after one has slid or bent. */
+  /** Brings the pitch into line with the fingers, after one has moved. */
   follow(): void {
-    if (!this.sounding || this.callOffPullOff) return;
-    const [midi, fingering] = this.noteUnder(this.stopper);
-    const { fret, bendCents } = this.sounding;
-    if (fingering.fret === fret && fingering.bendCents === bendCents) return;
-    this.sounding = fingering;
-    this.strings.retune(this.index, midi, fingering);
+    const before = this.sounding;
+    if (!before || this.callOffWait) return;
+    const { fret, bendCents } = this.retune(before);
+    if (fret !== before.fret || bendCents > 0) this.goesOnOpen = false;
   }
 
   lift(stop: Stop): void {
     const wasStopper = stop === this.stopper;
     this.stops = this.stops.filter((other) => other !== stop);
     if (!wasStopper) return;
-    this.forgetPullOff();
-    if (this.stops.length === 0) {
-      this.sounding = undefined;
-      this.strings.noteOff(this.index);
-      return;
-    }
-    // The string keeps its level meanwhile, so that a pull-off has no dip.
-    this.callOffPullOff = this.later(() => {
-      this.forgetPullOff();
-      this.follow();
-    }, PULL_OFF_DELAY_MS);
+    if (this.isHeld || this.goesOnOpen) this.wait(PULL_OFF_DELAY_MS, () => this.passToStopper());
+    else if (this.hands === "two") this.wait(TAKE_OVER_MS, () => this.release());
+    else this.release();
   }
 
   setMuted(isMuted: boolean): void {
     if (isMuted && !this.isMuted) this.strings.mute(this.index);
+    if (isMuted) this.sounding = undefined;
     this.isMuted = isMuted;
   }
 
@@ -95,11 +98,10 @@ export class PlayedString {
     this.strings.anticipate(this.index, ...this.noteUnder(this.highest));
   }
 
-  /** Forgets the fingers, without a sound. */
-  clear(): void {
-    this.forgetPullOff();
+  /** Forgets the fingers, and releases their note. An open string rings on. */
+  letGo(): void {
+    if (this.isHeld || this.callOffWait) this.release();
     this.stops = [];
-    this.sounding = undefined;
     this.isMuted = false;
   }
 
@@ -112,17 +114,46 @@ export class PlayedString {
     const [midi, fingering] = this.noteUnder(this.stopper);
     this.strings.noteOn(this.index, midi, { ...fingering, strength, at });
     this.sounding = fingering;
-    this.forgetPullOff();
+    this.goesOnOpen = !this.isHeld;
+    this.endWait();
+  }
+
+  private passToStopper(): void {
+    this.endWait();
+    if (this.sounding) this.retune(this.sounding);
+  }
+
+  private retune(from: Fingering): Fingering {
+    const [midi, to] = this.noteUnder(this.stopper);
+    const isSame =
+      to.fret === from.fret &&
+      to.bendCents === from.bendCents &&
+      to.vibratoCents === from.vibratoCents;
+    this.sounding = to;
+    if (!isSame) this.strings.retune(this.index, midi, to);
+    return to;
+  }
+
+  private release(): void {
+    this.endWait();
+    this.sounding = undefined;
+    this.strings.noteOff(this.index);
   }
 
   private noteUnder(stop: Stop | undefined): [midi: number, fingering: Fingering] {
     const cell = { stringIndex: this.index, fret: stop?.fret ?? this.neck.capo };
     const { midi, fretFromCapo } = noteAt(this.neck, cell)!;
-    return [midi, { fret: fretFromCapo, bendCents: stop?.bendCents ?? 0 }];
+    const { bendCents = 0, vibratoCents = 0 } = stop ?? {};
+    return [midi, { fret: fretFromCapo, bendCents, vibratoCents }];
   }
 
-  private forgetPullOff(): void {
-    this.callOffPullOff?.();
-    this.callOffPullOff = undefined;
+  private wait(delayMs: number, then: () => void): void {
+    this.endWait();
+    this.callOffWait = this.later(then, delayMs);
+  }
+
+  private endWait(): void {
+    this.callOffWait?.();
+    this.callOffWait = undefined;
   }
 }

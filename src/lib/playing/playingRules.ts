@@ -20,7 +20,7 @@ interface Strummer {
 }
 
 /** Where a finger lands decides what it does until it lifts. */
-type Role = "frets" | "barre" | Strummer;
+type Role = "frets" | "barre" | "mute" | Strummer;
 
 /** Turns touches into what happens to the strings. */
 export class PlayingRules {
@@ -40,9 +40,9 @@ export class PlayingRules {
   ) {
     const { instrument } = geometry;
     this.played = range(instrument.stringCount).map(
-      (index) => new PlayedString(instrument, index, strings, later),
+      (index) => new PlayedString(instrument, index, strings, later, hands),
     );
-    this.hand = new FrettingHand(geometry, this.played, hands);
+    this.hand = new FrettingHand(geometry, this.played, later, hands);
   }
 
   get held(): Held {
@@ -58,8 +58,7 @@ export class PlayingRules {
     // iOS gives every finger beyond its twelfth the same id.
     if (touch.id < 0 || !this.geometry.isWithinReach(touch)) return;
     if (this.geometry.columnAt(touch.x) < this.geometry.strumColumn) {
-      const isBarre = this.hands === "two" && this.geometry.isOnRuler(touch.y);
-      this.roles.set(touch.id, isBarre ? "barre" : "frets");
+      this.roles.set(touch.id, this.roleOnNeck(touch));
       return this.move(touch, timeMs);
     }
     const rows = this.geometry.rowsAt(touch.y);
@@ -72,6 +71,7 @@ export class PlayingRules {
     const role = this.roles.get(touch.id);
     if (role === "frets") this.hand.placeFinger(touch.id, touch, timeMs);
     else if (role === "barre") this.hand.placeBarre(touch.id, touch.x);
+    else if (role === "mute") this.hand.placeMute(touch.id, touch.y);
     else if (role) this.swipe(role, touch.y, timeMs);
   }
 
@@ -83,18 +83,28 @@ export class PlayingRules {
 
   /** A cancel also follows the last lift, and must not damp a strum that rings on. */
   cancel(touch: Touch): void {
-    if (this.isDown(touch)) this.reset();
+    if (this.isDown(touch)) this.letGo();
   }
 
   reset(): void {
-    this.roles.clear();
-    this.hand.clear();
+    this.letGo();
     this.strings.releaseAll();
   }
 
   /** Lets the engine make ready what a strum would pluck now. */
   anticipateStrum(): void {
     for (const string of this.played) string.anticipateStrum();
+  }
+
+  private roleOnNeck(point: Point): Role {
+    if (this.hands === "one") return "frets";
+    if (this.geometry.isByOpenColumn(point)) return "mute";
+    return this.geometry.isOnRuler(point.y) ? "barre" : "frets";
+  }
+
+  private letGo(): void {
+    this.roles.clear();
+    this.hand.letGo();
   }
 
   private forget({ id }: Touch): void {
@@ -112,13 +122,14 @@ export class PlayingRules {
       const strength = SLOWEST_STRUM_STRENGTH + (1 - SLOWEST_STRUM_STRENGTH) * speed;
       this.pluck(strummer, stringIndex, strength, now + (delayMs - crossings[0].delayMs) / 1000);
     }
-    this.hasStrummedChord ||= this.played.filter(({ stopper }) => stopper).length > 1;
+    this.hasStrummedChord ||= this.played.filter(({ isHeld }) => isHeld).length > 1;
   }
 
   private pluck(strummer: Strummer, stringIndex: number, strength: number, at: number): void {
     const string = this.played[stringIndex];
     if (!string) return;
     this.strumCount++;
+    this.hand.addToChord(string);
     strummer.lastPluckAt = Math.max(at, strummer.lastPluckAt + MIN_PLUCK_GAP_SECONDS);
     string.strum(strength, strummer.lastPluckAt);
   }

@@ -68,6 +68,7 @@ test("any run of touches, in either way of playing, stays on the neck, within 16
       for (const { stringIndex, midi, options } of p.notes()) {
         expect(midi).toBe(instrument.tuning[stringIndex] + instrument.capo + options.fret);
         expect(options.bendCents >= 0 && options.bendCents <= 200).toBe(true);
+        expect(Math.abs(options.vibratoCents)).toBeLessThanOrEqual(30);
         expect(options.fret).toBeGreaterThanOrEqual(0);
         expect(instrument.capo + options.fret).toBeLessThanOrEqual(instrument.fretCount);
       }

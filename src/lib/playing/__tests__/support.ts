@@ -28,3 +28,12 @@ export async function player(instrument = guitar(), hands = "one") {
     },
   };
 }
+
+/** Finger 0 has just landed on D4, at string 3 and fret 7. `push` moves it, in points up and right. */
+export async function onD4(hands = "one", landsUp = 0) {
+  const p = await player(guitar(), hands);
+  const place = (up, fret = 7, right = 0) => [3, fret, up / p.geometry.rowHeight, right];
+  p.down(0, ...place(landsUp));
+  p.heard();
+  return { ...p, push: (...to) => p.move(0, ...place(...to)) };
+}

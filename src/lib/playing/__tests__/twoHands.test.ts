@@ -24,6 +24,15 @@ function strum(p) {
   p.wait(50);
 }
 
+async function strummed(shape) {
+  const p = await twoHands();
+  placesFor(shape, guitar()).forEach((place, id) => p.down(id, ...place));
+  strum(p);
+  p.wait(300);
+  p.heard();
+  return p;
+}
+
 describe.each([
   ["a guitar", guitar(), GUITAR_SHAPES],
   ["a left-handed guitar", guitar({ leftHanded: true }), GUITAR_SHAPES],
@@ -81,14 +90,102 @@ test("a finger lands and slides silently at rest, and hammers on while the strin
   expect([p.heard(), p.ringing()]).toEqual(["C4 ~D4", "D4"]);
 });
 
-test("a released string is at rest", async () => {
+test.each([
+  [59, "C4 ~D4", "D4"],
+  [60, "C4", ""],
+])("a finger that lands %i ms after a lift gives %s", async (gapMs, heard, ringing) => {
   const p = await twoHands();
   p.down(0, 3, 5);
   pluck(p, 3);
   p.up(0);
-  p.wait(50);
+  p.wait(gapMs);
   p.down(0, 3, 7);
-  expect([p.heard(), p.ringing()]).toEqual(["C4", ""]);
+  expect([p.heard(), p.ringing()]).toEqual([heard, ringing]);
+});
+
+test("a lift just before a reset releases no later note", async () => {
+  const p = await twoHands();
+  p.down(0, 3, 5);
+  pluck(p, 3);
+  p.up(0);
+  p.rules.reset();
+  p.engine.noteOn(3, 55);
+  expect(p.ringing(500)).toBe("G3");
+});
+
+describe("a string that was plucked open, and hammered at fret 2", () => {
+  test.each([
+    ["rings on open after the lift", () => {}, "~G3", "G3"],
+    [
+      "can be trilled",
+      (p) => {
+        p.up(0);
+        p.wait(80);
+        p.down(0, 3, 2);
+      },
+      "~G3 ~A3 ~G3",
+      "G3",
+    ],
+    [
+      "pulls off fret by fret",
+      (p) => {
+        p.down(1, 3, 4);
+        p.up(1);
+        p.wait(30);
+      },
+      "~B3 ~A3 ~G3",
+      "G3",
+    ],
+    ["is released after a slide", (p) => p.move(0, 3, 4), "~B3", ""],
+    ["is released after a bend", (p) => p.move(0, 3, 2, 0.8), "~A3+100", ""],
+    ["is released after another pluck", (p) => pluck(p, 3), "A3", ""],
+    ["is released by a cancel", (p) => p.cancel(0), "", ""],
+  ])("%s", async (_, meanwhile, heard, ringing) => {
+    const p = await twoHands();
+    pluck(p, 3);
+    p.down(0, 3, 2);
+    expect(p.heard()).toBe("G3 ~A3");
+    meanwhile(p);
+    p.up(0);
+    expect([p.ringing(), p.heard()]).toEqual([ringing, heard]);
+  });
+});
+
+test("Em stays in tune when a finger rolls 16 points within its cell", async () => {
+  const p = await strummed(GUITAR_SHAPES.Em);
+  p.move(0, 5, 2, 16 / p.geometry.rowHeight);
+  expect([p.heard(), p.ringing()]).toEqual(["", "E2 B2 E3 G3 B3 E4"]);
+});
+
+test.each([
+  ["C", 3, 2, "C3 E3 G3 C4 E4"],
+  ["F", 0, BARRE, "F2 C3 F3 A3 C4 F4"],
+])("%s rings on when its fret 1 finger drifts over the nut", async (name, id, string, notes) => {
+  const p = await strummed(GUITAR_SHAPES[name]);
+  for (const points of [7, 60]) p.move(id, string, 1, 0, -p.geometry.fretWidth / 2 - points);
+  expect([p.heard(), p.ringing()]).toEqual(["", notes]);
+});
+
+describe.each([{}, { leftHanded: true }, { capo: 2 }])("with %j, string 5's mute", (setup) => {
+  test.each([
+    ["3 points outside its column", 0, -3, [0, 1]],
+    ["20 points outside it", 0, -20, []],
+    ["1 point into the next fret", 1, 1, []],
+  ])("landing %s", async (_, edge, points, muted) => {
+    const p = await twoHands(guitar(setup));
+    const { capo = 0, leftHanded } = setup;
+    const x = p.geometry.edgeX(capo + edge) + (leftHanded ? -points : points);
+    p.rules.down({ id: 0, x, y: p.geometry.cellRect({ stringIndex: 1, fret: 0 }).y + 20 }, 0);
+    strum(p);
+    expect([p.rules.held.mutedStrings, p.notes().length]).toEqual([muted, 6 - muted.length]);
+  });
+});
+
+test("a mute may land just off the board, and holds wherever it drifts", async () => {
+  const p = await twoHands();
+  p.down(0, 6, 0, -0.7);
+  p.move(0, 6, 2, -2);
+  expect(p.rules.held).toMatchObject({ cells: [], mutedStrings: [0] });
 });
 
 test("a mute damps its string and those below within 0.1 s, and lifting it plucks nothing", async () => {

@@ -1,0 +1,162 @@
+import { isEqual, range, uniq } from "es-toolkit";
+import { BARRE, onD4, player, STRUM } from "./support";
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const FRAME_MS = 8;
+const wave = (points, hz) => (seconds) => points * Math.sin(2 * Math.PI * hz * seconds);
+const along = (p, motion) => (seconds) => p.push(0, 7, motion(seconds));
+const across =
+  (p, motion, middle = 0) =>
+  (seconds) =>
+    p.push(middle + motion(seconds));
+
+const fingering = (p) =>
+  p.notes().findLast(({ stringIndex }) => stringIndex === 3)?.options ?? {
+    bendCents: 0,
+    vibratoCents: 0,
+  };
+
+/** String 3's bend and vibrato in each frame of a second. */
+function follow(p, move, fromSeconds = 0) {
+  const frames = range(FRAME_MS, 1001, FRAME_MS).flatMap((ms) => {
+    p.wait(FRAME_MS);
+    move(ms / 1000);
+    return ms < 1000 * fromSeconds ? [] : [fingering(p)];
+  });
+  const vibrato = frames.map(({ vibratoCents }) => vibratoCents);
+  const width = Math.max(...vibrato) - Math.min(...vibrato);
+  return { vibrato, width, bends: uniq(frames.map(({ bendCents }) => bendCents)) };
+}
+
+describe.each(Object.entries({ along, across }))("%s the string", (_way, move) => {
+  test.each([
+    [6, 5, 36],
+    [5, 4, 30],
+    [5, 8, 30],
+    [20, 6, 60],
+  ])("%i points each way, %i times a second, are %i cents wide", async (points, hz, cents) => {
+    const p = await onD4();
+    const { vibrato, width, bends } = follow(p, move(p, wave(points, hz)));
+    expect([width, bends]).toEqual([cents, [0]]);
+    // It has begun by the time that the finger is back from its second turn.
+    for (const frame of range(Math.ceil(1000 / hz / FRAME_MS), vibrato.length)) {
+      const wanted = wave(cents / 2, hz)((frame * FRAME_MS) / 1000);
+      expect(Math.abs(Math.abs(vibrato[frame - 1]) - Math.abs(wanted))).toBeLessThan(2);
+    }
+  });
+
+  test.each([
+    ["tremor", wave(2.9, 7)],
+    ["a slow sway", wave(12, 2)],
+    ["drift with tremor", (seconds) => 18 * seconds + wave(2, 8)(seconds)],
+    [
+      "a quick roll with tremor",
+      (s) => 16 * Math.min(1, Math.max(0, s - 0.3) * 12) + wave(1.6, 8)(s),
+    ],
+  ])("%s makes no sound", async (_, motion) => {
+    const p = await onD4();
+    follow(p, move(p, motion));
+    expect(p.engine.calls).toEqual([]);
+  });
+
+  test.each([5.05, 5.2, 5.35, 5.45])(
+    "it is gone 150 ms after the last move (%f Hz)",
+    async (hz) => {
+      const p = await onD4();
+      follow(p, move(p, wave(6, hz)));
+      expect(fingering(p).vibratoCents).not.toBe(0);
+      p.wait(150);
+      expect(fingering(p).vibratoCents).toBe(0);
+    },
+  );
+});
+
+test.each([
+  ["at the edge of the band", 23, 23, 0],
+  ["on a semitone", 35, 35, 100],
+  ["on a whole tone", 55, 55, 200],
+  ["down from a whole tone and back", 55, 46, 200],
+  ["up from the band and back", 22, 31, 0],
+  ["straight after a push to the semitone", 0, 38, 100],
+  ["straight after a push to the whole tone", 0, 55, 200],
+  ["straight after a release", 58, 0, 0],
+])("vibrato %s leaves the bend steady", async (_, rest, middle, cents) => {
+  const p = await onD4();
+  p.push(rest);
+  p.wait(300);
+  const phase = Math.asin(Math.max(-1, Math.min(1, (rest - middle) / 9))) / (2 * Math.PI * 5);
+  const { width, bends } = follow(
+    p,
+    across(p, (seconds) => wave(9, 5)(seconds + phase), middle),
+    0.25,
+  );
+  expect([width, bends]).toEqual([54, [cents]]);
+});
+
+test("a bend that is let down under vibrato goes through the semitone to the note", async () => {
+  const p = await onD4();
+  p.push(58);
+  p.wait(300);
+  follow(p, across(p, wave(9, 6), 58));
+  const { bends } = follow(
+    p,
+    across(p, (seconds) => 58 - 45 * seconds + wave(9, 6)(seconds)),
+  );
+  expect(bends).toEqual([200, 100, 0]);
+});
+
+test("four whole-tone bends a second are bends", async () => {
+  const p = await onD4();
+  const { width, bends } = follow(p, (seconds) => p.push(58 * wave(1, 2)(seconds) ** 2), 0.5);
+  expect([width, Math.min(...bends), Math.max(...bends)]).toEqual([0, 0, 200]);
+});
+
+test("quick slides to and fro are slides", async () => {
+  const p = await onD4();
+  const { width } = follow(
+    p,
+    along(p, (seconds) => 47 * wave(1, 2)(seconds) ** 2),
+  );
+  expect([width, p.heard()]).toEqual([0, "~D♯4 ~D4 ".repeat(4).trim()]);
+});
+
+const hold =
+  (...strings) =>
+  (p) =>
+    strings.forEach((string, i) => p.down(1 + i, string, 5));
+const pluck =
+  (...strings) =>
+  (p) =>
+    strings.forEach((string) => p.down(9, string, STRUM));
+
+test.each([
+  ["beside one more held string", [hold(2), pluck(2, 3)], 36],
+  ["over strings left ringing", [pluck(6, 5, 4), (p) => p.down(0, 3, 7), pluck(3)], 36],
+  ["beside two more held strings", [hold(2, 1), pluck(3)], 0],
+  ["over a barre", [hold(BARRE), pluck(3)], 0],
+  ["strummed with two open strings", [pluck(3, 2, 1)], 0],
+])("a finger that rocks %s", async (_, steps, cents) => {
+  const p = await onD4("two");
+  for (const step of steps) step(p);
+  expect(follow(p, along(p, wave(6, 5))).width).toBe(cents);
+});
+
+test("an open string gets none", async () => {
+  const p = await player();
+  p.down(0, 3, 0);
+  follow(p, (seconds) => p.move(0, 3, 0, 0, wave(6, 5)(seconds)));
+  expect(p.heard()).toBe("G3");
+});
+
+test("every retune changes the pitch, and none follows the lift", async () => {
+  const p = await onD4();
+  follow(p, along(p, wave(5, 4.2)));
+  const sent = p.engine.calls.splice(0).map(({ options }) => options);
+  expect(sent.length).toBeGreaterThan(50);
+  expect(sent.filter((options, i) => isEqual(options, sent[i - 1]))).toEqual([]);
+  p.up(0);
+  p.down(0, 3, 5);
+  expect([p.ringing(), p.heard()]).toEqual(["C4", "C4"]);
+});
