@@ -2,8 +2,8 @@ import type { AudioNode } from "react-native-audio-api";
 import { LONGEST_DELAY_SECONDS } from "./delayLengths";
 import { FADE_SECONDS } from "./fader";
 
-/** A change can wait this long for the rack's pace, and for the echo's last dip. */
-const WAIT_SECONDS = 0.14;
+/** A change can wait this long for the rack's pace, the echo's last dip and its own lead. */
+const WAIT_SECONDS = 0.15;
 export const DRAIN_SECONDS = WAIT_SECONDS + FADE_SECONDS + LONGEST_DELAY_SECONDS;
 
 /**

@@ -1,5 +1,5 @@
 import type { BaseAudioContext, GainNode } from "react-native-audio-api";
-import { blockSeconds, type Channels, createGain } from "./nodes";
+import { blockSeconds, type Channels, createGain, LEAD_SECONDS } from "./nodes";
 
 /** When a change is made. */
 export interface Moment {
@@ -11,11 +11,9 @@ export interface Moment {
   dips?: boolean;
 }
 
-/** The audio thread may render on while a fade is on its way; starting it late would click. */
-const LEAD_SECONDS = 0.01;
 const TIME_CONSTANT_SECONDS = 0.006;
-/** By then a fade is within -72 dB of its level. */
-export const FADE_SECONDS = LEAD_SECONDS + 0.05;
+/** This long after its start, a fade is within -72 dB of its level. */
+export const FADE_SECONDS = 0.05;
 const DIP_SLOPE_SECONDS = 0.01;
 /** From then on a dip is silent for one block. */
 export const DIP_BOTTOM_SECONDS = LEAD_SECONDS + DIP_SLOPE_SECONDS;
@@ -38,7 +36,7 @@ export class Fader {
       this.level = level;
       if (isFirst) return void this.node.gain.setValueAtTime(level, now);
       this.node.gain.setTargetAtTime(level, now + LEAD_SECONDS, TIME_CONSTANT_SECONDS);
-      this.landsAt = now + FADE_SECONDS;
+      this.landsAt = now + LEAD_SECONDS + FADE_SECONDS;
     } else if (now >= this.landsAt) {
       // Phones never end a fade by themselves, and would compute its curve for every sample.
       this.node.gain.setValueAtTime(level, now + LEAD_SECONDS);

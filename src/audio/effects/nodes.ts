@@ -15,6 +15,8 @@ export const IN_LINE = { channelCount: 1, channelCountMode: "max" } as const;
 export type Channels = typeof MONO | typeof STEREO | typeof IN_LINE;
 
 export const BLOCK_FRAMES = 128;
+/** The audio thread may be 20 ms ahead of the clock, and a fade that starts in its past jumps. */
+export const LEAD_SECONDS = 0.022;
 const CURVE_STEPS = 1024;
 
 /** Both engines render this much at a time. */

@@ -3,7 +3,7 @@ import { frequencyHz } from "@/lib/theory/pitch";
 
 /** Long enough to even out the lowest note's period. */
 const LEVEL_SECONDS = 0.03;
-const POINTS_PER_CYCLE = 24;
+const POINTS_PER_CYCLE = 32;
 /** After the knock of the pluck, and long enough to tell the lowest fundamental from its octave. */
 const PHASE_WINDOW = { from: 0.2, seconds: 0.12, points: 600 };
 

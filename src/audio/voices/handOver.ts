@@ -1,6 +1,8 @@
 import type { Sample } from "../samples/sample";
 
-/** Any more would lift a faint sample's last bits into hearing. */
+/** With any more, fuzz would lift a faint sample's last bits into hearing. */
+const CLEAN_BOOST = 1.5;
+/** For a note too young to step back. */
 const MAX_BOOST = 4;
 const STEP_BACK_SECONDS = 0.25;
 /** Past the noise of the pick. */
@@ -15,13 +17,13 @@ export interface Place {
 
 /**
  * Where another sample can take over unheard: as loud, and in step, so that the two do not cancel
- * while they cross. That is near `position`, or earlier if the sample has all but died by then.
+ * while they cross. That is near `position`, or earlier if the sample is too faint by then.
  */
 export function findHandOver(from: Place, sample: Sample, position: number): Place {
   const level = Math.abs(from.gain) * from.sample.rmsAt(from.position);
   let near = position;
   let rms = sample.rmsAt(near);
-  while (level > MAX_BOOST * rms && near - STEP_BACK_SECONDS >= EARLIEST_STEP_BACK) {
+  while (level > CLEAN_BOOST * rms && near - STEP_BACK_SECONDS >= EARLIEST_STEP_BACK) {
     near -= STEP_BACK_SECONDS;
     rms = sample.rmsAt(near);
   }

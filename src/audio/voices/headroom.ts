@@ -6,6 +6,8 @@ export const SOLO_GAIN = 2.4;
 export const DRONE_GAINS = { acoustic: 0.54, classical: 0.54, electric: 0.63 };
 /** What all strings may have together, counted in samples played at a gain of 1. */
 const TOTAL_POWER = 7;
+/** The most that a pluck starts with while the strings just before it cannot yet be turned down. */
+export const STRUM_GAIN = 1.1;
 /** A string's power halves in about this time. */
 const HALF_LIFE_SECONDS = 0.4;
 

@@ -4,14 +4,17 @@ import {
   type BaseAudioContext,
   GainNode,
 } from "react-native-audio-api";
+import { createFilter, createGain, LEAD_SECONDS } from "../effects/nodes";
 import type { Sample } from "../samples/sample";
 import type { Fade } from "../types";
+import { CLOSING, FADES } from "./envelope";
 
-/** The audio thread may render a block while a change is on its way; starting it late would click. */
-const LEAD_SECONDS = 0.003;
 export const GLIDE_TIME_CONSTANT = 0.004;
 const SETTLE_SECONDS = 10 * GLIDE_TIME_CONSTANT;
-/** At a rate of exactly 1 the phone engine jumps to a whole frame, which clicks. */
+/** Rounds off a step, with no overshoot, to within -80 dB in 10 ms. */
+const CUT_SLOPE = { type: "lowpass", frequency: 200, Q: -6 } as const;
+const CUT_MARGIN_SECONDS = 0.005;
+/** A rate of exactly 1 is not resampled: phones click on reaching it, and Firefox on leaving it. */
 const LEAST_CENTS = 0.001;
 
 interface Start {
@@ -31,6 +34,10 @@ export class SampleSource {
   private readonly level: GainNode;
   /** Its position at a known time, since neither engine tells it. */
   private mark = { at: 0, position: 0 };
+  /** The time of its gain's last event. */
+  private plannedUntil = -Infinity;
+  /** Held, since on phones a parameter goes on reading an input that has been collected. */
+  private cutSlope?: AudioNode;
 
   /** The costly part, in which the phone engine copies the sample. */
   constructor(
@@ -49,7 +56,7 @@ export class SampleSource {
   start(output: AudioNode, { at, position, pitch, gain }: Start): void {
     this.mark = { at, position };
     this.shiftTo(pitch, 0);
-    this.level.gain.setValueAtTime(gain, 0);
+    this.setGain(gain);
     this.level.connect(output);
     this.source.start(at, position);
   }
@@ -60,23 +67,45 @@ export class SampleSource {
 
   tune(pitch: number, now: number): void {
     if (now > this.mark.at) this.mark = { at: now, position: this.positionAt(now) };
+    // After a stall, moves arrive together, and the phone engine would drop all beyond the 64th.
+    else this.source.detune.cancelScheduledValues(now);
     this.shiftTo(pitch, now);
   }
 
   /** For a source that has not sounded yet. */
   setGain(gain: number): void {
-    this.level.gain.setValueAtTime(gain, this.mark.at);
+    this.level.gain.setValueAtTime(gain, 0);
   }
 
   glideTo(gain: number, at: number): void {
     this.approach(gain, at, GLIDE_TIME_CONSTANT);
     // Ends the curve, which the phone engine would otherwise compute for the whole note.
-    this.level.gain.setValueAtTime(gain, at + LEAD_SECONDS + SETTLE_SECONDS);
+    this.plannedUntil = at + SETTLE_SECONDS;
+    this.level.gain.setValueAtTime(gain, this.plannedUntil);
   }
 
+  /** A fade's seconds count from the touch, which may have been a lead earlier. */
   fadeOut(at: number, { timeConstant, seconds }: Fade): void {
+    const end = at - LEAD_SECONDS + seconds;
     this.approach(0, at, timeConstant);
-    this.source.stop(at + seconds);
+    if (timeConstant > CLOSING.timeConstant) {
+      this.approach(0, end - CLOSING.seconds, CLOSING.timeConstant);
+    }
+    this.source.stop(end);
+  }
+
+  /** A fade with no lead, for three more nodes: an inverted copy rises, smoothly however late. */
+  cut(at: number): void {
+    if (this.cutSlope || !this.unended.has(this)) return;
+    this.cutSlope = createFilter(this.context, CUT_SLOPE);
+    const [step, copy] = [this.context.createConstantSource(), createGain(this.context, 0)];
+    step.offset.value = -1;
+    step.connect(this.cutSlope).connect(copy.gain);
+    this.source.connect(copy).connect(this.level);
+    step.start(at);
+    this.fadeOut(at + LEAD_SECONDS, FADES.steal);
+    // Phones render the step only while the sample plays, and free it only once it has ended.
+    step.stop(at + FADES.steal.seconds - CUT_MARGIN_SECONDS);
   }
 
   cancel(): void {
@@ -100,14 +129,15 @@ export class SampleSource {
 
   private shiftTo(pitch: number, now: number): void {
     let cents = 100 * (pitch - this.sample.root);
-    if (Math.abs(cents) < LEAST_CENTS && this.mark.position > 0) cents = LEAST_CENTS;
+    if (Math.abs(cents) < LEAST_CENTS) cents = LEAST_CENTS;
     this.rate = 2 ** (cents / 1200);
     this.source.detune.setValueAtTime(cents, now);
   }
 
   /** Drops what was planned for later: the phone engine would start it from a stale value. */
   private approach(gain: number, at: number, timeConstant: number): void {
-    this.level.gain.cancelScheduledValues(at + LEAD_SECONDS);
-    this.level.gain.setTargetAtTime(gain, at + LEAD_SECONDS, timeConstant);
+    if (at <= this.plannedUntil) this.level.gain.cancelScheduledValues(at);
+    this.level.gain.setTargetAtTime(gain, at, timeConstant);
+    this.plannedUntil = at;
   }
 }

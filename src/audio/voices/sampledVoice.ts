@@ -1,9 +1,10 @@
-import { noop } from "es-toolkit";
+import { clamp, noop } from "es-toolkit";
 import type { AudioNode, BaseAudioContext } from "react-native-audio-api";
 import { RING_SECONDS } from "@/lib/instrument/sounds";
+import { LEAD_SECONDS } from "../effects/nodes";
 import { FADES } from "./envelope";
 import { findHandOver } from "./handOver";
-import { powerLeft } from "./headroom";
+import { powerLeft, STRUM_GAIN } from "./headroom";
 import type { Sample } from "../samples/sample";
 import type { SampleBank } from "../samples/sampleBank";
 import { CLOSING_FADE_SECONDS, suits } from "../samples/sampleRoots";
@@ -15,7 +16,7 @@ import type { Fade, Note, Playback } from "../types";
 const REVIEW_SECONDS = 0.05;
 /** A sample that will not last is replaced this long before it runs out. */
 const RENEW_SECONDS = 0.3;
-const CROSS_OUT: Fade = { timeConstant: GLIDE_TIME_CONSTANT, seconds: 0.05 };
+const CROSS_OUT: Fade = { timeConstant: GLIDE_TIME_CONSTANT, seconds: 0.08 };
 /** By then the new sample has all but 2 % of the level. */
 const CROSS_SECONDS = 4 * GLIDE_TIME_CONSTANT;
 /** A smaller change of gain, about 0.5 dB, is not worth its events. */
@@ -38,6 +39,8 @@ export interface Pluck {
   /** Its part of the headroom. */
   share: number;
   polarity: number;
+  /** It follows another string by less than the lead. */
+  isStrummed?: boolean;
 }
 
 const pitchOf = ({ midi, bendCents = 0, vibratoCents = 0 }: Note): number =>
@@ -48,12 +51,15 @@ const usable = (sample: Sample): number => sample.buffer.duration - CLOSING_FADE
 /** One vibration of a string, from its pluck to its end, whichever samples carry it. */
 export class SampledVoice implements Playback {
   note: Note;
+  readonly startedAt: number;
   private source: SampleSource;
   private share: number;
   /** Matches the sample to the one before it, and is negative if it is inverted. */
   private match: number;
   private gain: number;
-  private readonly startedAt: number;
+  private readonly isHeldBack: boolean;
+  /** What the clock read when the note was sent. */
+  private readonly sentAt: number;
   private readonly cutDb: number;
   private crossing?: { source: SampleSource; until: number };
   /** The earliest one, and any that hurry it. */
@@ -64,17 +70,20 @@ export class SampledVoice implements Playback {
 
   constructor(
     private readonly stage: Stage,
-    { note, source, at, share, polarity }: Pluck,
+    { note, source, at, share, polarity, isStrummed }: Pluck,
   ) {
     this.note = note;
     this.source = source;
     this.share = share;
     this.match = polarity;
     this.startedAt = at;
+    this.sentAt = stage.context.currentTime;
     this.cutDb = trebleCutDb(note);
     this.gain = this.wantedGain();
-    const start = { at, position: 0, pitch: pitchOf(note), gain: this.gain };
-    source.start(stage.toneInput(this.cutDb), start);
+    const gain = isStrummed ? clamp(this.gain, -STRUM_GAIN, STRUM_GAIN) : this.gain;
+    source.start(stage.toneInput(this.cutDb), { at, position: 0, pitch: pitchOf(note), gain });
+    this.isHeldBack = gain !== this.gain;
+    if (this.isHeldBack) source.glideTo(this.gain, at + LEAD_SECONDS);
     if (note.bendCents) this.reviewSoon(at);
   }
 
@@ -97,55 +106,60 @@ export class SampledVoice implements Playback {
   turnDown(share: number, at: number): void {
     if (share >= this.share) return;
     this.share = share;
-    this.updateGain(this.notBeforeNow(at));
+    this.updateGain(at, this.stage.context.currentTime);
   }
 
   retune(note: Note): void {
     const now = this.stage.context.currentTime;
     this.note = note;
-    this.source.tune(pitchOf(note), now);
-    this.outgoingAt(now)?.tune(pitchOf(note), now);
-    this.updateGain(now);
+    for (const source of this.sourcesAt(now)) source.tune(pitchOf(note), now);
+    this.updateGain(now, now);
     this.reviewSoon(now);
   }
 
-  fade(at: number, fade: Fade): void {
-    const from = this.notBeforeNow(at);
-    this.fades = [...this.fades.filter((earlier) => earlier.at < from), { at: from, fade }];
-    if (fade.timeConstant < CROSS_OUT.timeConstant) {
-      this.outgoingAt(from)?.fadeOut(from, fade);
-      this.source.fadeOut(from, fade);
-    } else {
+  fade(plannedAt: number, fade: Fade): void {
+    // The driver may have taken many blocks since the caller read the clock.
+    const now = this.stage.context.currentTime;
+    const at = Math.max(plannedAt, now);
+    const from = Math.max(at, now + LEAD_SECONDS);
+    this.fades = [...this.fades.filter((earlier) => earlier.at < at), { at, fade }];
+    if (fade.timeConstant > CROSS_OUT.timeConstant) {
       // Fading a sample that is still rising would cut the note short.
-      this.source.fadeOut(Math.max(from, this.crossing?.until ?? 0), fade);
+      return this.source.fadeOut(Math.max(from, this.crossing?.until ?? 0), fade);
+    }
+    for (const source of this.sourcesAt(at)) {
+      if (fade === FADES.steal && at < from) source.cut(at);
+      else source.fadeOut(from, fade);
     }
   }
 
   cancel(): void {
-    if (this.stage.context.currentTime > this.startedAt) return this.fade(0, FADES.replace);
+    if (this.mayHaveBegun(this.stage.context.currentTime)) return this.fade(0, FADES.steal);
     this.isCancelled = true;
     this.source.cancel();
   }
 
-  /** The driver may have taken many blocks since the caller read the clock. */
-  private notBeforeNow(at: number): number {
-    return Math.max(at, this.stage.context.currentTime);
+  private mayHaveBegun(now: number): boolean {
+    return now > this.sentAt && now + LEAD_SECONDS > this.startedAt;
   }
 
-  private outgoingAt(time: number): SampleSource | undefined {
-    return this.crossing && time < this.crossing.until ? this.crossing.source : undefined;
+  private sourcesAt(time: number): SampleSource[] {
+    const { crossing, source } = this;
+    return crossing && time < crossing.until + CROSS_SECONDS ? [crossing.source, source] : [source];
   }
 
   private wantedGain(): number {
     return this.note.strength * this.share * this.match * makeUpGain(this.cutDb, this.note.midi);
   }
 
-  private updateGain(at: number): void {
+  private updateGain(at: number, now: number): void {
+    const from = Math.max(at, now + LEAD_SECONDS);
     const gain = this.wantedGain();
-    if (Math.abs(gain - this.gain) <= SLIGHT * Math.abs(gain) || this.hasFadedBy(at)) return;
+    if (Math.abs(gain - this.gain) <= SLIGHT * Math.abs(gain) || this.hasFadedBy(from)) return;
     this.gain = gain;
-    if (at <= this.startedAt) this.source.setGain(gain);
-    else this.source.glideTo(gain, at);
+    const canJump = at <= this.startedAt && !this.isHeldBack && !this.mayHaveBegun(now);
+    if (canJump) this.source.setGain(gain);
+    else this.source.glideTo(gain, from);
     this.planFadesAgain();
   }
 
@@ -166,7 +180,8 @@ export class SampledVoice implements Playback {
     this.isReviewDue = false;
     const { context, samples } = this.stage;
     const now = (this.reviewedAt = context.currentTime);
-    if (!this.stage.isOpen() || this.hasFadedBy(now) || now >= this.releaseAt()) return;
+    const isEnding = this.hasFadedBy(now + LEAD_SECONDS) || now >= this.releaseAt();
+    if (!this.stage.isOpen() || isEnding) return;
     const { sound, midi } = this.note;
     const nearest = samples.get(context, sound, midi);
     // Until it is decoded, or if it cannot be, the sample that is there plays on in tune.
@@ -187,23 +202,28 @@ export class SampledVoice implements Playback {
 
   private handOver(sample: Sample): void {
     const [old, source] = [this.source, this.stage.createSource(sample)];
-    const at = this.stage.context.currentTime;
     const pitch = pitchOf(this.note);
     const rate = 2 ** ((pitch - sample.root) / 12);
-    const age = at - this.startedAt;
+    const matchedAt = this.stage.context.currentTime + LEAD_SECONDS;
+    const age = matchedAt - this.startedAt;
     // Far enough from the end to last, unless that would go back to the pluck.
-    const lasting = usable(sample) - (this.releaseAt() - at) * rate - RENEW_SECONDS;
-    const near = Math.min(age * rate, Math.max(lasting, age / 2));
-    const from = { sample: old.sample, position: old.positionAt(at), gain: this.match };
-    const { position, gain } = findHandOver(from, sample, near);
+    const lasting = usable(sample) - (this.releaseAt() - matchedAt) * rate - RENEW_SECONDS;
+    const near = Math.min(age * rate, Math.max(lasting, age / 2, LEAD_SECONDS * rate));
+    const from = { sample: old.sample, position: old.positionAt(matchedAt), gain: this.match };
+    const place = findHandOver(from, sample, near);
+    const output = this.stage.toneInput(this.cutDb);
 
+    // The search took time. From here on both run side by side, so further slides keep them in step.
+    const at = this.stage.context.currentTime;
+    const position = Math.max(0, place.position + (at - matchedAt) * rate);
+    source.start(output, { at, position, pitch, gain: 0 });
+    const crossesAt = at + LEAD_SECONDS;
     this.source = source;
-    this.match = gain;
+    this.match = place.gain;
     this.gain = this.wantedGain();
-    this.crossing = { source: old, until: at + CROSS_SECONDS };
-    source.start(this.stage.toneInput(this.cutDb), { at, position, pitch, gain: 0 });
-    source.glideTo(this.gain, at);
-    old.fadeOut(at, CROSS_OUT);
+    this.crossing = { source: old, until: crossesAt + CROSS_SECONDS };
+    source.glideTo(this.gain, crossesAt);
+    old.fadeOut(crossesAt, CROSS_OUT);
     this.planFadesAgain();
   }
 }

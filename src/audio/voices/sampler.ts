@@ -1,4 +1,5 @@
 import { sumBy } from "es-toolkit";
+import { LEAD_SECONDS } from "../effects/nodes";
 import type { Rack } from "../effects/rack";
 import { DRONE_GAINS, gainAmong } from "./headroom";
 import type { Sample } from "../samples/sample";
@@ -69,7 +70,10 @@ export class Sampler {
     const [stage, share] = isDrone(note)
       ? [this.droneStage, DRONE_GAINS[note.sound]]
       : [this.stage, gainAmong(1 + sumBy(rivals, (voice) => voice.powerAt(at)))];
-    const voice = new SampledVoice(stage, { note, source, at, share, polarity });
+    const isStrummed = rivals.some(
+      ({ startedAt }) => startedAt < at && at - startedAt < LEAD_SECONDS,
+    );
+    const voice = new SampledVoice(stage, { note, source, at, share, polarity, isStrummed });
     this.voices.push(voice);
     if (rivals.length > 0) this.makeRoom(share, at);
     return voice;

@@ -1,8 +1,8 @@
 // The rack alone on the phone engine, so that what it does can be told from what voices do.
 import assert from "node:assert/strict";
-import { AudioContext } from "react-native-audio-api";
 import { createRack } from "@/audio/effects/rack";
 import { DEFAULT_EFFECTS } from "@/lib/instrument/effectSettings";
+import { createContext } from "../../support/phone-engine/context";
 import { render } from "../../support/phone-engine/render";
 import { between } from "../../support/signal";
 import { RATE } from "./effects";
@@ -23,11 +23,11 @@ export function lowChord(s) {
 
 /** Plays `wave`, a function of seconds, and makes each [seconds, change] to the settings in turn. */
 export function throughRack(
-  { seconds, sampleRate = RATE, wave, effects, into = "input" },
+  { seconds, sampleRate = RATE, wave, effects, into = "input", staleSeconds },
   changes = [],
 ) {
   return render(seconds, sampleRate, async (at) => {
-    const context = new AudioContext({ sampleRate });
+    const context = createContext(sampleRate, staleSeconds);
     await context.resume();
     const rack = createRack(context);
     let settings = { ...DEFAULT_EFFECTS, ...effects };

@@ -1,5 +1,4 @@
 import path from "node:path";
-import { AudioContext } from "react-native-audio-api";
 import { createContextOutput } from "@/audio/output/contextOutput";
 import { GuitarEngine } from "@/audio/engine";
 import { SOLO_GAIN } from "@/audio/voices/headroom";
@@ -11,6 +10,7 @@ import { PLAYABLE_MIDI } from "@/lib/instrument/limits";
 import type { Sound } from "@/lib/instrument/sounds";
 import { range } from "es-toolkit";
 import { startForScore } from "../startForScore";
+import { createContext } from "./context";
 import { type At, type Recording, render } from "./render";
 
 export const ALL_MIDIS = range(PLAYABLE_MIDI.min, PLAYABLE_MIDI.max + 1);
@@ -58,6 +58,7 @@ export interface Setup {
   effects?: Partial<EffectSettings>;
   /** How many frames the driver takes at a time: whole blocks. */
   pullFrames?: number;
+  staleSeconds?: number;
 }
 
 /** Plays the app's real engine on the phone's DSP, and returns what came out. */
@@ -70,7 +71,7 @@ export function perform(
   const arrange = async (at: At, pull: () => void): Promise<void> => {
     let closed: Promise<void> | undefined;
     const engine = new GuitarEngine(async () => {
-      const output = createContextOutput(new AudioContext({ sampleRate }), samples);
+      const output = createContextOutput(createContext(sampleRate, setup.staleSeconds), samples);
       return { ...output, close: () => (closed = output.close()) };
     });
     await startForScore(engine, { sound, midis, effects });

@@ -2,6 +2,7 @@ import { range } from "es-toolkit";
 import type { AudioEngine } from "@/audio/types";
 import { MAX_VOICES } from "@/audio/voices/voicePool";
 import { frequencyHz } from "@/lib/theory/pitch";
+import { between, decibels, peak } from "../signal";
 import { samplesOf } from "./perform";
 
 /** Two sample roots. The second is silent, to crowd the pool unheard. */
@@ -20,4 +21,17 @@ export const sines = samplesOf((time, root) => {
 /** Silent notes on strings 1 to 5; by default enough to steal a voice from string 0. */
 export function crowd(engine: AudioEngine, count = MAX_VOICES): void {
   for (const i of range(count)) engine.noteOn(1 + (i % 5), SILENT);
+}
+
+/** The quietest and the loudest that a sine gets, in dB of its own level. */
+export function swingDb(
+  samples: Float32Array,
+  from: number,
+  to: number,
+  sampleRate = 48000,
+): number {
+  const peaks = range(from * 1000, to * 1000 - 10, 2).map((ms) =>
+    decibels(peak(between(samples, sampleRate, ms / 1000, (ms + 10) / 1000)) / LEVEL),
+  );
+  return Math.max(...peaks.map(Math.abs));
 }
