@@ -4,6 +4,8 @@ import { SOUNDS } from "@/lib/instrument/sounds";
 import { assertWithin } from "../support/assertWithin";
 import { lufs } from "../support/lufs";
 import { perform } from "../support/phone-engine/perform";
+import { decibels, rms } from "../support/signal";
+import { playWith } from "./support/effects";
 
 const { tuning } = STANDARD_GUITAR;
 const DRIVES = [0, 25, 50, 75, 100];
@@ -75,4 +77,26 @@ for (const sound of SOUNDS) {
       );
     });
   }
+}
+
+for (const sound of SOUNDS) {
+  test(`with fuzz, ${sound} notes from MIDI 28 to 101 are at most 6 dB over clean, and even once square`, async (t) => {
+    const levelsDb = async (effects) => {
+      const levels = [];
+      for (const midi of [28, 40, 52, 64, 76, 88, 101]) {
+        const { left } = await playWith({ seconds: 0.5, sound, midis: [midi], effects });
+        levels.push(decibels(rms(left)));
+      }
+      return levels;
+    };
+    const clean = await levelsDb({});
+    const [gains, spreads] = [[], []];
+    for (const fuzzDrive of DRIVES) {
+      const fuzzed = await levelsDb({ fuzzOn: true, fuzzDrive });
+      gains.push(...fuzzed.map((db, note) => db - clean[note]));
+      if (fuzzDrive >= 50) spreads.push(Math.max(...fuzzed) - Math.min(...fuzzed));
+    }
+    assertAllWithin(t, "dB over clean", gains, -1, 6);
+    assertWithin(t, "loudest against quietest, dB", Math.max(...spreads), 0, 3);
+  });
 }

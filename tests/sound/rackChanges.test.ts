@@ -11,8 +11,14 @@ const LOUD = { echoTimeMs: 120, echoFeedback: 60, echoMix: 100, reverbSize: 80, 
 const ALL_OFF = { fuzzOn: false, echoOn: false, reverbOn: false };
 const toggleOf = (slider) => `${slider.match(/^[a-z]+/)[0]}On`;
 
-const assertNoClick = (t, heard) =>
-  assertWithin(t, "click, dB", clickDb(heard, RATE, peak(heard)), -Infinity, -49);
+async function assertNoClick(t, effects, changes, level = 1) {
+  const wave = (s) => level * lowChord(s);
+  for (const staleSeconds of [0, 0.02]) {
+    const { left } = await throughRack({ seconds: 5.5, wave, effects, staleSeconds }, changes);
+    const click = clickDb(left, RATE, peak(left));
+    assertWithin(t, `clock ${staleSeconds} s stale, dB`, click, -Infinity, -49);
+  }
+}
 
 /** To the top and back in a second, as a finger drags it, and then in jumps. */
 function sweep(slider) {
@@ -39,8 +45,8 @@ const MOVES = [
 for (const [name, toggle, changes] of MOVES) {
   test(`${name} under a ringing chord makes no click`, async (t) => {
     const effects = { ...LOUD, fuzzDrive: 0, [toggle]: true };
-    const { left } = await throughRack({ seconds: 5.5, wave: lowChord, effects }, changes);
-    assertNoClick(t, left);
+    // At full drive a louder chord would have highs of its own.
+    await assertNoClick(t, effects, changes, name === "sweeping fuzzDrive" ? 0.03 : 1);
   });
 
   test(`${name} brings back no sound that had died`, async () => {
@@ -56,34 +62,45 @@ for (const [name, toggle, changes] of MOVES) {
 test("moving the echo's time, feedback and mix at once makes no click", async (t) => {
   const changes = ["echoTimeMs", "echoFeedback", "echoMix"].flatMap(sweep);
   const effects = { ...LOUD, echoOn: true };
-  const { left } = await throughRack({ seconds: 5.5, wave: lowChord, effects }, changes);
-  assertNoClick(t, left);
+  await assertNoClick(t, effects, changes);
 });
 
 for (const [from, to] of [
   [1000, 50],
+  [1000, 300],
   [300, 1000],
 ]) {
-  test(`no old repeat returns when the time goes from ${from} to ${to} ms around a switch-off`, async () => {
-    const effects = { ...LOUD, echoOn: true, echoTimeMs: from, echoFeedback: 90 };
-    for (const movedAt of [2.05, 2.35]) {
-      const heard = await throughRack({ seconds: 6, wave: blip, effects }, [
+  test(`a new note has all its repeats when the time goes from ${from} to ${to} ms around a switch-off`, async () => {
+    const play = (echoTimeMs, changes) => {
+      const effects = { ...LOUD, echoOn: true, echoTimeMs };
+      return throughRack({ seconds: 6, wave: (s) => blip(s - 1.5), effects }, changes);
+    };
+    const expected = await play(to, []);
+    assert.ok(peakDb(expected, 1.7) > -30);
+    for (const movedAt of [1.05, 1.35]) {
+      const heard = await play(from, [
         [movedAt, { echoTimeMs: to }],
-        [2.25, { echoOn: false }],
-        [2.45, { echoOn: true }],
+        [1.25, { echoOn: false }],
+        [1.45, { echoOn: true }],
       ]);
-      assert.ok(peakDb(heard, 1.8, 2.1) > -40);
-      assert.ok(peakDb(heard, 2.35) < SILENT_DB);
+      assert.ok(peak(difference(heard.left, expected.left)) < 0.002);
     }
   });
 }
 
-for (const offSeconds of [0.15, 0.7, 1.6, 2.5]) {
-  test(`no old sound returns after ${offSeconds} s off`, async () => {
+// As on a pedal, an echo that is off only briefly still holds some of its tail.
+for (const [offSeconds, echoOn] of [
+  [0.15, false],
+  [0.7, false],
+  [1.6, false],
+  [2.1, true],
+  [2.5, true],
+]) {
+  test(`no old sound of ${echoOn ? "any effect" : "fuzz or reverb"} returns after ${offSeconds} s off`, async () => {
     const effects = { ...ALL_ON, ...LOUD, echoTimeMs: 1000, echoFeedback: 90, reverbSize: 100 };
     const changes = [
       [2.05, ALL_OFF],
-      [2.05 + offSeconds, ALL_ON],
+      [2.05 + offSeconds, { ...ALL_ON, echoOn }],
     ];
     const heard = await throughRack({ seconds: 9, wave: blip, effects }, changes);
     assert.ok(peakDb(heard, 2, 2.05) > -40);

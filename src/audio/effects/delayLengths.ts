@@ -1,8 +1,7 @@
 import { EFFECT_LIMITS } from "@/lib/instrument/limits";
 
 /** The length of an echo's delay, in echo times. */
-export const SPANS = [1, 2] as const;
-export type Span = (typeof SPANS)[number];
+export type Span = 1 | 2;
 
 export const longestEchoSeconds = (span: Span): number =>
   (span * EFFECT_LIMITS.echoTimeMs.max) / 1000;
@@ -16,6 +15,6 @@ export const REVERB_PATHS_MS = [
 ];
 
 export const LONGEST_DELAY_SECONDS = Math.max(
-  ...SPANS.map(longestEchoSeconds),
+  longestEchoSeconds(2),
   ...REVERB_PATHS_MS.map((ms) => ms / 1000),
 );

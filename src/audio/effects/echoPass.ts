@@ -23,8 +23,8 @@ export class EchoPass {
     this.send.node.connect(this.delay);
   }
 
-  update(isNeeded: boolean, level: number, echoSeconds: number, moment: Moment): void {
-    this.branch.update(isNeeded, moment.now);
+  update(level: number, echoSeconds: number, moment: Moment): void {
+    this.branch.update(level > 0, moment.now);
     if (!this.branch.isConnected) return;
     if (echoSeconds !== this.echoSeconds) {
       const seconds = onWholeFrame(this.delay.context, this.span * echoSeconds);

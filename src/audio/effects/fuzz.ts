@@ -1,9 +1,12 @@
+import type { AudioNode } from "react-native-audio-api";
 import { alongSlider, type CreateEffect } from "./effect";
 import { Fader } from "./fader";
 import { createFilter, createShaper } from "./nodes";
 
-/** Into tanh. The lowest just rounds off the hardest pluck; the highest squares its whole ring. */
-const GAIN = { lowest: 5.5, highest: 48 };
+/** Of all stages. The lowest rounds off the pluck; the highest keeps a note square for seconds. */
+const GAIN = { lowest: 6, highest: 900 };
+/** Of the second and of the third stage. The drive sets the first. */
+const STAGE_GAIN = 5;
 /** tanh is flat from here on. */
 const RANGE = 8;
 /** Clipping makes notes and chords equally loud, so it is set for the hardest clean power chords. */
@@ -11,28 +14,33 @@ const CLIPPED_LEVEL = 0.222;
 /** A chord that is less than square needs more, by this much over the gain. */
 const LIGHT_DRIVE_LIFT = 0.65;
 
-/** Web Audio takes the Q of these filters in decibels. */
-const FILTERS = [
-  // Clipping a lopsided wave leaves DC.
-  { type: "highpass", frequency: 25, Q: -3 },
-  // A fourth-order Butterworth, as steep as a guitar speaker.
-  { type: "lowpass", frequency: 4500, Q: -5.3 },
-  { type: "lowpass", frequency: 4500, Q: 2.3 },
-] as const;
-
+/** Three gentle clippers with a low-pass after each: one with all that gain would alias. */
 export const createFuzz: CreateEffect = (context, source) => {
   const drive = new Fader(context);
   const level = new Fader(context);
-  const clipped = source.connect(drive.node).connect(createShaper(context, RANGE, Math.tanh));
-  FILTERS.reduce((node, filter) => node.connect(createFilter(context, filter)), clipped).connect(
-    level.node,
-  );
+  const clipper = (gain: number): AudioNode => createShaper(context, gain, Math.tanh);
+  // Web Audio takes the Q of these filters in decibels.
+  const lowPass = (frequency: number, Q = -3): AudioNode =>
+    createFilter(context, { type: "lowpass", frequency, Q });
+  source
+    .connect(drive.node)
+    .connect(clipper(RANGE))
+    .connect(lowPass(3000))
+    .connect(clipper(STAGE_GAIN))
+    .connect(lowPass(3000))
+    .connect(clipper(STAGE_GAIN))
+    // A fourth-order Butterworth, as steep as a guitar speaker.
+    .connect(lowPass(4500, -5.3))
+    .connect(lowPass(4500, 2.3))
+    // Clipping a lopsided wave leaves DC.
+    .connect(createFilter(context, { type: "highpass", frequency: 25, Q: -3 }))
+    .connect(level.node);
 
   return {
     output: level.node,
     update({ fuzzDrive }, isOn, moment) {
       const gain = alongSlider(fuzzDrive, GAIN.lowest, GAIN.highest);
-      drive.set(isOn ? gain / RANGE : 0, moment);
+      drive.set(isOn ? gain / STAGE_GAIN ** 2 / RANGE : 0, moment);
       level.set(isOn ? CLIPPED_LEVEL + LIGHT_DRIVE_LIFT / gain : 0, moment);
     },
   };

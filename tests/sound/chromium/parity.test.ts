@@ -30,9 +30,9 @@ const CASES = {
     changes: [
       { seconds: 0.3, effects: { ...ALL_ON, echoTimeMs: 100, echoMix: 80, reverbMix: 80 } },
       { seconds: 0.9, effects: { echoFeedback: 70, fuzzDrive: 10, reverbSize: 90 } },
-      // The engines differ in how a delay plays on at a new time, so it changes while off.
+      // The engines differ in how a delay plays on at a new time, so it changes once empty.
       { seconds: 1.3, effects: { echoOn: false, reverbSize: 30 } },
-      { seconds: 1.5, effects: { echoOn: true, echoTimeMs: 200 } },
+      { seconds: 1.85, effects: { echoOn: true, echoTimeMs: 200 } },
       { seconds: 2.2, effects: { fuzzOn: false, reverbOn: false } },
       { seconds: 2.4, effects: { reverbOn: true } },
     ],
