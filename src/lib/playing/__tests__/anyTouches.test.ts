@@ -74,6 +74,8 @@ test("any run of touches, in either way of playing, stays on the neck, within 16
       }
       p.wait(4000);
       expect(p.engine.activeVoices).toEqual([]);
+      // An open engine would keep watching its output through all later runs.
+      p.engine.stop();
     },
   );
   await fc.assert(property, { seed: 2027, numRuns: 300 });
