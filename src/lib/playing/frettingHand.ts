@@ -9,7 +9,6 @@ import type { Later } from "./strings";
 export interface StringBend {
   /** Counted from the nut. */
   fret: number;
-  cents: number;
   /** In points; down the screen is positive. */
   push: number;
 }
@@ -55,18 +54,14 @@ export class FrettingHand implements Hand {
   get held(): Held {
     const presses = [...this.presses.values()];
     const bent = presses.filter(
-      (press) =>
-        (press.push || press.bendCents) && this.strings[press.stringIndex].stopper === press,
+      (press) => press.push !== 0 && this.strings[press.stringIndex].stopper === press,
     );
     return {
       cells: presses.map(({ stringIndex, fret }) => ({ stringIndex, fret })),
       barreFrets: [...this.barres.values()].map(({ fret }) => fret),
       mutedStrings: range(this.strings.length).filter((index) => this.strings[index].isMuted),
       bends: Object.fromEntries(
-        bent.map(({ stringIndex, fret, bendCents, push }) => [
-          stringIndex,
-          { fret, cents: bendCents, push },
-        ]),
+        bent.map(({ stringIndex, fret, push }) => [stringIndex, { fret, push }]),
       ),
     };
   }
