@@ -132,7 +132,9 @@ test("check 6: rapid strums keep to 16 voices, and the earliest is stolen", asyn
     const time = first + note * 0.003 + Math.floor(note / 6) * 0.01;
     await holdClock(page, time);
     await guitar.tap(`strum-${6 - (note % 6)}`);
-    const active = (await startedNotes(page)).map((voice) => isActive(voice, time));
+    // The held clock creeps.
+    const now = await page.evaluate(() => window.recorder.context.currentTime);
+    const active = (await startedNotes(page)).map((voice) => isActive(voice, now));
     expect(active).toEqual(Array.from({ length: note + 1 }, (_, earlier) => earlier > note - 16));
   }
 

@@ -110,7 +110,7 @@ test("all 24 scales, and all effects, show at once beside a notch", async ({ gui
     await expect(slider).toBeInViewport({ ratio: 1 });
 });
 
-test("on the smallest screen the hint stays in the top bar, beside its switch", async ({
+test("on the smallest screen the Two hands hint lies between the top bar's controls and the strings", async ({
   guitar,
   page,
 }) => {
@@ -119,10 +119,14 @@ test("on the smallest screen the hint stays in the top bar, beside its switch", 
   await guitar.touch({ 0: "cell-5-3", 1: "cell-4-2", 2: "cell-2-1" });
   await guitar.touch({ 3: "strum-6" });
   await guitar.touch({ 3: "strum-1" });
+  await guitar.lift(3);
   const hint = await page.getByRole("alert").filter({ hasText: "Two hands" }).boundingBox();
-  expect(hint.x + hint.width).toBeLessThan((await guitar.choice("One hand").boundingBox()).x);
-  expect(hint.y + hint.height).toBeLessThan(
-    (await page.getByTestId("top-bar").boundingBox()).height,
+  for (const part of [page.getByTestId("readout"), guitar.choice("Two hands")]) {
+    const { y, height } = await part.boundingBox();
+    expect(hint.y).toBeGreaterThanOrEqual(y + height);
+  }
+  expect(hint.y + hint.height).toBeLessThanOrEqual(
+    (await page.getByTestId("cell-1-1").boundingBox()).y,
   );
 });
 

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, within } from "@testing-library/react-n
 import { Dimensions, Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import App from "../../../../App";
+import { Sheet } from "../../ui/Sheet";
 import { severalFingers } from "../../ui/Tappable/fingers";
 
 jest.mock("../../../../modules/media-volume", () => ({ readMediaVolume: () => 1 }));
@@ -14,8 +15,7 @@ const send = (view, type, fingers) =>
   fireEvent(view, type, { nativeEvent: { touches: Array(fingers) } });
 
 async function press(...names) {
-  for (const button of names.map((name) => screen.getByRole("button", { name })))
-    fireEvent.press(button);
+  act(() => names.forEach((name) => fireEvent.press(screen.getByRole("button", { name }))));
   await settle();
 }
 
@@ -52,5 +52,5 @@ test("no gesture root holds both the neck and a slider, whose drag would cancel 
 
 test("a second button, pressed before the sheet covers it, opens nothing", async () => {
   await press("Effects", "Scale/Chord");
-  expect(screen.getAllByRole("button", { name: "Close", ...HIDDEN })).toHaveLength(1);
+  expect(screen.UNSAFE_getAllByType(Sheet).map(({ props }) => props.name)).toEqual(["Effects"]);
 });
