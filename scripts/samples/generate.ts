@@ -1,6 +1,6 @@
-// Writes every bundled sample and the module that lists them. Needs the `flac` command.
+// Writes every bundled sample. Needs the `flac` command.
 import { execFileSync } from "node:child_process";
-import { mkdirSync, statSync, writeFileSync } from "node:fs";
+import { mkdirSync, statSync } from "node:fs";
 import path from "node:path";
 
 import { SAMPLE_ROOTS } from "../../src/audio/samples/sampleRoots";
@@ -36,24 +36,6 @@ function writeFlac(file: string, samples: Float32Array): void {
   execFileSync("flac", [...options, "-"], { input: pcm });
 }
 
-function sampleFilesModule(): string {
-  const entries = SOUNDS.flatMap((sound) => [
-    `  ${sound}: {`,
-    ...SAMPLE_ROOTS.map((root) => `    ${root}: require("../../../${samplePath(sound, root)}"),`),
-    "  },",
-  ]);
-  return [
-    "// Written by scripts/samples/generate.ts, since Metro bundles only literal paths.",
-    'import type { Sound } from "../../lib/instrument/sounds";',
-    "",
-    "/** Asset ids by sound and root note. */",
-    "export const SAMPLE_FILES: Record<Sound, Record<number, number>> = {",
-    ...entries,
-    "};",
-    "",
-  ].join("\n");
-}
-
 mkdirSync(path.join(PROJECT, SAMPLE_FOLDER), { recursive: true });
 for (const sound of SOUNDS) {
   const made: SampleSet = new Map();
@@ -67,4 +49,3 @@ for (const sound of SOUNDS) {
   }
   console.log(`${sound}: ${SAMPLE_ROOTS.length} files, ${bytes} bytes`);
 }
-writeFileSync(path.join(PROJECT, "src/audio/samples/sampleFiles.ts"), sampleFilesModule());

@@ -3,13 +3,14 @@ import { AudioContext } from "react-native-audio-api";
 import { createContextOutput } from "./output/contextOutput";
 import { GuitarEngine } from "./engine";
 import { SampleBank } from "./samples/sampleBank";
-import { SAMPLE_FILES } from "./samples/sampleFiles";
 import { activateSession } from "./output/session";
 import type { AudioEngine } from "./types";
 
+const assetIdOf = require.context("../../assets/samples", false, /\.flac$/);
+
 // By path, never by asset id: browsers reject an id, and Android would decode it in JavaScript.
 const samples = new SampleBank(async (context, sound, root) => {
-  const [asset] = await Asset.loadAsync(SAMPLE_FILES[sound][root]);
+  const [asset] = await Asset.loadAsync(assetIdOf<number>(`./${sound}-${root}.flac`));
   return context.decodeAudioData(asset.localUri!);
 });
 

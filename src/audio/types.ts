@@ -1,6 +1,6 @@
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Sound } from "@/lib/instrument/sounds";
-import type { Fingering as OnNeck } from "@/lib/playing/strings";
+import type { Fingering as OnNeck, Strings } from "@/lib/playing/strings";
 import type { Performer, StringId } from "./voices/stringId";
 
 /** A note that is not on the drawn neck has no fret. */
@@ -33,20 +33,8 @@ export interface Voice extends Note {
 }
 
 /** One performer's strings. No call here touches another's. */
-export interface Guitar {
-  /** Seconds on the audio clock. It never goes back, even when the output reopens. */
-  now(): number;
+export interface Guitar extends Strings {
   noteOn(stringIndex: number, midi: number, options?: NoteOptions): void;
-  /** Moves a ringing string to another pitch, keeping its voice, its age and its level. */
-  retune(stringIndex: number, midi: number, fingering?: Fingering): void;
-  noteOff(stringIndex: number, at?: number): void;
-  /** Damps a string within 0.1 s, even in its release, and drops its queued notes. */
-  mute(stringIndex: number): void;
-  /** Whether the string was plucked, and has been neither released nor stolen nor died away. */
-  isRinging(stringIndex: number): boolean;
-  /** Says which note a strum would pluck next on a string, so that it can be made ready. */
-  anticipate(stringIndex: number, midi: number, fingering?: Fingering): void;
-  releaseAll(): void;
 }
 
 /** Its own strings are the player's, but its `releaseAll` stops every performer. */

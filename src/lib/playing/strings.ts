@@ -10,16 +10,21 @@ export interface Fingering {
 
 /** The part of the audio engine that the playing rules use. */
 export interface Strings {
+  /** Seconds on the audio clock. It never goes back, even when the output reopens. */
   now(): number;
   noteOn(
     stringIndex: number,
     midi: number,
     pluck: Fingering & { strength: number; at?: number },
   ): void;
-  retune(stringIndex: number, midi: number, fingering: Fingering): void;
-  anticipate(stringIndex: number, midi: number, fingering: Fingering): void;
-  noteOff(stringIndex: number): void;
+  /** Moves a ringing string to another pitch, keeping its voice, its age and its level. */
+  retune(stringIndex: number, midi: number, fingering?: Partial<Fingering>): void;
+  /** Says which note a strum would pluck next on a string, so that it can be made ready. */
+  anticipate(stringIndex: number, midi: number, fingering?: Partial<Fingering>): void;
+  noteOff(stringIndex: number, at?: number): void;
+  /** Damps a string within 0.1 s, even in its release, and drops its queued notes. */
   mute(stringIndex: number): void;
+  /** Whether the string was plucked, and has been neither released nor stolen nor died away. */
   isRinging(stringIndex: number): boolean;
   releaseAll(): void;
 }
