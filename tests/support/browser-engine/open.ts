@@ -8,7 +8,7 @@ const ROOT = path.join(__dirname, "../../..");
 /** Never reached: every request is answered from this process. */
 const ORIGIN = "https://engine.test";
 /** An isolated page gets a clock of 5 microseconds rather than 100. */
-const ISOLATION = {
+export const ISOLATION = {
   "Cross-Origin-Opener-Policy": "same-origin",
   "Cross-Origin-Embedder-Policy": "require-corp",
 };
