@@ -144,8 +144,5 @@ test("Try plays a power chord, and a dragged slider keeps its last value", async
   await guitar.lift();
   await guitar.reload();
   await press(guitar, "Effects");
-  await expect(page.getByRole("slider", { name: "Fuzz drive" })).toHaveAttribute(
-    "aria-valuenow",
-    "100",
-  );
+  await expect(page.getByRole("slider", { name: "Fuzz drive" })).toHaveValue("100");
 });
