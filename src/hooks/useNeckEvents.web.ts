@@ -13,7 +13,22 @@ export function useNeckEvents(view: RefObject<View | null>): void {
       (event) => event.button !== 0 && event.stopPropagation(),
       options,
     );
-    element.addEventListener("contextmenu", (event) => event.preventDefault(), options);
+    // A claimed lift is not played again as a mouse's move, press and click.
+    for (const type of ["contextmenu", "touchend"]) {
+      element.addEventListener(
+        type,
+        (event) => event.cancelable && event.preventDefault(),
+        options,
+      );
+    }
+    // Nothing needs these, and React would take each through the whole tree.
+    for (const type of ["pointerover", "pointerout", "gotpointercapture"]) {
+      window.addEventListener(
+        type,
+        (event) => element.contains(event.target as Node) && event.stopPropagation(),
+        options,
+      );
+    }
     // Once the gesture has had a move, React and its responder system need not spend the frame on it.
     for (const type of ["pointermove", "touchmove"]) {
       element.addEventListener(type, (event) => event.stopPropagation(), {

@@ -1,4 +1,6 @@
 import { create } from "zustand";
+import { subscribeWithSelector } from "zustand/middleware";
+import { shallow } from "zustand/shallow";
 import type { Voice } from "@/audio/types";
 import type { LastNote } from "@/lib/instrument/schemas";
 import { type Held, NOTHING_HELD } from "@/lib/playing/frettingHand";
@@ -16,15 +18,20 @@ export interface LiveState {
 }
 
 /** What is happening now. */
-export const useLive = create<LiveState>(() => ({
-  held: NOTHING_HELD,
-  voices: [],
-  lastNote: null,
-  bendCents: 0,
-  isListening: false,
-  isDroning: false,
-  audioFailed: false,
-}));
+export const useLive = create(
+  subscribeWithSelector<LiveState>(() => ({
+    held: NOTHING_HELD,
+    voices: [],
+    lastNote: null,
+    bendCents: 0,
+    isListening: false,
+    isDroning: false,
+    audioFailed: false,
+  })),
+);
+
+/** For `subscribe`: at once, and whenever what is selected differs, one level deep. */
+export const ON_CHANGE = { equalityFn: shallow, fireImmediately: true };
 
 /** The voice that moves a string: its newest that rings, or else its newest that fades. */
 export function voiceOn({ voices }: LiveState, stringIndex: number): Voice | undefined {

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
 import { memo, type ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import type { TouchPlayer } from "@/player/touchPlayer";
 import { t } from "@/i18n";
 import type { Hands } from "@/lib/instrument/hands";
@@ -35,7 +35,7 @@ export const AccessibleCells = memo(function AccessibleCells({
   overlay,
   hands,
   touchPlayer,
-}: Props): ReactElement[] {
+}: Props): ReactElement {
   const { instrument, strumColumn } = geometry;
 
   function button(rect: Rect, testID: string, name: string, disabled = false): ReactElement {
@@ -80,5 +80,11 @@ export const AccessibleCells = memo(function AccessibleCells({
     const strumZone = geometry.cellRect({ stringIndex, fret: strumColumn });
     return [...cells, button(strumZone, `strum-${string}`, t("neck.strumString", { string }))];
   });
-  return [...barres, ...strings];
+  // In a view of their own, so that a lit cell does not lay all of them out again.
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      {barres}
+      {strings}
+    </View>
+  );
 });

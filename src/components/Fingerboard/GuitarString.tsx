@@ -4,7 +4,7 @@ import { View, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { stringNumber } from "@/lib/instrument/instrument";
 import { centreOf, type NeckGeometry } from "@/lib/playing/neckGeometry";
-import { type LiveState, useLive, voiceOn } from "@/store/live";
+import { type LiveState, ON_CHANGE, useLive, voiceOn } from "@/store/live";
 import { usePalette } from "@/themes/tokens";
 import { placedAt } from "./layout";
 import { Swing } from "./Swing";
@@ -52,22 +52,16 @@ export const GuitarString = memo(function GuitarString({
   const push = useSharedValue(0);
   // Outside React, so that slides and bends render nothing.
   useEffect(() => {
-    function follow(live: LiveState): void {
-      const { capo, fretCount } = geometry.instrument;
+    const { capo, fretCount } = geometry.instrument;
+    function shapeOf(live: LiveState): number[] {
       const bend = live.held.bends[stringIndex];
-      stopX.set(
-        geometry.edgeX(Math.min(capo + (voiceOn(live, stringIndex)?.fret ?? 0), fretCount) + 1),
-      );
-      fingerX.set(bend ? centreOf(geometry.columnsRect(bend.fret)).x : headX);
-      push.set(bend?.push ?? 0);
+      const fret = Math.min(capo + (voiceOn(live, stringIndex)?.fret ?? 0), fretCount);
+      const bentAtX = bend ? centreOf(geometry.columnsRect(bend.fret)).x : headX;
+      return [geometry.edgeX(fret + 1), bentAtX, bend?.push ?? 0];
     }
-    follow(useLive.getState());
-    return useLive.subscribe((live, before) => {
-      const isSame =
-        voiceOn(live, stringIndex)?.fret === voiceOn(before, stringIndex)?.fret &&
-        live.held.bends[stringIndex] === before.held.bends[stringIndex];
-      if (!isSame) follow(live);
-    });
+    const follow = (shape: number[]): void =>
+      [stopX, fingerX, push].forEach((value, i) => value.set(shape[i]));
+    return useLive.subscribe(shapeOf, follow, ON_CHANGE);
   }, [geometry, stringIndex, headX, stopX, fingerX, push]);
 
   const headSide = useAnimatedStyle(() =>

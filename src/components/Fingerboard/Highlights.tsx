@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { View, type ViewStyle } from "react-native";
-import { useShallow } from "zustand/react/shallow";
+import type { ViewStyle } from "react-native";
 import { type Cell, cellsOfPitch, cellTag } from "@/lib/instrument/instrument";
 import { inset, type NeckGeometry } from "@/lib/playing/neckGeometry";
-import { type LiveState, useLive } from "@/store/live";
+import type { LiveState } from "@/store/live";
 import { type Palette, RADIUS, usePalette } from "@/themes/tokens";
+import { LiveBoxes } from "../Live";
+import type { Box } from "../Live/types";
 import { placedAt } from "./layout";
 
 /** Listen plays one cell, and shows the others of the same pitch. `both` is also held. */
@@ -28,7 +29,7 @@ function lookOf(light: Light, palette: Palette): ViewStyle {
   };
 }
 
-/** By plain numbers, so that a bend or a strum renders nothing here. */
+/** By plain numbers, so that a bend or a strum draws nothing here. */
 function litCells({ held, voices }: LiveState, geometry: NeckGeometry): Map<number, Light> {
   const { instrument, strumColumn } = geometry;
   const slotOf = ({ stringIndex, fret }: Cell): number => stringIndex * strumColumn + fret;
@@ -49,18 +50,18 @@ function litCells({ held, voices }: LiveState, geometry: NeckGeometry): Map<numb
 }
 
 /** Lights the cells that fingers hold in gold, and rings Listen's in blue. */
-export function Highlights({ geometry }: { geometry: NeckGeometry }): ReactElement[] {
+export function Highlights({ geometry }: { geometry: NeckGeometry }): ReactElement {
   const palette = usePalette();
   const { instrument, strumColumn } = geometry;
-  const lights = useLive(useShallow((live) => litCells(live, geometry)));
-  return [...lights].map(([slot, light]) => {
+  function boxOf([slot, light]: [number, Light]): Box {
     const cell = { stringIndex: Math.floor(slot / strumColumn), fret: slot % strumColumn };
-    return (
-      <View
-        key={slot}
-        testID={`lit-${cellTag(instrument, cell)}`}
-        style={[placedAt(inset(geometry.cellRect(cell), 0.5)), lookOf(light, palette)]}
-      />
-    );
-  });
+    const style = { ...placedAt(inset(geometry.cellRect(cell), 0.5)), ...lookOf(light, palette) };
+    return { testID: `lit-${cellTag(instrument, cell)}`, style };
+  }
+  return (
+    <LiveBoxes
+      select={(live) => litCells(live, geometry)}
+      show={(lights) => [...lights].map(boxOf)}
+    />
+  );
 }

@@ -12,6 +12,7 @@ import { FADES } from "@/audio/voices/envelope";
 import type { Voice } from "@/audio/types";
 import { useLive, voiceOn } from "@/store/live";
 import { usePalette } from "@/themes/tokens";
+import { useLiveTestID } from "../Live";
 
 /** Slow enough to follow at 60 frames a second. */
 const SWINGS_PER_SECOND = 11;
@@ -46,13 +47,12 @@ interface Props extends BowProps {
 /** The vibration of a string, which runs off the JS thread. Only a pluck makes it wider. */
 export const Swing = memo(function Swing({ stringIndex, string, ...bow }: Props): ReactElement {
   const reduceMotion = useReducedMotion();
-  const isSounding = useLive((live) => voiceOn(live, stringIndex) !== undefined);
+  const named = useLiveTestID((live) => voiceOn(live, stringIndex) && `vibrating-${string}`);
   const amplitude = useSharedValue(0);
 
   // Outside React, so that strumming renders nothing here.
   useEffect(() => {
     function follow(voice?: Voice, before?: Voice): void {
-      if (voice === before) return;
       if (!voice || reduceMotion) return amplitude.set(voice ? 1 : 0);
       const isReleased = voice.state === "release";
       // A short tap is first seen when it is already released.
@@ -63,9 +63,7 @@ export const Swing = memo(function Swing({ stringIndex, string, ...bow }: Props)
       cancelAnimation(amplitude);
       amplitude.set(withTiming(0, { duration, easing: DYING_AWAY }));
     }
-    return useLive.subscribe((live, before) =>
-      follow(voiceOn(live, stringIndex), voiceOn(before, stringIndex)),
-    );
+    return useLive.subscribe((live) => voiceOn(live, stringIndex), follow);
   }, [stringIndex, amplitude, reduceMotion]);
 
   const style = useAnimatedStyle(() => {
@@ -76,7 +74,7 @@ export const Swing = memo(function Swing({ stringIndex, string, ...bow }: Props)
   });
 
   return (
-    <Animated.View testID={isSounding ? `vibrating-${string}` : undefined} style={style}>
+    <Animated.View {...named} style={style}>
       <Bow {...bow} />
     </Animated.View>
   );

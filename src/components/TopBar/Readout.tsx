@@ -2,10 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/i18n";
 import type { Neck } from "@/lib/instrument/instrument";
+import type { LastNote } from "@/lib/instrument/schemas";
 import { type Overlay, spellPitch } from "@/lib/theory/overlay";
 import { frequencyHz } from "@/lib/theory/pitch";
-import { useLive } from "@/store/live";
+import { type LiveState, useLive } from "@/store/live";
 import { useSaved } from "@/store/saved";
+import { LiveText } from "../Live";
 import { fretText } from "../noteText";
 import { Label } from "../ui/Label";
 
@@ -22,13 +24,21 @@ function bendText(cents: number): string {
   return t("neck.bend", { tones: cents === 100 ? "½" : cents < 100 ? "¼" : "¾" });
 }
 
+type Reading = LastNote & { cents: number };
+
+const readingOf = ({ lastNote, bendCents: cents }: LiveState): Reading | null =>
+  lastNote && { ...lastNote, cents, midi: lastNote.midi + cents / 100 };
+
+const liveText = (print: (reading: Reading) => string): ReactElement => (
+  <LiveText select={readingOf} show={(reading) => (reading ? print(reading) : "")} />
+);
+
 /** The note that changed last. A bent one takes the name of the nearest pitch. */
 export function Readout({ neck, overlay, stacked }: Props): ReactElement {
-  const note = useLive((live) => live.lastNote);
-  const cents = useLive((live) => live.bendCents);
+  const hasNote = useLive((live) => live.lastNote !== null);
   const hands = useSaved(({ session }) => session.hands);
   const frame = [styles.readout, stacked && styles.stacked];
-  if (!note) {
+  if (!hasNote) {
     return (
       <View testID="readout" accessible style={frame}>
         <Label type="detail" tone="subtle" style={styles.hint}>
@@ -38,10 +48,12 @@ export function Readout({ neck, overlay, stacked }: Props): ReactElement {
     );
   }
 
-  const midi = note.midi + cents / 100;
-  const pitch = `${spellPitch(overlay, Math.round(midi))} `;
-  const string = t("neck.string", { string: note.string });
-  const place = cents ? bendText(cents) : fretText(neck, note.fret);
+  const pitch = liveText(({ midi }) => `${spellPitch(overlay, Math.round(midi))} `);
+  const hertz = liveText(({ midi }) => t("neck.hertz", { hertz: frequencyHz(midi).toFixed(1) }));
+  const place = liveText(({ string, fret, cents }) => {
+    const held = cents ? bendText(cents) : fretText(neck, fret);
+    return `${stacked ? "\n" : " · "}${t("neck.string", { string })}\n${held}`;
+  });
   return (
     <View testID="readout" accessible style={frame}>
       {!stacked && (
@@ -52,9 +64,9 @@ export function Readout({ neck, overlay, stacked }: Props): ReactElement {
       <Label type="caption" tone="subtle" maxFontSizeMultiplier={1} style={styles.details}>
         <Label type="control" maxFontSizeMultiplier={1}>
           {stacked && pitch}
-          {t("neck.hertz", { hertz: frequencyHz(midi).toFixed(1) })}
+          {hertz}
         </Label>
-        {`${stacked ? "\n" : " · "}${string}\n${place}`}
+        {place}
       </Label>
     </View>
   );
