@@ -48,7 +48,6 @@ export function useNeckGesture(
 ): { gesture: ManualGesture; touchPlayer: TouchPlayer } {
   const touchPlayer = useMemo(() => player.onNeck(geometry, hands), [geometry, hands]);
   useEffect(() => (playable ? () => touchPlayer.letGo() : undefined), [touchPlayer, playable]);
-  useEffect(() => (playable ? () => player.endAccompaniment() : undefined), [playable]);
   const gesture = useMemo(() => createGesture(touchPlayer, { x, y }), [touchPlayer, x, y]);
   return { gesture, touchPlayer };
 }

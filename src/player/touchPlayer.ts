@@ -42,7 +42,8 @@ export class TouchPlayer {
     this.display.showHeld(rules.held);
     const isStrum = rules.strumCount > strumCount;
     if (isStrum) this.onStrum();
-    if (isStrum || (this.hands === "two" && phase !== "move")) {
+    // Only where a strum is likely: on phones each source copies its sample.
+    if (isStrum || (this.hands === "two" && phase === "down")) {
       later(() => rules.anticipateStrum(), 0);
     }
     if (isLift && this.hands === "one" && rules.hasStrummedChord) suggestTwoHands();

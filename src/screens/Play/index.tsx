@@ -1,11 +1,12 @@
 import { useNavigationState } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Fingerboard } from "@/components/Fingerboard";
 import { TOP_BAR_HEIGHT, TopBar } from "@/components/TopBar";
 import { preventFlings } from "@/components/ui/preventFlings";
 import { useAppState } from "@/hooks/useAppState";
+import { player } from "@/player";
 import { activeInstrument, useOverlay, useSaved } from "@/store/saved";
 import type { ScreenProps } from "@/types";
 import { StageMode } from "./StageMode";
@@ -25,6 +26,7 @@ export function Play({ navigation }: ScreenProps<"Play">): ReactElement {
   );
   const appState = useAppState();
   const playable = inSight && appState !== "background" && appState !== "inactive";
+  useEffect(() => (playable ? () => player.endAccompaniment() : undefined), [playable]);
 
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
