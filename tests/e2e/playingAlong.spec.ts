@@ -67,6 +67,8 @@ test("with samples five seconds late, Listen starts from its first note", async 
   await press(guitar, "Listen");
   await page.waitForTimeout(5000);
   await nthNote(page, 0);
+  await expect(guitar.button("Retry")).toBeVisible();
+  await press(guitar, "Stop", "Listen");
   deliver();
   await page.waitForFunction(() => window.recorder.notes.length > 0);
   await expectPitches(page, (await startedNotes(page))[0], [45, 48]);

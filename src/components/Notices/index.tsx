@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppState } from "@/hooks/useAppState";
 import { t } from "@/i18n";
@@ -22,7 +22,6 @@ export function Notices({ place }: Props): ReactElement | null {
   const audioFailed = useLive((live) => live.audioFailed);
   const notice = useNotices(({ notices }) => notices[0]);
   const isAway = useAppState() === "background";
-  const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -39,15 +38,11 @@ export function Notices({ place }: Props): ReactElement | null {
     above: { paddingTop: insets.top + 2, marginBottom: -insets.top },
     below: { marginTop: 2 - insets.bottom, paddingBottom: Math.max(insets.bottom, MARGIN) },
   };
-  // Retry must be pressed, so it lies over the names, clear of the buttons and the barre keys.
-  const overNames = {
-    ...styles.overNames,
-    left: sides.paddingLeft,
-    maxWidth: width / 2 - insets.left,
-  };
   return (
     <View style={[styles.strip, sides, margins[place]]}>
-      {audioFailed && <AudioFailure style={place === "overTopBar" ? overNames : undefined} />}
+      {audioFailed && (
+        <AudioFailure retryAtX={place === "overTopBar" ? sides.paddingLeft : undefined} />
+      )}
       {notice && <Message text={t(`notice.${notice}`)} />}
     </View>
   );
@@ -61,5 +56,4 @@ const styles = StyleSheet.create({
     height: TOP_BAR_HEIGHT + RULER_HEIGHT,
     justifyContent: "flex-end",
   },
-  overNames: { position: "absolute", top: 2 },
 });

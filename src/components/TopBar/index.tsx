@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { t } from "@/i18n";
 import type { Instrument } from "@/lib/instrument/instrument";
 import type { Overlay } from "@/lib/theory/overlay";
+import { useLive } from "@/store/live";
 import { useSaved } from "@/store/saved";
 import { ListenPill } from "../ListenPill";
 import { Label, MAX_TEXT_SCALE } from "../ui/Label";
@@ -33,6 +34,7 @@ export function TopBar({ instrument, overlay, width, onOpen }: Props): ReactElem
   const anyEffectOn = useSaved(
     ({ session: { effects } }) => effects.fuzzOn || effects.echoOn || effects.reverbOn,
   );
+  const isUnderRetry = useLive((live) => live.audioFailed);
   const compact = width < WIDTH_FOR_WORDS * fontScale;
   const isNarrow = width < WIDTH_FOR_LARGE_NAME;
   const textScale = clamp(width / WIDTH_FOR_NAMES, 1, MAX_TEXT_SCALE);
@@ -44,7 +46,7 @@ export function TopBar({ instrument, overlay, width, onOpen }: Props): ReactElem
   return (
     <View testID="top-bar" style={styles.bar}>
       <View style={styles.setup}>
-        <View style={{ maxWidth: overlayName ? "50%" : "100%" }}>
+        <View style={{ maxWidth: overlayName ? "50%" : "100%", opacity: isUnderRetry ? 0 : 1 }}>
           <Label type="control" role="heading" numberOfLines={1} maxFontSizeMultiplier={textScale}>
             {name}
           </Label>
