@@ -6,10 +6,9 @@ import { SampleBank } from "./samples/sampleBank";
 import { activateSession } from "./output/session";
 import type { AudioEngine } from "./types";
 
-const assetIdOf = require.context("../../assets/samples", false, /\.flac$/);
-
 // By path, never by asset id: browsers reject an id, and Android would decode it in JavaScript.
 const samples = new SampleBank(async (context, sound, root) => {
+  const assetIdOf = require.context("../../assets/samples", false, /\.flac$/);
   const [asset] = await Asset.loadAsync(assetIdOf<number>(`./${sound}-${root}.flac`));
   return context.decodeAudioData(asset.localUri!);
 });
