@@ -66,6 +66,8 @@ test("arrows reach the far end of a long list of instruments", async ({ guitar, 
   await press(guitar, "Instrument");
   await guitar.choice("Own 0").focus();
   for (let index = 1; index < 50; index++) {
+    // The list draws its rows a few at a time.
+    await guitar.choice(`Own ${index}`).waitFor();
     await type(page, "ArrowDown");
     await expect(guitar.choice(`Own ${index}`)).toBeFocused();
   }
