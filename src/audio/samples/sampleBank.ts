@@ -63,9 +63,9 @@ export class SampleBank {
   private loadRoot(context: BaseAudioContext, sound: Sound, root: number): Promise<unknown> {
     const key = keyOf(context, sound, root);
     const entry = this.entries.get(key) ?? {};
+    if (entry.loading && (entry.sample || !entry.isOverdue)) return entry.loading;
     this.entries.set(key, entry);
     this.dropOldGuests();
-    if (entry.loading && (entry.sample || !entry.isOverdue)) return entry.loading;
     const request = this.loadSample(context, sound, root).then(
       (buffer) => (entry.sample ??= new Sample(buffer, root)),
     );

@@ -56,9 +56,7 @@ export const playableNotes = (neck: Neck): CellNote[] =>
   allCells(neck).flatMap((cell) => noteAt(neck, cell) ?? []);
 
 export const cellsOfPitch = (neck: Neck, midi: number): Cell[] =>
-  neck.tuning
-    .map((open, stringIndex) => ({ stringIndex, fret: midi - open }))
-    .filter(({ fret }) => fret >= neck.capo && fret <= neck.fretCount);
+  playableNotes(neck).flatMap((note) => (note.midi === midi ? [note.cell] : []));
 
 /** The number that players use: string 1 is drawn on top. */
 export const stringNumber = (neck: Pick<Neck, "stringCount">, stringIndex: number): number =>

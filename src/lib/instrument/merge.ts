@@ -3,7 +3,8 @@ import type { Instrument } from "./instrument";
 import { capoLimits } from "./limits";
 import { freeCopyName, isNameTaken, namesBesides } from "./names";
 
-const byId = (list: Instrument[]) => new Map(list.map((entry) => [entry.id, entry]));
+const byId = (list: Instrument[]): Map<string, Instrument> =>
+  new Map(list.map((entry) => [entry.id, entry]));
 
 function mergeFields(before: Instrument, after: Instrument, onto: Instrument): Instrument {
   const mixed = { ...onto, ...pickBy(after, (value, field) => !isEqual(value, before[field])) };
