@@ -1,8 +1,10 @@
 import { FADES } from "@/audio/voices/envelope";
 import { decibels, rms } from "../support/signal";
 import {
+  audioTime,
   expect,
   expectPitches,
+  holdAudioTime,
   nthNote,
   press,
   recorded,
@@ -18,8 +20,6 @@ const times = (count, name) => Array(count).fill(name);
 /** A stolen voice gives up its place at once; its source stops when the short fade is over. */
 const isActive = ({ start, stop }, time) =>
   start <= time && stop - FADES.steal.seconds > time + 1e-6;
-
-const holdClock = (page, time) => page.evaluate((held) => (window.recorder.heldTime = held), time);
 
 async function setCapoTo2(guitar) {
   await guitar.open();
@@ -127,13 +127,13 @@ test("check 6: rapid strums keep to 16 voices, and the earliest is stolen", asyn
   await guitar.open();
   await unlockAudio(guitar);
   // Three strums of six plucks, 10 ms apart on the audio clock, and all within a fade of the first.
-  const first = await page.evaluate(() => window.recorder.context.currentTime + 30);
+  const first = (await audioTime(page)) + 30;
   for (let note = 0; note < 18; note++) {
     const time = first + note * 0.003 + Math.floor(note / 6) * 0.01;
-    await holdClock(page, time);
+    await holdAudioTime(page, time);
     await guitar.tap(`strum-${6 - (note % 6)}`);
     // The held clock creeps.
-    const now = await page.evaluate(() => window.recorder.context.currentTime);
+    const now = await audioTime(page);
     const active = (await startedNotes(page)).map((voice) => isActive(voice, now));
     expect(active).toEqual(Array.from({ length: note + 1 }, (_, earlier) => earlier > note - 16));
   }
@@ -142,7 +142,7 @@ test("check 6: rapid strums keep to 16 voices, and the earliest is stolen", asyn
   const fingers = ({ x, y }) =>
     Object.fromEntries([0, 1, 2, 3, 4].map((id) => [id, { x: x + 10 * id, y }]));
   for (const [stroke, end] of [low, high, low, high, low].entries()) {
-    await holdClock(page, first + 0.1 + stroke * 0.05);
+    await holdAudioTime(page, first + 0.1 + stroke * 0.05);
     await guitar.touch(fingers(end));
   }
   await guitar.lift();

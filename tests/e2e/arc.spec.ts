@@ -1,4 +1,4 @@
-import { expect, test, unlockAudio } from "./support";
+import { audioTime, expect, holdAudioTime, pauseTimers, test, unlockAudio } from "./support";
 
 test("a held note's arc is still drawn in the frames after its lift", async ({ guitar, page }) => {
   await page.clock.install();
@@ -7,8 +7,8 @@ test("a held note's arc is still drawn in the frames after its lift", async ({ g
   const arc = page.getByTestId("vibrating-2");
   const swing = () => arc.evaluate((view) => Math.abs(new DOMMatrix(view.style.transform).d));
   // Both clocks are held, so that a slow machine misses no frame.
-  await page.evaluate(() => (window.recorder.heldTime = window.recorder.context.currentTime));
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  await holdAudioTime(page, await audioTime(page));
+  await pauseTimers(page);
   await guitar.touch({ 0: "cell-2-5" });
   await page.clock.runFor(500);
   await guitar.lift();

@@ -2,14 +2,11 @@ import { delay, range } from "es-toolkit";
 import { frequencyHz } from "@/lib/theory/pitch";
 import { stroke } from "../support/loose-hand/motions";
 import { pitchTrack } from "../support/pitchTrack";
-import { expect, expectPitches, recorded, test, testIds, unlockAudio } from "./support";
+import { audioTime, expect, expectRinging, recorded, test, testIds, unlockAudio } from "./support";
 
 const FRAME_MS = 16;
 const ELECTRIC = { instruments: [{ sound: "electric" }] };
 
-const audioTime = (page) => page.evaluate(() => window.recorder.context.currentTime);
-const expectRinging = async (page, ...midis) =>
-  expectPitches(page, { start: await audioTime(page) }, midis);
 const expectLit = (page, ...cells) => expect.poll(() => testIds(page, /^lit-/)).toEqual(cells);
 
 /** Moves finger 0 a frame at a time. A hand does not wait for a slow page. */

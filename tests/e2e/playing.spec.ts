@@ -1,5 +1,6 @@
 import { peak } from "../support/signal";
 import {
+  audioTime,
   expect,
   expectPitches,
   nthNote,
@@ -34,7 +35,7 @@ test("ten fingers are held at once; a cancel frees them all, and their ids play 
   await expectPitches(page, await nthNote(page, 10), CHORD);
   await guitar.cancelTouches();
   await expect(page.getByTestId(/^(vibrating|lit)-/)).toHaveCount(0);
-  const now = await page.evaluate(() => window.recorder.context.currentTime);
+  const now = await audioTime(page);
   expect(peak((await recorded(page, now + 0.1, now + 0.2)).samples)).toBeLessThan(1e-4);
   await guitar.touch({ 0: "cell-1-0" });
   await expectPitches(page, await nthNote(page, 11), [64]);

@@ -1,7 +1,9 @@
 import { peak } from "../support/signal";
 import {
+  audioTime,
   expect,
   expectPitches,
+  expectRinging,
   nthNote,
   press,
   recorded,
@@ -11,7 +13,6 @@ import {
 } from "./support";
 
 const session = { overlayMode: "scale", overlayRoot: 9, overlayTypeId: "pentatonic" };
-const now = (page) => page.evaluate(() => window.recorder.context.currentTime);
 const droneToggle = (page) => page.getByRole("switch", { name: "Drone" });
 
 test("a player plays along with Listen over the drone, and Stop leaves their note", async ({
@@ -36,7 +37,7 @@ test("a player plays along with Listen over the drone, and Stop leaves their not
 
   await guitar.button("Stop").press("Enter");
   await expect(page.getByTestId(/^lit-/)).toHaveCount(1);
-  await expectPitches(page, { start: await now(page) }, [45, 66]);
+  await expectRinging(page, 45, 66);
 });
 
 test("on a ukulele, the drone follows the root, and the keyboard ends it", async ({
@@ -47,12 +48,12 @@ test("on a ukulele, the drone follows the root, and the keyboard ends it", async
   await unlockAudio(guitar);
   await press(guitar, "Scale/Chord");
   await droneToggle(page).click();
-  await expectPitches(page, { start: await now(page) }, [45, 57]);
+  await expectRinging(page, 45, 57);
   await guitar.choice("D").click();
-  await expectPitches(page, { start: await now(page) }, [50, 62]);
+  await expectRinging(page, 50, 62);
   await droneToggle(page).press("Space");
   await expect(droneToggle(page)).not.toBeChecked();
-  const end = await now(page);
+  const end = await audioTime(page);
   expect(peak((await recorded(page, end + 0.2, end + 1.4)).samples)).toBeLessThan(1e-4);
 });
 

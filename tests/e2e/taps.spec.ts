@@ -1,4 +1,4 @@
-import { expect, press, startedNotes, test, typeName, unlockAudio } from "./support";
+import { expect, pauseTimers, press, startedNotes, test, typeName, unlockAudio } from "./support";
 
 const EIGHT = { instruments: Array.from({ length: 8 }, () => ({})) };
 
@@ -6,7 +6,7 @@ const EIGHT = { instruments: Array.from({ length: 8 }, () => ({})) };
 async function doubleTap(guitar, locator) {
   const { page } = guitar;
   const place = await guitar.placeOf(locator);
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  await pauseTimers(page);
   await guitar.tap(place);
   await page.getByTestId("tap-shield").waitFor();
   await page.clock.runFor(130);
@@ -87,7 +87,7 @@ test.describe("a double tap is one action", () => {
 
     await press(guitar, "Cancel", "Discard", "Back", "Effects");
     const close = await guitar.placeOf(guitar.button("Close"));
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+    await pauseTimers(page);
     await guitar.tap(close);
     await expect(page.getByRole("dialog")).toBeHidden();
     await guitar.tap("cell-1-5");
@@ -216,7 +216,7 @@ for (const order of ["first", "last"]) {
     const oneHand = await guitar.placeOf(guitar.choice("One hand"));
     const effects = await guitar.placeOf(guitar.button("Effects"));
     // Or a slow machine would make resting fingers of these, which press nothing anyway.
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+    await pauseTimers(page);
     for (const barre of [oneHand, effects]) {
       const landings = [{ 0: barre }, { 1: "cell-4-10" }, { 2: "strum-6" }];
       for (const finger of order === "first" ? landings : landings.reverse())

@@ -5,7 +5,7 @@ import { AudioContext } from "react-native-audio-api";
 import { SOUNDS } from "@/lib/instrument/sounds";
 import { frequencyHz } from "@/lib/theory/pitch";
 import { holdRoot } from "@/player/holdRoot";
-import { assertWithin } from "../support/assertWithin";
+import { assertAllWithin, assertWithin } from "../support/assertWithin";
 import { lufs } from "../support/lufs";
 import { perform } from "../support/phone-engine/perform";
 import { between, centsOff, decibels, difference, highPass, rms } from "../support/signal";
@@ -18,11 +18,6 @@ const drone = (root) => (engine) => holdRoot(engine.guitarOf("drone"), root);
 function onSpeaker({ left }) {
   const heard = highPass(left, RATE, 400);
   return lufs({ left: heard, right: heard, sampleRate: RATE });
-}
-
-function assertAllWithin(t, name, values, low, high) {
-  for (const value of [Math.min(...values), Math.max(...values)])
-    assertWithin(t, name, value, low, high);
 }
 
 for (const sound of SOUNDS) {
@@ -43,7 +38,7 @@ for (const sound of SOUNDS) {
       );
     }
     assertAllWithin(t, "LU under the melody", under, 8, 12);
-    assertAllWithin(t, "the same above 400 Hz", underOnSpeaker, 6, 18);
+    assertAllWithin(t, "LU under it above 400 Hz", underOnSpeaker, 6, 18);
     assertAllWithin(t, "quietest 50 ms, dB", dips, -12, 0);
     assertAllWithin(t, "cents", errors, -1, 1);
   });

@@ -1,7 +1,7 @@
 import { test } from "node:test";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { SOUNDS } from "@/lib/instrument/sounds";
-import { assertWithin } from "../support/assertWithin";
+import { assertAllWithin, assertWithin } from "../support/assertWithin";
 import { lufs } from "../support/lufs";
 import { perform } from "../support/phone-engine/perform";
 import { decibels, rms } from "../support/signal";
@@ -47,11 +47,6 @@ async function measure(sound, pieces) {
     }
   }
   return measured;
-}
-
-function assertAllWithin(t, name, values, low, high) {
-  assertWithin(t, `lowest ${name}`, Math.min(...values), low, high);
-  assertWithin(t, `highest ${name}`, Math.max(...values), low, high);
 }
 
 for (const sound of SOUNDS) {

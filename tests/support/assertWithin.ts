@@ -12,3 +12,14 @@ export function assertWithin(
   t.diagnostic(`${name}: ${value.toFixed(2)}`);
   assert.ok(value >= low && value <= high, `${name} is ${value}, outside ${low} to ${high}`);
 }
+
+export function assertAllWithin(
+  t: TestContext,
+  name: string,
+  values: number[],
+  low: number,
+  high: number,
+): void {
+  assertWithin(t, `lowest ${name}`, Math.min(...values), low, high);
+  assertWithin(t, `highest ${name}`, Math.max(...values), low, high);
+}

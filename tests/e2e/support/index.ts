@@ -54,3 +54,14 @@ export async function press(guitar, ...names) {
 }
 
 export const typeName = ({ page }, name) => page.getByRole("textbox", { name: "Name" }).fill(name);
+
+export const audioTime = (page) => page.evaluate(() => window.recorder.context.currentTime);
+
+export const holdAudioTime = (page, time) =>
+  page.evaluate((held) => (window.recorder.heldTime = held), time);
+
+export const expectRinging = async (page, ...midis) =>
+  expectPitches(page, { start: await audioTime(page) }, midis);
+
+export const pauseTimers = async (page) =>
+  page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));

@@ -1,30 +1,23 @@
 // A finger on the neck while a sheet opens over it, in the whole app.
-import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
-import { Dimensions, Platform } from "react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import App from "../../../../App";
+import { launch, wait } from "@/__tests__/support";
 import { Sheet } from "../../ui/Sheet";
 import { severalFingers } from "../../ui/Tappable/fingers";
 
 jest.mock("../../../../modules/media-volume", () => ({ readMediaVolume: () => 1 }));
-jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 
 const HIDDEN = { includeHiddenElements: true };
-const settle = () => act(() => jest.advanceTimersByTimeAsync(50));
 const send = (view, type, fingers) =>
   fireEvent(view, type, { nativeEvent: { touches: Array(fingers) } });
 
 async function press(...names) {
   act(() => names.forEach((name) => fireEvent.press(screen.getByRole("button", { name }))));
-  await settle();
+  await wait(50);
 }
 
-beforeEach(async () => {
-  jest.useFakeTimers();
-  Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } });
-  render(<App />);
-  await settle();
-});
+beforeEach(launch);
 
 test("a sheet counts a finger on the neck until it lifts, though iOS leaves it out", async () => {
   const neck = screen.getByTestId("fingerboard");
