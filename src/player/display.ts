@@ -22,7 +22,7 @@ export class Display {
   private readOutAtMs = -Infinity;
 
   showVoice(voice: Voice): void {
-    if (voice.fret === undefined) return;
+    if (voice.fretFromCapo === undefined) return;
     const before = this.voices.get(voice.id);
     // A held bend that only wavers does not take the readout back from a newer note.
     const isNews =
@@ -60,8 +60,8 @@ export class Display {
     if (this.changedLast === this.readOut) return;
     if (performance.now() - this.readOutAtMs < READOUT_MS) return void this.publishSoon();
     this.readOutAtMs = performance.now();
-    const { midi, stringIndex, fret, bendCents = 0 } = (this.readOut = this.changedLast!);
+    const { midi, stringIndex, fretFromCapo, bendCents = 0 } = (this.readOut = this.changedLast!);
     const string = stringNumber(activeInstrument(useSaved.getState()), stringIndex);
-    return { lastNote: { midi, string, fret: fret! }, bendCents };
+    return { lastNote: { midi, string, fret: fretFromCapo! }, bendCents };
   }
 }

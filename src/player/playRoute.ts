@@ -30,7 +30,7 @@ export function playRoute(engine: AudioEngine, route: Dot[], options: ListenOpti
   function queueNext(): void {
     const { cell, midi, fretFromCapo, isRoot } = route[queued++];
     guitar.noteOn(cell.stringIndex, midi, {
-      fret: fretFromCapo,
+      fretFromCapo,
       strength: isRoot ? ROOT_STRENGTH : OTHER_STRENGTH,
       at: nextAt,
     });

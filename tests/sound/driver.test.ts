@@ -160,7 +160,8 @@ for (const pullFrames of [256, 1024]) {
 }
 
 const ACTIONS = {
-  pluck: (engine, { semitones }) => engine.noteOn(0, SINE + semitones, { strength: 0.8, fret: 5 }),
+  pluck: (engine, { semitones }) =>
+    engine.noteOn(0, SINE + semitones, { strength: 0.8, fretFromCapo: 5 }),
   queue: (engine, { semitones, later }) => engine.noteOn(0, SINE + semitones, { at: later }),
   slide: (engine, { semitones }) => engine.retune(0, SINE + semitones),
   bend: (engine, { semitones }) => engine.retune(0, SINE, { bendCents: 100 + 14 * semitones }),

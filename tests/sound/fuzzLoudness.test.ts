@@ -18,7 +18,7 @@ function riff({ lowest, strings, strength, beat, held = beat }) {
       [root, root + 2, root + 2].slice(0, strings).forEach((fret, order) => {
         const string = lowest + order;
         at(index * beat + order * 0.008, () =>
-          engine.noteOn(string, tuning[string] + fret, { fret, strength }),
+          engine.noteOn(string, tuning[string] + fret, { fretFromCapo: fret, strength }),
         );
         if (held < beat) at(index * beat + held, () => engine.noteOff(string));
       }),

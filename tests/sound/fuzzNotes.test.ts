@@ -33,7 +33,7 @@ async function tap(
 ) {
   const effects = { fuzzOn: true, fuzzDrive };
   const { left } = await perform({ seconds, sound, effects }, (engine, at) => {
-    engine.noteOn(0, midi, { fret, strength: TAP_STRENGTH });
+    engine.noteOn(0, midi, { fretFromCapo: fret, strength: TAP_STRENGTH });
     more(engine, at);
   });
   return left;

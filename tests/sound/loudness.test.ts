@@ -36,7 +36,7 @@ const strumSong = (strokes, strengths) => (engine, at) => {
       at((2 * stroke) / strokes + 0.008 * order, () => {
         const fret = Number(frets[string]);
         if (frets[string] === "x") engine.mute(string);
-        else engine.noteOn(string, tuning[string] + fret, { fret, strength });
+        else engine.noteOn(string, tuning[string] + fret, { fretFromCapo: fret, strength });
       }),
     );
   }

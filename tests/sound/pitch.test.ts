@@ -13,7 +13,7 @@ for (const sampleRate of [44100, 48000]) {
         // The hardest pluck, and then the softest on the other sample.
         const { left } = await perform({ seconds: 2.2, sampleRate, sound }, (engine, at) => {
           engine.noteOn(0, midi);
-          at(1.1, () => engine.noteOn(0, midi, { strength: 0.5, fret: 13 }));
+          at(1.1, () => engine.noteOn(0, midi, { strength: 0.5, fretFromCapo: 13 }));
         });
         for (const from of [0.1, 1.2]) {
           const heard = between(left, sampleRate, from, from + 1);

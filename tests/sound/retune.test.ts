@@ -33,14 +33,14 @@ for (const sound of SOUNDS) {
       for (const [s, step] of STEPS.entries()) {
         const open = OPEN_STRINGS[(a + (s >> 1)) % OPEN_STRINGS.length];
         const [from, to] = step > 0 ? [0, step] : [13, 13 + step];
-        const pluck = { fret: from, strength: [0.8, 0.5, 1][s % 3] };
+        const pluck = { fretFromCapo: from, strength: [0.8, 0.5, 1][s % 3] };
         const seconds = Math.min(age + 0.9, ring - 0.3);
         const plain = await renderNote(sound, open + from, { seconds: age + 0.15, ...pluck });
         // The highest electric notes have died away before their end.
         if (levelDb(plain, age) < -90 && open + from > 70) continue;
         const { left } = await perform({ seconds, sound }, (engine, at) => {
           engine.noteOn(0, open + from, pluck);
-          at(age, () => engine.retune(0, open + to, { fret: to }));
+          at(age, () => engine.retune(0, open + to, { fretFromCapo: to }));
         });
         // Through the change of sample and after it, against the note left alone.
         for (const time of [age - 0.015, age, age + 0.02, age + 0.05]) {
@@ -114,9 +114,9 @@ test("a slide over 12 frets in 150 ms is one smooth voice on few samples", async
   const voices = [];
   const { left } = await withSines(1, (engine, at) => {
     engine.onVoice((voice) => voices.push(voice));
-    engine.noteOn(0, 50, { fret: 0 });
+    engine.noteOn(0, 50, { fretFromCapo: 0 });
     for (const fret of range(1, 13))
-      at(0.2 + fret / 80, () => engine.retune(0, 50 + fret, { fret }));
+      at(0.2 + fret / 80, () => engine.retune(0, 50 + fret, { fretFromCapo: fret }));
   });
   assert.deepEqual([...new Set(voices.map(({ midi }) => midi))], range(50, 63));
   assert.equal(new Set(voices.map(({ id, startedAt }) => `${id} ${startedAt}`)).size, 1);

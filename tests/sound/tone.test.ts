@@ -81,7 +81,10 @@ for (const sound of SOUNDS) {
         sound,
         ALL_MIDIS.map((midi) => [midi, way]),
       );
-    const [hard, soft] = [await play({ fret: 13 }), await play({ fret: 13, strength: 0.5 })];
+    const [hard, soft] = [
+      await play({ fretFromCapo: 13 }),
+      await play({ fretFromCapo: 13, strength: 0.5 }),
+    ];
     const fallsDb = hard.map((note, i) => loudness(note) - loudness(soft[i]));
     assertWithin(t, "least, dB", Math.min(...fallsDb), 3, 9);
     assertWithin(t, "most, dB", Math.max(...fallsDb), 3, 9);
@@ -95,7 +98,7 @@ for (const sound of SOUNDS) {
       [5, 10],
       [8, 13],
     ]) {
-      const ways = frets.map((fret) => ({ fret, strength: 0.8 }));
+      const ways = frets.map((fret) => ({ fretFromCapo: fret, strength: 0.8 }));
       const darker = await darkeningsDb(sound, [45, 50, 55, 59, 64, 69, 72], ways);
       assertWithin(t, `frets ${frets.join(" and ")}, least, dB`, Math.min(...darker), 1, 3);
     }
@@ -134,7 +137,7 @@ for (const sound of SOUNDS) {
 }
 
 test("no pluck starts later for being soft, high up the neck or repeated", async () => {
-  const ways = [{}, { strength: 0.5 }, { fret: 13 }, { strength: 0.5, fret: 13 }];
+  const ways = [{}, { strength: 0.5 }, { fretFromCapo: 13 }, { strength: 0.5, fretFromCapo: 13 }];
   const notes = await playInTurn(
     "electric",
     ways.map((way) => [64, way]),
@@ -147,7 +150,7 @@ test("a note that was made ready sounds just as one that was not", async () => {
     perform({ seconds: 1 }, (engine, at) => {
       for (const [i, midi] of [52, 52, 53, 64].entries()) {
         if (anticipated) at(0.2 * i, () => engine.anticipate(0, anticipated[i]));
-        at(0.2 * i + 0.1, () => engine.noteOn(0, midi, { strength: 0.7, fret: 3 }));
+        at(0.2 * i + 0.1, () => engine.noteOn(0, midi, { strength: 0.7, fretFromCapo: 3 }));
       }
     });
   const { left } = await play();

@@ -17,9 +17,9 @@ const MOST_FROM_FUNDAMENTAL_DB = 3.3;
 const reachOf = (midi: number): number => (frequencyHz(midi) / SHELF_HZ) ** 4;
 
 /** How much treble a pluck lacks, in whole decibels, so that voices can share filters. */
-export function trebleCutDb({ midi, strength, fret = 0 }: Note): number {
+export function trebleCutDb({ midi, strength, fretFromCapo = 0 }: Note): number {
   const softness = Math.min(1, Math.max(0, 1 - strength) / (1 - SOFT_PLUCK.strength));
-  const cutDb = SOFT_PLUCK.cutDb * softness ** SOFTNESS_EXPONENT + CUT_DB_PER_FRET * fret;
+  const cutDb = SOFT_PLUCK.cutDb * softness ** SOFTNESS_EXPONENT + CUT_DB_PER_FRET * fretFromCapo;
   return Math.round(Math.min(cutDb, MOST_FROM_FUNDAMENTAL_DB * (1 + 1 / reachOf(midi))));
 }
 

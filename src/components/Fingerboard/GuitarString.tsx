@@ -55,7 +55,7 @@ export const GuitarString = memo(function GuitarString({
     const { capo, fretCount } = geometry.instrument;
     function shapeOf(live: LiveState): number[] {
       const bend = live.held.bends[stringIndex];
-      const fret = Math.min(capo + (voiceOn(live, stringIndex)?.fret ?? 0), fretCount);
+      const fret = Math.min(capo + (voiceOn(live, stringIndex)?.fretFromCapo ?? 0), fretCount);
       const bentAtX = bend ? centreOf(geometry.columnsRect(bend.fret)).x : headX;
       return [geometry.edgeX(fret + 1), bentAtX, bend?.push ?? 0];
     }

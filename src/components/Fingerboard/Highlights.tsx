@@ -42,8 +42,8 @@ function litCells({ held, voices }: LiveState, geometry: NeckGeometry): Map<numb
     lights.set(slotOf(cell), "samePitch");
   }
   for (const cell of held.cells) lights.set(slotOf(cell), "held");
-  for (const { stringIndex, fret } of played) {
-    const slot = slotOf({ stringIndex, fret: instrument.capo + fret! });
+  for (const { stringIndex, fretFromCapo } of played) {
+    const slot = slotOf({ stringIndex, fret: instrument.capo + fretFromCapo! });
     lights.set(slot, lights.get(slot) === "held" ? "both" : "played");
   }
   return lights;

@@ -75,8 +75,8 @@ export class PlayedString {
   follow(): void {
     const before = this.sounding;
     if (!before || this.callOffWait) return;
-    const { fret, bendCents } = this.retune(before);
-    if (fret !== before.fret || bendCents > 0) this.goesOnOpen = false;
+    const { fretFromCapo, bendCents } = this.retune(before);
+    if (fretFromCapo !== before.fretFromCapo || bendCents > 0) this.goesOnOpen = false;
   }
 
   lift(stop: Stop): void {
@@ -126,7 +126,7 @@ export class PlayedString {
   private retune(from: Fingering): Fingering {
     const [midi, to] = this.noteUnder(this.stopper);
     const isSame =
-      to.fret === from.fret &&
+      to.fretFromCapo === from.fretFromCapo &&
       to.bendCents === from.bendCents &&
       to.vibratoCents === from.vibratoCents;
     this.sounding = to;
@@ -144,7 +144,7 @@ export class PlayedString {
     const cell = { stringIndex: this.index, fret: stop?.fret ?? this.neck.capo };
     const { midi, fretFromCapo } = noteAt(this.neck, cell)!;
     const { bendCents = 0, vibratoCents = 0 } = stop ?? {};
-    return [midi, { fret: fretFromCapo, bendCents, vibratoCents }];
+    return [midi, { fretFromCapo, bendCents, vibratoCents }];
   }
 
   private wait(delayMs: number, then: () => void): void {

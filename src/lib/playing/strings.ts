@@ -1,7 +1,6 @@
 /** How a string is held. */
 export interface Fingering {
-  /** Counted from the capo. */
-  fret: number;
+  fretFromCapo: number;
   /** Above the note's own pitch. */
   bendCents: number;
   /** Added to the bend. It is heard, but not read out. */

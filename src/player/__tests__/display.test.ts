@@ -16,19 +16,19 @@ beforeEach(async () => {
   [engine, readings] = [new SilentEngine(), []];
   engine.onVoice((voice) => display.showVoice(voice));
   await engine.start();
-  engine.noteOn(3, 62, { fret: 7 });
+  engine.noteOn(3, 62, { fretFromCapo: 7 });
   await wait();
 });
 afterEach(() => jest.useRealTimers());
 
 async function bend(bendCents, vibratoCents = 0) {
-  engine.retune(3, 62, { fret: 7, bendCents, vibratoCents });
+  engine.retune(3, 62, { fretFromCapo: 7, bendCents, vibratoCents });
   await wait();
 }
 
 test("the readout follows the note that changed last, even under a held bend", async () => {
   await bend(200);
-  engine.noteOn(4, 67, { fret: 8 });
+  engine.noteOn(4, 67, { fretFromCapo: 8 });
   await wait();
   await bend(190);
   await bend(0);

@@ -15,7 +15,7 @@ export const MELODY = [E, E, F, G, G, F, E, D, C, C, D, E, E, D, D];
 export function tapMelody(engine, at) {
   MELODY.forEach(([string, fret], beat) => {
     at(beat / 2, () =>
-      engine.noteOn(string, tuning[string] + fret, { fret, strength: TAP_STRENGTH }),
+      engine.noteOn(string, tuning[string] + fret, { fretFromCapo: fret, strength: TAP_STRENGTH }),
     );
     at(beat / 2 + 0.35, () => engine.noteOff(string));
   });

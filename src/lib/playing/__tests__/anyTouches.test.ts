@@ -64,13 +64,13 @@ test("any run of touches, in either way of playing, stays on the neck, within 16
       expect(rules.held).toEqual(NOTHING_HELD);
       expect(mostActive).toBeLessThanOrEqual(16);
       // Only strummed open strings may still ring, and they die by themselves.
-      expect(p.engine.activeVoices.filter(({ fret }) => fret > 0)).toEqual([]);
+      expect(p.engine.activeVoices.filter(({ fretFromCapo }) => fretFromCapo > 0)).toEqual([]);
       for (const { stringIndex, midi, options } of p.notes()) {
-        expect(midi).toBe(instrument.tuning[stringIndex] + instrument.capo + options.fret);
+        expect(midi).toBe(instrument.tuning[stringIndex] + instrument.capo + options.fretFromCapo);
         expect(options.bendCents >= 0 && options.bendCents <= 200).toBe(true);
         expect(Math.abs(options.vibratoCents)).toBeLessThanOrEqual(30);
-        expect(options.fret).toBeGreaterThanOrEqual(0);
-        expect(instrument.capo + options.fret).toBeLessThanOrEqual(instrument.fretCount);
+        expect(options.fretFromCapo).toBeGreaterThanOrEqual(0);
+        expect(instrument.capo + options.fretFromCapo).toBeLessThanOrEqual(instrument.fretCount);
       }
       p.wait(4000);
       expect(p.engine.activeVoices).toEqual([]);

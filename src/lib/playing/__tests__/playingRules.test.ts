@@ -18,7 +18,7 @@ describe("one hand", () => {
   test("with a capo, frets count from it and the cells behind it are silent", async () => {
     const p = await player(guitar({ capo: 2 }));
     [0, 1, 2, 5].forEach((fret) => p.down(fret, 6, fret));
-    expect(p.notes().map(({ options }) => options.fret)).toEqual([0, 3]);
+    expect(p.notes().map(({ options }) => options.fretFromCapo)).toEqual([0, 3]);
     p.down(9, 5, STRUM);
     expect(p.heard()).toBe("F♯2 A2 B2");
   });
