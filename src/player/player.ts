@@ -16,8 +16,7 @@ export class Player {
   readonly listen: Listen;
   readonly drone: Drone;
   readonly previews: Previews;
-  /** Goes up whenever the strum zone plucks. */
-  strumCount = 0;
+  private readonly strumListeners = new Set<() => void>();
   private readonly display = new Display();
 
   constructor(private readonly engine: AudioEngine) {
@@ -43,7 +42,15 @@ export class Player {
   }
 
   onNeck(geometry: NeckGeometry, hands: Hands): TouchPlayer {
-    return new TouchPlayer(this.engine, this.display, geometry, hands, () => this.strumCount++);
+    return new TouchPlayer(this.engine, this.display, geometry, hands, () => {
+      for (const listener of this.strumListeners) listener();
+    });
+  }
+
+  /** Calls back whenever the strum zone plucks. Returns the unsubscribe. */
+  onStrum(listener: () => void): () => void {
+    this.strumListeners.add(listener);
+    return () => void this.strumListeners.delete(listener);
   }
 
   endAccompaniment(): void {

@@ -17,6 +17,8 @@ const FIRST_ACTIVATION_ID = 100;
 export class TouchPlayer {
   private readonly rules: PlayingRules;
   private nextActivationId = FIRST_ACTIVATION_ID;
+  /** During the latest event. */
+  private hasStrummed = false;
 
   constructor(
     private readonly engine: AudioEngine,
@@ -25,13 +27,15 @@ export class TouchPlayer {
     private readonly hands: Hands,
     private readonly onStrum: () => void,
   ) {
-    this.rules = new PlayingRules(geometry, engine.guitarOf("player"), later, hands);
+    this.rules = new PlayingRules(geometry, engine.guitarOf("player"), later, hands, () => {
+      this.hasStrummed = true;
+    });
   }
 
   /** Times count only between the events of one finger. */
   handle(phase: TouchPhase, touches: Touch[], timeMs: number): void {
     const { rules, engine } = this;
-    const { strumCount } = rules;
+    this.hasStrummed = false;
     // A finger that was let go, as in the background, must open no audio.
     const isLift = phase === "up" && touches.some((touch) => rules.isDown(touch));
     for (const touch of touches) rules[phase](touch, timeMs);
@@ -40,10 +44,9 @@ export class TouchPlayer {
     // Not left to the engine's timer, which Chromium holds back for 100 ms after a touch.
     engine.report();
     this.display.showHeld(rules.held);
-    const isStrum = rules.strumCount > strumCount;
-    if (isStrum) this.onStrum();
+    if (this.hasStrummed) this.onStrum();
     // Only where a strum is likely: on phones each source copies its sample.
-    if (isStrum || (this.hands === "two" && phase === "down")) {
+    if (this.hasStrummed || (this.hands === "two" && phase === "down")) {
       later(() => rules.anticipateStrum(), 0);
     }
     if (isLift && this.hands === "one" && rules.hasStrummedChord) suggestTwoHands();

@@ -33,9 +33,10 @@ export function fingersOn(
   instrument: InstrumentSetup,
   hands: Hands,
   nowMs: () => number,
+  onStrum?: () => void,
 ): Fingers {
   const geometry = new NeckGeometry(instrument, SIZE);
-  const rules = new PlayingRules(geometry, strings, later, hands);
+  const rules = new PlayingRules(geometry, strings, later, hands, onStrum);
   const touches = new Map<number, Touch>();
 
   function touchAt(id: number, place: Place): Touch {

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { noop, range } from "es-toolkit";
 import type { Hands } from "@/lib/instrument/hands";
 import { FrettingHand, type Held } from "./frettingHand";
 import type { NeckGeometry, Point } from "./neckGeometry";
@@ -26,8 +26,6 @@ type Role = "frets" | "barre" | "mute" | Strummer;
 export class PlayingRules {
   /** Whether a swipe has crossed a string while two or more were held. */
   hasStrummedChord = false;
-  /** Goes up with each string that a finger in the strum zone strikes, muted or not. */
-  strumCount = 0;
   private readonly played: PlayedString[];
   private readonly hand: FrettingHand;
   private readonly roles = new Map<number, Role>();
@@ -37,6 +35,8 @@ export class PlayingRules {
     private readonly strings: Strings,
     later: Later,
     private readonly hands: Hands = "one",
+    /** Called for each string that a finger in the strum zone strikes, muted or not. */
+    private readonly onStrum: () => void = noop,
   ) {
     const { instrument } = geometry;
     this.played = range(instrument.stringCount).map(
@@ -128,7 +128,7 @@ export class PlayingRules {
   private pluck(strummer: Strummer, stringIndex: number, strength: number, at: number): void {
     const string = this.played[stringIndex];
     if (!string) return;
-    this.strumCount++;
+    this.onStrum();
     this.hand.addToChord(string);
     strummer.lastPluckAt = Math.max(at, strummer.lastPluckAt + MIN_PLUCK_GAP_SECONDS);
     string.strum(strength, strummer.lastPluckAt);

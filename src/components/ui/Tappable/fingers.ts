@@ -32,8 +32,11 @@ export function countFingers(isSheet: boolean): ViewProps {
 /** The fingers that are down were aimed at a screen that is about to change. */
 export const dropTapsUnderWay = (): void => void screenChanges++;
 
-/** Goes up when a tap is spoilt. A finger that is down during a strum is part of a chord. */
-const interruptions = (): number => screenChanges + player.strumCount;
+// A finger that is down during a strum is part of a chord.
+player.onStrum(dropTapsUnderWay);
+
+/** Goes up when a tap is spoilt. */
+const interruptions = (): number => screenChanges;
 
 /** Whether the latest finger landed beside others. `Pressable` then misses or misplaces its taps. */
 export const severalFingers = (): boolean => several;

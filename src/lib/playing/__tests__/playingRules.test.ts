@@ -253,11 +253,11 @@ describe("strumming", () => {
     const p = await player();
     p.down(0, 3, 5);
     p.down(1, 1, STRUM, 0.9);
-    expect(p.rules.strumCount).toBe(0);
+    expect(p.onStrum).toHaveBeenCalledTimes(0);
     p.down(2, 6, STRUM);
-    expect(p.rules.strumCount).toBe(1);
+    expect(p.onStrum).toHaveBeenCalledTimes(1);
     p.move(2, 4, STRUM);
-    expect(p.rules.strumCount).toBe(3);
+    expect(p.onStrum).toHaveBeenCalledTimes(3);
   });
 
   test("a cell plucks at full level, however soon after a strum", async () => {

@@ -9,6 +9,7 @@ export { BARRE, SIZE, STRUM } from "../../../../tests/support/fingers";
 export async function player(instrument = guitar(), hands = "one") {
   const engine = new SilentEngine();
   await engine.start();
+  const onStrum = jest.fn();
   const sounds = (calls) => calls.filter(({ name, wasRinging }) => name === "noteOn" || wasRinging);
   const nameOf = ({ name, midi, options: { bendCents } }) =>
     (name === "noteOn" ? "" : "~") +
@@ -17,7 +18,8 @@ export async function player(instrument = guitar(), hands = "one") {
 
   return {
     engine,
-    ...fingersOn(engine, instrument, hands, () => Date.now()),
+    onStrum,
+    ...fingersOn(engine, instrument, hands, () => Date.now(), onStrum),
     wait: (ms) => jest.advanceTimersByTime(ms),
     notes: () => sounds(engine.calls),
     /** What has sounded since the last look: ~ marks a change with no pluck, + a bend in cents. */

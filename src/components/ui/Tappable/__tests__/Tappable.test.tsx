@@ -1,6 +1,9 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import { STANDARD_GUITAR } from "@/lib/instrument/presets";
+import { centreOf, NeckGeometry } from "@/lib/playing/neckGeometry";
 import { player } from "@/player";
+import { SIZE } from "../../../../../tests/support/fingers";
 import { Tappable } from "..";
 import { TapShield } from "../../TapShield";
 import { countFingers } from "../fingers";
@@ -22,7 +25,12 @@ const land = (fingers) =>
 
 function strum() {
   land(3);
-  player.strumCount++;
+  const geometry = new NeckGeometry(STANDARD_GUITAR, SIZE);
+  const touch = {
+    id: 0,
+    ...centreOf(geometry.cellRect({ stringIndex: 0, fret: geometry.strumColumn })),
+  };
+  player.onNeck(geometry, "two").handle("down", [touch], 0);
 }
 
 /** A phone tells both Gesture Handler and `Pressable` of a touch; `Pressable` may miss it. */
