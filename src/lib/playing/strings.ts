@@ -1,8 +1,13 @@
+/** The time constant with which a ringing string's bend follows its fingering. A fret changes at once. */
+export const BEND_GLIDE_MS = 40;
+
 /** How a string is held. */
 export interface Fingering {
   fretFromCapo: number;
-  /** Above the note's own pitch. */
+  /** Above the note's own pitch: where the bend comes to rest if the finger stays. */
   bendCents: number;
+  /** Where a moving finger's bend heads first, and for how long. A pluck skips it. */
+  passing?: { cents: number; forMs: number };
   /** Added to the bend. It is heard, but not read out. */
   vibratoCents?: number;
 }
