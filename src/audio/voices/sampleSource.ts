@@ -4,16 +4,14 @@ import {
   type BaseAudioContext,
   GainNode,
 } from "react-native-audio-api";
-import { createFilter, createGain, LEAD_SECONDS } from "../effects/nodes";
+import { LEAD_SECONDS } from "../effects/nodes";
 import type { Sample } from "../samples/sample";
 import type { Fade } from "../types";
+import { cancelOut } from "./cancelOut";
 import { CLOSING, FADES } from "./envelope";
 
 export const GLIDE_TIME_CONSTANT = 0.004;
 const SETTLE_SECONDS = 10 * GLIDE_TIME_CONSTANT;
-/** Rounds off a step, with no overshoot, to within -80 dB in 10 ms. */
-const CUT_SLOPE = { type: "lowpass", frequency: 200, Q: -6 } as const;
-const CUT_MARGIN_SECONDS = 0.005;
 /** A rate of exactly 1 is not resampled: phones click on reaching it, and Firefox on leaving it. */
 const LEAST_CENTS = 0.001;
 
@@ -36,8 +34,7 @@ export class SampleSource {
   private mark = { at: 0, position: 0 };
   /** The time of its gain's last event. */
   private plannedUntil = -Infinity;
-  /** Held, since on phones a parameter goes on reading an input that has been collected. */
-  private cutSlope?: AudioNode;
+  private freeCut?: () => void;
 
   /** The costly part, in which the phone engine copies the sample. */
   constructor(
@@ -94,18 +91,11 @@ export class SampleSource {
     this.source.stop(end);
   }
 
-  /** A fade with no lead, for three more nodes: an inverted copy rises, smoothly however late. */
+  /** A fade with no lead, for three more nodes. */
   cut(at: number): void {
-    if (this.cutSlope || !this.unended.has(this)) return;
-    this.cutSlope = createFilter(this.context, CUT_SLOPE);
-    const [step, copy] = [this.context.createConstantSource(), createGain(this.context, 0)];
-    step.offset.value = -1;
-    step.connect(this.cutSlope).connect(copy.gain);
-    this.source.connect(copy).connect(this.level);
-    step.start(at);
+    if (this.freeCut || !this.unended.has(this)) return;
+    this.freeCut = cancelOut(this.source, this.level, at);
     this.fadeOut(at + LEAD_SECONDS, FADES.steal);
-    // Phones render the step only while the sample plays, and free it only once it has ended.
-    step.stop(at + FADES.steal.seconds - CUT_MARGIN_SECONDS);
   }
 
   cancel(): void {
@@ -118,6 +108,7 @@ export class SampleSource {
     if (this.context.state !== "running") return;
     this.source.disconnect();
     this.level.disconnect();
+    this.freeCut?.();
     this.source.buffer = null;
   }
 
