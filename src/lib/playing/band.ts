@@ -1,10 +1,7 @@
-import { clamp } from "es-toolkit";
 import type { Rect } from "./neckGeometry";
 
-/** In points outside the band: a bend rises for one step, is level for one, and rises for one. */
-const STEP = 10;
-
-const rise = (points: number): number => clamp(points / STEP, 0, 1);
+/** This far outside the band, the drawn string has caught up with the finger. */
+const CATCH_UP_POINTS = 10;
 
 /** Where across the neck a finger is in tune. It starts as the string's row, and only widens. */
 export class Band {
@@ -27,13 +24,8 @@ export class Band {
     return Math.max(this.top - y, y - this.bottom, 0);
   }
 
-  semitonesAt(y: number): number {
-    const points = this.pointsOutside(y);
-    return rise(points) + rise(points - 2 * STEP);
-  }
-
-  /** How far the string is drawn aside. It has caught up with the finger by the semitone. */
+  /** How far the string is drawn aside. */
   pushAt(y: number): number {
-    return (y - this.stringY) * rise(this.pointsOutside(y));
+    return (y - this.stringY) * Math.min(this.pointsOutside(y) / CATCH_UP_POINTS, 1);
   }
 }

@@ -98,7 +98,7 @@ export class FrettingHand implements Hand {
     const string = this.strings[stringIndex];
     if (!this.isPlayable(press.fret)) this.liftPress(id);
     else if (press.fret !== fret && this.hands === "one" && !string.isRinging) string.tap(press);
-    else string.follow();
+    else string.follow(press);
   }
 
   /** Only the place along the neck counts, so that the finger may drift off its number. */
@@ -108,7 +108,7 @@ export class FrettingHand implements Hand {
     if (!this.isPlayable(fret)) return this.lift(id);
     if (held) {
       held.fret = fret;
-      for (const string of this.strings) string.follow();
+      for (const string of this.strings) string.follow(held);
     } else {
       const barre = { fret, bendCents: 0, vibratoCents: 0 };
       this.barres.set(id, barre);
@@ -141,7 +141,7 @@ export class FrettingHand implements Hand {
   private land(id: number, cell: Cell, point: Point): void {
     const string = this.strings[cell.stringIndex];
     if (!string || !this.isPlayable(cell.fret)) return;
-    const press = new Press(this, cell, point, () => string.follow());
+    const press: Press = new Press(this, cell, point, () => string.follow(press));
     this.presses.set(id, press);
     this.strummed.clear();
     if (this.hands === "one") string.tap(press);
@@ -167,7 +167,7 @@ export class FrettingHand implements Hand {
       y: anchor.y + (to.y - anchor.y) * part,
     };
     press.slipBack();
-    this.strings[press.stringIndex].follow();
+    this.strings[press.stringIndex].follow(press);
     this.liftPress(id);
     this.sweepers.add(id);
     this.land(id, { stringIndex, fret: this.columnFrom(press.fret, point.x) }, point);

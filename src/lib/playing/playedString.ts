@@ -8,6 +8,8 @@ export interface Stop {
   /** Counted from the nut. */
   fret: number;
   readonly bendCents: number;
+  /** Holds only at the moment of a move. */
+  readonly passing?: Fingering["passing"];
   readonly vibratoCents: number;
 }
 
@@ -72,10 +74,10 @@ export class PlayedString {
   }
 
   /** Brings the pitch into line with the fingers, after one has moved. */
-  follow(): void {
+  follow(moved: Stop): void {
     const before = this.sounding;
     if (!before || this.callOffWait) return;
-    const { fretFromCapo, bendCents } = this.retune(before);
+    const { fretFromCapo, bendCents } = this.retune(before, moved);
     if (fretFromCapo !== before.fretFromCapo || bendCents > 0) this.goesOnOpen = false;
   }
 
@@ -123,14 +125,19 @@ export class PlayedString {
     if (this.sounding) this.retune(this.sounding);
   }
 
-  private retune(from: Fingering): Fingering {
-    const [midi, to] = this.noteUnder(this.stopper);
+  private retune(from: Fingering, moved?: Stop): Fingering {
+    const { stopper } = this;
+    const [midi, resting] = this.noteUnder(stopper);
+    const hasMoved = moved !== undefined && moved === stopper;
+    const to = hasMoved ? { ...resting, passing: moved.passing } : resting;
     const isSame =
+      (!hasMoved || to.passing === from.passing) &&
       to.fretFromCapo === from.fretFromCapo &&
       to.bendCents === from.bendCents &&
       to.vibratoCents === from.vibratoCents;
+    if (isSame) return from;
     this.sounding = to;
-    if (!isSame) this.strings.retune(this.index, midi, to);
+    this.strings.retune(this.index, midi, to);
     return to;
   }
 

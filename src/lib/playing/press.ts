@@ -1,8 +1,9 @@
 import type { Cell } from "@/lib/instrument/instrument";
 import { Band } from "./band";
+import { Bend } from "./bend";
 import type { NeckGeometry, Point } from "./neckGeometry";
 import type { Stop } from "./playedString";
-import type { Later } from "./strings";
+import type { Fingering, Later } from "./strings";
 import { Vibrato } from "./vibrato";
 
 /** How far a fingertip rolls from its anchor without meaning anything by it. */
@@ -25,6 +26,7 @@ export class Press implements Stop, Cell {
   fret: number;
   private y: number;
   private readonly band: Band;
+  private readonly bend: Bend;
   private readonly vibrato: Vibrato;
 
   constructor(
@@ -39,11 +41,19 @@ export class Press implements Stop, Cell {
     this.y = anchor.y;
     this.band = new Band(hand.geometry.cellRect(cell));
     this.band.takeIn(anchor.y, ROLL_POINTS);
-    this.vibrato = new Vibrato(this.band, anchor, hand.later, onVibratoEnd);
+    this.bend = new Bend(this.band, anchor.y);
+    this.vibrato = new Vibrato(this.bend, anchor, hand.later, () => {
+      this.bend.settleAt(this.y);
+      onVibratoEnd();
+    });
   }
 
   get bendCents(): number {
-    return Math.round(100 * (this.vibrato.heldSemitones ?? this.band.semitonesAt(this.y)));
+    return this.bend.cents;
+  }
+
+  get passing(): Fingering["passing"] {
+    return this.bend.passing;
   }
 
   get vibratoCents(): number {
@@ -69,11 +79,15 @@ export class Press implements Stop, Cell {
     this.slideTo(point);
     this.y = point.y;
     this.vibrato.moveTo(point, timeMs);
+    const { swing } = this.vibrato;
+    if (swing) this.bend.rockIn(swing);
+    else this.bend.moveTo(point.y, timeMs);
   }
 
   /** The string leaves the finger, and is straight again. */
   slipBack(): void {
     this.y = this.anchor.y;
+    this.bend.settleAt(this.y);
     this.endVibrato();
   }
 

@@ -28,7 +28,7 @@ export class Rocking {
   private callOffStop?: () => void;
 
   constructor(
-    private place: number,
+    public place: number,
     private readonly later: Later,
     private readonly onStopped: () => void,
   ) {

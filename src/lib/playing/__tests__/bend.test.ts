@@ -6,17 +6,28 @@ afterEach(() => jest.useRealTimers());
 /** Half a row, where the band of a finger in the middle of its cell ends. */
 const EDGE = 23.42;
 
-test.each([1, -1])(
-  "a bend rises to a whole tone, flat at the semitone, and returns (way %i)",
-  async (way) => {
-    const p = await onD4();
-    const heard = [0, 5, 10, 20, 25, 30, 89, 0].map((points) => {
-      p.push(way * (EDGE + points));
-      return p.heard();
-    });
-    expect(heard).toEqual(["", "~D4+50", "~D4+100", "", "~D4+150", "~D4+200", "", "~D4"]);
-  },
-);
+/** Where the bend comes to rest after each push, given in points outside the band. */
+const restsAfter = (p, pushes, way = 1) =>
+  pushes.map((points) => {
+    p.push(way * (EDGE + points));
+    p.wait(200);
+    return p.engine.activeVoices[0].bendCents;
+  });
+
+describe.each([1, -1])("pushed in direction %i", (way) => {
+  test("a small push is a curl of 5 cents a point", async () => {
+    expect(restsAfter(await onD4(), [0, 4, 8, 12.8, 2, 0], way)).toEqual([0, 20, 40, 64, 10, 0]);
+  });
+
+  test("a bend settles on the semitone from 13 points, and on the whole tone from 33", async () => {
+    expect(restsAfter(await onD4(), [13.2, 32.8, 33.2, 89], way)).toEqual([100, 100, 200, 200]);
+  });
+
+  test("it leaves each note 6 points further back", async () => {
+    const rests = restsAfter(await onD4(), [40, 27.2, 26.8, 32.8, 7.2, 6.8, 12.8], way);
+    expect(rests).toEqual([200, 200, 100, 100, 100, 34, 64]);
+  });
+});
 
 test.each([0, 60, 400])("a push of 58 points, %i ms after landing, bends D4 to E4", async (ms) => {
   const p = await onD4();
@@ -28,7 +39,7 @@ test.each([0, 60, 400])("a push of 58 points, %i ms after landing, bends D4 to E
 test("a finger that lands at the edge of its row has 14 points of room", async () => {
   const p = await onD4("one", 22);
   for (const points of [36, -23, 46]) p.push(points);
-  expect(p.heard()).toBe("~D4+100");
+  expect(p.heard()).toBe("~D4+50");
 });
 
 test("the bent string follows the finger", async () => {
@@ -49,13 +60,15 @@ test("string 1 bends on over the top bar, but is not drawn there", async () => {
 
 test("a bend holds under two more notes, and comes back in tune", async () => {
   const p = await onD4();
-  p.wait(200);
   p.push(58);
+  p.wait(200);
+  p.push(59);
+  expect(p.heard()).toMatch(/\+200$/);
   for (const string of [2, 1]) p.down(string, string, 8);
   p.push(57);
   for (const string of [2, 1]) p.up(string);
   p.push(58);
-  expect(p.heard()).toBe("~D4+200 G4 C5");
+  expect(p.heard()).toBe("G4 C5");
   p.push(0);
   expect(p.heard()).toBe("~D4");
 });
@@ -102,7 +115,7 @@ test("a finger that lands by a wire must go more than 14 points to slide over it
 
 test("a string bent at rest is plucked bent, and comes down", async () => {
   const p = await onD4("two");
-  p.push(55);
+  p.push(58);
   p.down(9, 3, STRUM);
   p.push(0);
   expect(p.heard()).toBe("D4+200 ~D4");

@@ -137,7 +137,7 @@ describe("a string that was plucked open, and hammered at fret 2", () => {
       "G3",
     ],
     ["is released after a slide", (p) => p.move(0, 3, 4), "~B3", ""],
-    ["is released after a bend", (p) => p.move(0, 3, 2, 0.8), "~A3+100", ""],
+    ["is released after a bend", (p) => p.move(0, 3, 2, 1.5), "~A3+200", ""],
     ["is released after another pluck", (p) => pluck(p, 3), "A3", ""],
     ["is released by a cancel", (p) => p.cancel(0), "", ""],
   ])("%s", async (_, meanwhile, heard, ringing) => {

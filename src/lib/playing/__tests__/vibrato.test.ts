@@ -75,9 +75,11 @@ describe.each(Object.entries({ along, across }))("%s the string", (_way, move) =
 
 test.each([
   ["at the edge of the band", 23, 23, 0],
-  ["on a semitone", 35, 35, 100],
-  ["on a whole tone", 55, 55, 200],
-  ["down from a whole tone and back", 55, 46, 200],
+  ["on a curl of 40 cents", 31.4, 31.4, 40],
+  ["on a curl of 60 cents", 35.4, 35.4, 60],
+  ["on a semitone", 38, 38, 100],
+  ["on a whole tone", 58, 58, 200],
+  ["down from a whole tone and back", 58, 49, 200],
   ["up from the band and back", 22, 31, 0],
   ["straight after a push to the semitone", 0, 38, 100],
   ["straight after a push to the whole tone", 0, 55, 200],
@@ -104,7 +106,8 @@ test("a bend that is let down under vibrato goes through the semitone to the not
     p,
     across(p, (seconds) => 58 - 45 * seconds + wave(9, 6)(seconds)),
   );
-  expect(bends).toEqual([200, 100, 0]);
+  expect([...bends.slice(0, 2), bends.at(-1)]).toEqual([200, 100, 0]);
+  expect(bends).toEqual(bends.toSorted((a, b) => b - a));
 });
 
 test("four whole-tone bends a second are bends", async () => {
