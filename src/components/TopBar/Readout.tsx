@@ -18,10 +18,14 @@ interface Props {
   stacked: boolean;
 }
 
-/** In tones, as tablature gives it. Half and full show only when they are in tune. */
-function bendText(cents: number): string {
-  if (cents === 200) return t("neck.bend", { tones: t("neck.fullBend") });
-  return t("neck.bend", { tones: cents === 100 ? "½" : cents < 100 ? "¼" : "¾" });
+const QUARTER_TONE_CENTS = 50;
+/** In tones, as tablature gives them, by the number of quarter tones. */
+const BEND_AMOUNTS = [undefined, "¼", "½", "¾", t("neck.fullBend")];
+
+/** Names the nearest amount, unless that is no bend at all. */
+function bendText(cents: number): string | undefined {
+  const tones = BEND_AMOUNTS[Math.round(cents / QUARTER_TONE_CENTS)];
+  return tones && t("neck.bend", { tones });
 }
 
 type Reading = LastNote & { cents: number };
@@ -51,7 +55,7 @@ export function Readout({ neck, overlay, stacked }: Props): ReactElement {
   const pitch = liveText(({ midi }) => `${spellPitch(overlay, Math.round(midi))} `);
   const hertz = liveText(({ midi }) => t("neck.hertz", { hertz: frequencyHz(midi).toFixed(1) }));
   const place = liveText(({ string, fret, cents }) => {
-    const held = cents ? bendText(cents) : fretText(neck, fret);
+    const held = bendText(cents) ?? fretText(neck, fret);
     return `${stacked ? "\n" : " · "}${t("neck.string", { string })}\n${held}`;
   });
   return (
