@@ -72,7 +72,7 @@ test("Listen and the drone play on through touches, a new way of playing and a n
 test("a finger on Listen's string keeps its own note, and leaves Listen's alone", async () => {
   await touch("onTouchesDown", "cell-6-1");
   await startListening();
-  expect(readout()).toHaveTextContent(/A2/);
+  expect(readout()).toHaveTextContent(/F2/);
   await touch("onTouchesMove", "cell-6-2");
   expect([midisOf("player"), midisOf("listen")]).toEqual([[42], [45]]);
   expect(readout()).toHaveTextContent(/F♯2/);

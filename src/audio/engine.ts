@@ -1,187 +1,110 @@
+import { withTimeout } from "es-toolkit";
 import { DEFAULT_EFFECTS, type EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Sound } from "@/lib/instrument/sounds";
+import { type Backline, Guitar } from "./guitar";
+import { ANSWER_MS, Faults } from "./output/faults";
 import { OutputLink } from "./output/outputLink";
-import type {
-  AudioEngine,
-  AudioOutput,
-  Fingering,
-  Guitar,
-  Note,
-  NoteOptions,
-  Voice,
-} from "./types";
-import type { Performer } from "./voices/stringId";
+import { PARTS, type Performer } from "./parts";
+import { SampleNeeds } from "./samples/sampleNeeds";
+import type { AudioEngine, AudioOutput, NoteOptions } from "./types";
 import { VoicePool } from "./voices/voicePool";
-import { WaitingNotes } from "./voices/waitingNotes";
 
-/** How long a tap is held when it had to wait for the output. */
-const LATE_TAP_SECONDS = 0.15;
-const PLAYER = "player" as Performer;
-
-/** Routes notes to the voice pool of the open output, or holds them until it is ready. */
+/** Four guitars on one output. It keeps the instrument's samples and the effects on that output. */
 export class GuitarEngine implements AudioEngine {
-  private readonly link: OutputLink;
-  private readonly waiting = new WaitingNotes();
-  private readonly voiceListeners = new Set<(voice: Voice) => void>();
-  private openPool?: VoicePool;
+  readonly player: Guitar;
+  readonly listen: Guitar;
+  readonly drone: Guitar;
+  readonly previews: Guitar;
+  protected readonly backline: Backline;
+  private readonly faults = new Faults();
   private effects = DEFAULT_EFFECTS;
-  private timer?: ReturnType<typeof setTimeout>;
+  private midis: number[] = [];
 
   constructor(openOutput: () => Promise<AudioOutput>) {
-    this.link = new OutputLink(openOutput, {
-      onRunning: (output) => this.beginOn(output),
-      onClosed: () => this.openPool?.abandon(),
-      onFailed: () => this.waiting.clear(),
-    });
+    const link = new OutputLink(openOutput, this.faults);
+    const needs = new SampleNeeds(this.faults);
+    this.backline = { link, needs, pool: new VoicePool(link), sound: "acoustic" };
+    link.events.opened.add(() => this.loadInstrument());
+    link.events.closed.add(() => needs.drop(this));
+    // Before the guitars hear of it, since the rack needs its settings before the first note.
+    link.events.running.add(() => this.setEffects(this.effects));
+    this.player = this.createGuitar("player");
+    this.listen = this.createGuitar("listen");
+    this.drone = this.createGuitar("drone");
+    this.previews = this.createGuitar("previews");
   }
 
-  start({ patient = false } = {}): Promise<boolean> {
-    return this.link.open(patient);
+  noteOn(stringIndex: number, midi: number, options?: NoteOptions): void {
+    this.player.noteOn(stringIndex, midi, options);
   }
 
-  isRunning(): boolean {
-    return this.link.running !== undefined;
+  noteOff(stringIndex: number, at?: number): void {
+    this.player.noteOff(stringIndex, at);
   }
 
-  stop(): void {
-    this.waiting.clear();
-    this.link.close();
-  }
-
-  prepare(sound: Sound, midis: number[]): void {
-    this.link.keepOnly(sound, midis);
-  }
-
-  now(): number {
-    return this.link.now();
-  }
-
-  canSound(midi: number): boolean {
-    return this.link.running?.isLoaded({ sound: this.link.sound, midi }) ?? false;
-  }
-
-  guitarOf(performer: Performer): Guitar {
-    return {
-      now: () => this.now(),
-      noteOn: (index, midi, options) => this.noteOn(index, midi, options, performer),
-      retune: (index, midi, fingering) => this.retune(index, midi, fingering, performer),
-      noteOff: (index, at) => this.noteOff(index, at, performer),
-      mute: (index) => this.mute(index, performer),
-      isRinging: (index) => this.isRinging(index, performer),
-      anticipate: (index, midi, fingering) => this.anticipate(index, midi, fingering, performer),
-      releaseAll: () => this.releaseAll(performer),
-    };
-  }
-
-  noteOn(stringIndex: number, midi: number, options: NoteOptions = {}, performer = PLAYER): void {
-    const { at, sound = this.link.sound, strength = 1, ...fingering } = options;
-    const note = { bendCents: 0, ...fingering, performer, stringIndex, midi, sound, strength };
-    const output = this.link.running;
-    if (output?.isLoaded(note)) return this.play(note, at);
-    this.waiting.add(note);
-    if (output) this.link.load(note, () => this.playWaiting());
-    // A browser may keep the output waiting for as long as the finger stays down.
-    else void this.start({ patient: true });
-  }
-
-  noteOff(stringIndex: number, at?: number, performer = PLAYER): void {
-    const { pool } = this;
-    this.waiting.release({ performer, stringIndex }, !pool);
-    pool?.noteOff({ performer, stringIndex }, this.outputTime(at));
-    this.reportAfter(0);
-  }
-
-  retune(stringIndex: number, midi: number, fingering?: Fingering, performer = PLAYER): void {
-    const pitch = { bendCents: 0, vibratoCents: 0, ...fingering, midi };
-    this.waiting.retune({ performer, stringIndex }, pitch);
-    this.pool?.retune({ performer, stringIndex }, pitch, this.outputTime());
-  }
-
-  mute(stringIndex: number, performer = PLAYER): void {
-    this.waiting.drop({ performer, stringIndex });
-    this.pool?.mute({ performer, stringIndex }, this.outputTime());
-    this.reportAfter(0);
-  }
-
-  isRinging(stringIndex: number, performer = PLAYER): boolean {
-    if (this.waiting.isRinging({ performer, stringIndex })) return true;
-    return this.pool?.isRinging({ performer, stringIndex }, this.outputTime()) ?? false;
-  }
-
-  anticipate(stringIndex: number, midi: number, fingering?: Fingering, performer = PLAYER): void {
-    const { sound, running: output } = this.link;
-    const note = { ...fingering, performer, stringIndex, midi, sound, strength: 1 };
-    if (output?.isLoaded(note)) output.anticipate(note);
-  }
-
-  releaseAll(performer?: Performer): void {
-    const isMeant = (note: Note): boolean => !performer || note.performer === performer;
-    this.waiting.clear(isMeant);
-    this.pool?.releaseAll(isMeant, this.outputTime());
-    this.reportAfter(0);
+  releaseAll(): void {
+    this.player.releaseAll();
   }
 
   setEffects(settings: EffectSettings): void {
     this.effects = settings;
-    this.link.running?.setEffects(settings);
+    this.backline.link.running?.setEffects(settings);
+  }
+
+  start({ patient = false } = {}): Promise<boolean> {
+    const { link, needs } = this.backline;
+    link.wake();
+    needs.retry();
+    if (patient) return this.isAllWell();
+    link.expectAnswer();
+    return withTimeout(() => this.isAllWell(), ANSWER_MS).catch(() => false);
+  }
+
+  isRunning(): boolean {
+    return this.backline.link.running !== undefined;
+  }
+
+  stop(): void {
+    this.backline.link.close();
+  }
+
+  prepare(sound: Sound, midis: number[]): void {
+    this.backline.sound = sound;
+    this.midis = midis;
+    this.loadInstrument();
+  }
+
+  now(): number {
+    return this.backline.link.now();
   }
 
   report(): void {
-    const { pool } = this;
-    if (!pool) return;
-    const now = this.outputTime();
-    const next = pool.advance(now);
-    if (next < Infinity) this.reportAfter(Math.ceil((next - now) * 1000));
-  }
-
-  onVoice(listener: (voice: Voice) => void): () => void {
-    this.voiceListeners.add(listener);
-    return () => void this.voiceListeners.delete(listener);
+    this.backline.pool.report();
   }
 
   onError(listener: (error: unknown) => void): () => void {
-    return this.link.faults.subscribe(listener);
+    return this.faults.listeners.add(listener);
   }
 
-  /** Only while its output runs. */
-  private get pool(): VoicePool | undefined {
-    return this.link.running && this.openPool;
+  onClosed(listener: () => void): () => void {
+    return this.backline.link.events.closed.add(listener);
   }
 
-  /** A time of the engine's on the open output's clock, and never in the past. */
-  private outputTime(at = 0): number {
-    return Math.max(at - this.link.openedAt, this.link.outputNow());
+  protected createGuitar(performer: Performer): Guitar {
+    return new Guitar(PARTS[performer], this.backline);
   }
 
-  private beginOn(output: AudioOutput): void {
-    const openedAtMs = this.link.openedAt * 1000;
-    this.openPool = new VoicePool(output, (voice) => {
-      const times = { startedAt: voice.startedAt + openedAtMs, endsAt: voice.endsAt + openedAtMs };
-      for (const listener of this.voiceListeners) listener({ ...voice, ...times });
-    });
-    this.setEffects(this.effects);
-    this.playWaiting();
-    for (const note of this.waiting.all) this.link.load(note, () => this.playWaiting());
+  private async isAllWell(): Promise<boolean> {
+    await this.backline.link.answer();
+    await this.backline.needs.answer();
+    return this.isRunning() && this.faults.isClear;
   }
 
-  private play(note: Note, at?: number): void {
-    this.openPool!.noteOn(note, this.outputTime(at));
-    this.waiting.drop(note);
-    this.reportAfter(0);
-  }
-
-  private playWaiting(): void {
-    const output = this.link.running;
-    if (!output) return;
-    for (const { note, released } of this.waiting.takeReady((next) => output.isLoaded(next))) {
-      this.play(note);
-      if (released) this.noteOff(note.stringIndex, this.now() + LATE_TAP_SECONDS);
-    }
-  }
-
-  /** Always on a timer, so that a whole chord sounds before any listener draws or stores. */
-  private reportAfter(delayMs: number): void {
-    clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.report(), delayMs);
+  private loadInstrument(): void {
+    const { link, needs, sound } = this.backline;
+    const { output } = link;
+    needs.drop(this);
+    if (output)
+      needs.add({ owner: this, key: sound, load: () => output.keepOnly(sound, this.midis) });
   }
 }

@@ -1,7 +1,8 @@
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import { GuitarEngine } from "./engine";
-import type { AudioOutput, Fingering, NoteOptions, Voice } from "./types";
-import type { Performer } from "./voices/stringId";
+import { type Backline, Guitar } from "./guitar";
+import { type Part, PARTS, type Performer } from "./parts";
+import type { AudioOutput, Channel, Fingering, NoteOptions, Voice } from "./types";
 
 export type EngineCall =
   | { name: "noteOn"; stringIndex: number; midi: number; options?: NoteOptions }
@@ -10,10 +11,17 @@ export type EngineCall =
   | { name: "releaseAll" }
   | { name: "setEffects"; settings: EffectSettings };
 
+type RecordedVoice = Voice & { performer: Performer };
+
 interface Driver {
   running: boolean;
   failNextStart: boolean;
 }
+
+export const SILENT_CHANNEL: Channel = {
+  play: () => ({ retune() {}, fade() {}, cancel() {} }),
+  anticipate() {},
+};
 
 function silentOutput(driver: Driver): AudioOutput {
   const openedAtMs = Date.now();
@@ -27,63 +35,80 @@ function silentOutput(driver: Driver): AudioOutput {
     },
     close: async () => {},
     keepOnly: async () => {},
-    losePatience() {},
     load: async () => {},
     isLoaded: () => true,
-    play: () => ({ retune() {}, fade() {}, cancel() {} }),
-    anticipate() {},
+    channelFor: () => SILENT_CHANNEL,
     setEffects() {},
   };
 }
 
-/** The stand-in for tests: the real engine and voice pool, on an output that makes no sound. */
+class RecordedGuitar extends Guitar {
+  constructor(
+    part: Part,
+    backline: Backline,
+    private readonly record: (call: EngineCall) => void,
+  ) {
+    super(part, backline);
+  }
+
+  override noteOn(stringIndex: number, midi: number, options?: NoteOptions): void {
+    this.record({ name: "noteOn", stringIndex, midi, options });
+    super.noteOn(stringIndex, midi, options);
+  }
+
+  override retune(stringIndex: number, midi: number, options?: Fingering): void {
+    const wasRinging = this.isRinging(stringIndex);
+    this.record({ name: "retune", stringIndex, midi, options, wasRinging });
+    super.retune(stringIndex, midi, options);
+  }
+
+  override noteOff(stringIndex: number, at?: number): void {
+    this.record({ name: "noteOff", stringIndex });
+    super.noteOff(stringIndex, at);
+  }
+
+  override releaseAll(): void {
+    this.record({ name: "releaseAll" });
+    super.releaseAll();
+  }
+}
+
+/** The stand-in for tests: the real engine and guitars, on an output that makes no sound. */
 export class SilentEngine extends GuitarEngine {
+  /** Those of all four guitars. */
   readonly calls: EngineCall[] = [];
   /** Every reported change of state, in order. */
-  readonly voiceChanges: Voice[] = [];
-  private readonly active = new Map<number, Voice>();
+  readonly voiceChanges: RecordedVoice[] = [];
+  private readonly active = new Map<number, RecordedVoice>();
 
   /** Set `failNextStart` to fail `start()` once; clear `running` to act an interruption. */
   constructor(readonly driver: Driver = { running: false, failNextStart: false }) {
     super(async () => silentOutput(driver));
-    this.onVoice((voice) => {
-      this.voiceChanges.push(voice);
-      if (voice.state === "free") this.active.delete(voice.id);
-      else this.active.set(voice.id, voice);
-    });
   }
 
-  get activeVoices(): Voice[] {
+  get activeVoices(): RecordedVoice[] {
     return [...this.active.values()];
   }
 
-  get stealOrder(): Voice[] {
+  get stealOrder(): RecordedVoice[] {
     return this.voiceChanges.filter(({ state, stolen }) => stolen && state === "free");
-  }
-
-  override noteOn(stringIndex: number, midi: number, options?: NoteOptions, by?: Performer): void {
-    this.calls.push({ name: "noteOn", stringIndex, midi, options });
-    super.noteOn(stringIndex, midi, options, by);
-  }
-
-  override retune(stringIndex: number, midi: number, options?: Fingering, by?: Performer): void {
-    const wasRinging = this.isRinging(stringIndex, by);
-    this.calls.push({ name: "retune", stringIndex, midi, options, wasRinging });
-    super.retune(stringIndex, midi, options, by);
-  }
-
-  override noteOff(stringIndex: number, at?: number, by?: Performer): void {
-    this.calls.push({ name: "noteOff", stringIndex });
-    super.noteOff(stringIndex, at, by);
-  }
-
-  override releaseAll(by?: Performer): void {
-    this.calls.push({ name: "releaseAll" });
-    super.releaseAll(by);
   }
 
   override setEffects(settings: EffectSettings): void {
     this.calls.push({ name: "setEffects", settings });
     super.setEffects(settings);
+  }
+
+  protected override createGuitar(performer: Performer): Guitar {
+    const record = (call: EngineCall): void => void this.calls.push(call);
+    const guitar = new RecordedGuitar(PARTS[performer], this.backline, record);
+    guitar.onVoice((voice) => this.recordVoice({ ...voice, performer }));
+    return guitar;
+  }
+
+  private recordVoice(voice: RecordedVoice): void {
+    this.voiceChanges.push(voice);
+    if (voice.state === "free") this.active.delete(voice.id);
+    else this.active.set(voice.id, voice);
   }
 }

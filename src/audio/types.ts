@@ -1,10 +1,15 @@
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Sound } from "@/lib/instrument/sounds";
-import type { Fingering as OnNeck, Strings } from "@/lib/playing/strings";
-import type { Performer, StringId } from "./voices/stringId";
+import type { Fingering as OnNeck } from "@/lib/playing/strings";
+import type { Guitar } from "./guitar";
+import type { Part, Performer } from "./parts";
 
 /** A note that is not on the drawn neck has no fret. */
 export type Fingering = Partial<OnNeck>;
+
+export interface Pitch extends Fingering {
+  midi: number;
+}
 
 export interface NoteOptions extends Fingering {
   /** Linear level, where 1 is the hardest pluck. A softer one is also darker. */
@@ -14,7 +19,8 @@ export interface NoteOptions extends Fingering {
   at?: number;
 }
 
-export interface Note extends StringId, Omit<NoteOptions, "at"> {
+export interface Note extends Omit<NoteOptions, "at"> {
+  stringIndex: number;
   midi: number;
   sound: Sound;
   strength: number;
@@ -32,14 +38,12 @@ export interface Voice extends Note {
   stolen: boolean;
 }
 
-/** One performer's strings. No call here touches another's. */
-export interface Guitar extends Strings {
+/** Four guitars that share 16 voices, one effects rack and one output. */
+export interface AudioEngine extends Record<Performer, Guitar> {
+  /** This and the next two act on the player's guitar. */
   noteOn(stringIndex: number, midi: number, options?: NoteOptions): void;
-}
-
-/** Its own strings are the player's, but its `releaseAll` stops every performer. */
-export interface AudioEngine extends Guitar {
-  guitarOf(performer: Performer): Guitar;
+  noteOff(stringIndex: number, at?: number): void;
+  releaseAll(): void;
   /**
    * Opens the output, or reopens one that the system stopped; next to free while it runs. Resolves
    * to whether all is well, within 3 s. A `patient` start has no such limit: a browser keeps it
@@ -51,15 +55,15 @@ export interface AudioEngine extends Guitar {
   stop(): void;
   /** Picks the default sound, and decodes the samples for these notes in place of the last ones. */
   prepare(sound: Sound, midis: number[]): void;
-  /** Whether a note of the default sound would start without a wait. */
-  canSound(midi: number): boolean;
+  /** Seconds on the audio clock. It never goes back, even when the output reopens. */
+  now(): number;
   setEffects(settings: EffectSettings): void;
   /** Reports what is due now, without waiting for the engine's own timer. */
   report(): void;
-  /** Reports each change of a voice's state, note or bend as it becomes audible. Returns the unsubscribe. */
-  onVoice(listener: (voice: Voice) => void): () => void;
-  /** Reports the error when the output fails, and null once it works. */
+  /** Reports the error when sound fails, and null once it works. Returns the unsubscribe. */
   onError(listener: (error: unknown) => void): () => void;
+  /** Calls back when the output is stopped, refused or lost. Returns the unsubscribe. */
+  onClosed(listener: () => void): () => void;
 }
 
 export interface Fade {
@@ -77,6 +81,12 @@ export interface Playback {
   cancel(): void;
 }
 
+/** One guitar's way into an output. A note's nearest sample must be decoded. */
+export interface Channel {
+  anticipate(note: Note): void;
+  play(note: Note, at: number): Playback;
+}
+
 /** Where voices sound: one audio context, from its opening to its closing. */
 export interface AudioOutput {
   isRunning(): boolean;
@@ -85,11 +95,8 @@ export interface AudioOutput {
   close(): Promise<void>;
   /** Loads the samples for these notes, and drops all but the last few others. */
   keepOnly(sound: Sound, midis: number[]): Promise<unknown>;
-  /** The next load of a sample that has not come asks for it again. Either answer counts. */
-  losePatience(): void;
-  load(note: Note): Promise<unknown>;
+  load(note: Pick<Note, "sound" | "midi">): Promise<unknown>;
   isLoaded(note: Pick<Note, "sound" | "midi">): boolean;
-  anticipate(note: Note): void;
-  play(note: Note, at: number): Playback;
+  channelFor(part: Part): Channel;
   setEffects(settings: EffectSettings): void;
 }

@@ -13,9 +13,8 @@ export class Drone {
     this.stop();
     const { overlayRoot } = useSaved.getState().session;
     useLive.setState({ isDroning: true });
-    void this.engine.start();
     this.cleanUps = [
-      holdRoot(this.engine.guitarOf("drone"), overlayRoot),
+      holdRoot(this.engine, overlayRoot, () => this.stop()),
       useSaved.subscribe(({ session }) => {
         if (session.overlayMode === "off") this.stop();
         else if (session.overlayRoot !== overlayRoot) this.start();

@@ -1,5 +1,6 @@
 import type { AudioEngine } from "@/audio/types";
 import type { Hands } from "@/lib/instrument/hands";
+import { Listeners } from "@/lib/listeners";
 import type { NeckGeometry } from "@/lib/playing/neckGeometry";
 import { Display } from "./display";
 import { Drone } from "./drone";
@@ -16,7 +17,7 @@ export class Player {
   readonly listen: Listen;
   readonly drone: Drone;
   readonly previews: Previews;
-  private readonly strumListeners = new Set<() => void>();
+  private readonly strumListeners = new Listeners();
   private readonly display = new Display();
 
   constructor(private readonly engine: AudioEngine) {
@@ -30,7 +31,8 @@ export class Player {
   connect(): () => void {
     const ties = [
       followSettings(this.engine),
-      this.engine.onVoice((voice) => this.display.showVoice(voice)),
+      this.engine.player.onVoice((voice) => this.display.showPlayed(voice)),
+      this.engine.listen.onVoice((voice) => this.display.showListened(voice)),
       explainTwoHands(),
       this.lifeCycle.connect(),
     ];
@@ -42,15 +44,14 @@ export class Player {
   }
 
   onNeck(geometry: NeckGeometry, hands: Hands): TouchPlayer {
-    return new TouchPlayer(this.engine, this.display, geometry, hands, () => {
-      for (const listener of this.strumListeners) listener();
-    });
+    return new TouchPlayer(this.engine, this.display, geometry, hands, () =>
+      this.strumListeners.tell(),
+    );
   }
 
   /** Calls back whenever the strum zone plucks. Returns the unsubscribe. */
   onStrum(listener: () => void): () => void {
-    this.strumListeners.add(listener);
-    return () => void this.strumListeners.delete(listener);
+    return this.strumListeners.add(listener);
   }
 
   endAccompaniment(): void {

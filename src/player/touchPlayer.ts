@@ -27,7 +27,7 @@ export class TouchPlayer {
     private readonly hands: Hands,
     private readonly onStrum: () => void,
   ) {
-    this.rules = new PlayingRules(geometry, engine.guitarOf("player"), later, hands, () => {
+    this.rules = new PlayingRules(geometry, engine.player, later, hands, () => {
       this.hasStrummed = true;
     });
   }

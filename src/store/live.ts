@@ -5,12 +5,18 @@ import type { Voice } from "@/audio/types";
 import type { LastNote } from "@/lib/instrument/schemas";
 import { type Held, NOTHING_HELD } from "@/lib/playing/frettingHand";
 
+/** A voice on the neck. Listen's cells are drawn in a colour of their own. */
+export interface ShownVoice extends Voice {
+  performer: "player" | "listen";
+}
+
 export interface LiveState {
   held: Held;
-  /** Those on the neck, the player's and Listen's, the oldest first. */
-  voices: Voice[];
+  /** The oldest first. */
+  voices: ShownVoice[];
   /** The note that changed last, before its bend. Storage keeps a copy for the next launch. */
   lastNote: LastNote | null;
+  /** Of that note, while it sounds. */
   bendCents: number;
   isListening: boolean;
   isDroning: boolean;

@@ -70,10 +70,10 @@ for (const pullFrames of [256, 1024]) {
     test(named(`nothing clicks${when}`), async (t) => {
       const acts = {
         "re-pluck": (engine) => engine.noteOn(0, SINE),
-        slide: (engine) => engine.retune(0, SINE + 3),
-        bend: (engine) => engine.retune(0, SINE, { bendCents: 40 }),
+        slide: (engine) => engine.player.retune(0, SINE + 3),
+        bend: (engine) => engine.player.retune(0, SINE, { bendCents: 40 }),
         release: (engine) => engine.noteOff(0),
-        mute: (engine) => engine.mute(0),
+        mute: (engine) => engine.player.mute(0),
         chord: (engine) => crowd(engine, 5),
       };
       for (const [name, act] of Object.entries(acts)) {
@@ -108,7 +108,7 @@ for (const pullFrames of [256, 1024]) {
           at(0.3, () => engine.releaseAll());
           at(0.6, () => {
             engine.noteOn(0, SINE, { at: engine.now() + 0.002 });
-            overtake(() => engine.mute(0), pull);
+            overtake(() => engine.player.mute(0), pull);
           });
         },
       );
@@ -163,11 +163,12 @@ const ACTIONS = {
   pluck: (engine, { semitones }) =>
     engine.noteOn(0, SINE + semitones, { strength: 0.8, fretFromCapo: 5 }),
   queue: (engine, { semitones, later }) => engine.noteOn(0, SINE + semitones, { at: later }),
-  slide: (engine, { semitones }) => engine.retune(0, SINE + semitones),
-  bend: (engine, { semitones }) => engine.retune(0, SINE, { bendCents: 100 + 14 * semitones }),
+  slide: (engine, { semitones }) => engine.player.retune(0, SINE + semitones),
+  bend: (engine, { semitones }) =>
+    engine.player.retune(0, SINE, { bendCents: 100 + 14 * semitones }),
   lift: (engine) => engine.noteOff(0),
   liftLater: (engine, { later }) => engine.noteOff(0, later),
-  mute: (engine) => engine.mute(0),
+  mute: (engine) => engine.player.mute(0),
   chord: (engine) => crowd(engine, 5),
   queueOther: (engine, { later }) => engine.noteOn(1, SILENT, { at: later }),
 };

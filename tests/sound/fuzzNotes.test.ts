@@ -64,7 +64,7 @@ const risesDb = (heard, moment) =>
 
 const ENDINGS = {
   lift: { seconds: 0.3, act: (engine) => engine.noteOff(0) },
-  mute: { seconds: 0.08, act: (engine) => engine.mute(0) },
+  mute: { seconds: 0.08, act: (engine) => engine.player.mute(0) },
   steal: {
     seconds: 0.04,
     act: (engine) => range(16).forEach((i) => engine.noteOn(1 + (i % 5), 60, { strength: 0 })),
@@ -122,7 +122,7 @@ for (const sound of SOUNDS) {
     ]) {
       for (const slidAt of [ring - 2, ring - 1]) {
         const heard = await tap({ midi }, { sound, seconds: ring + 0.2 }, (engine, at) =>
-          at(slidAt, () => engine.retune(0, to)),
+          at(slidAt, () => engine.player.retune(0, to)),
         );
         const times = range(10 * slidAt - 1, 10 * ring).map((tenth) => tenth / 10);
         hisses.push(...times.slice(2).map((time) => hissDb(heard, time, to)));

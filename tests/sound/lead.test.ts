@@ -29,7 +29,7 @@ const [G3, A3, D4, E4] = [55, 57, 62, 64].map(frequencyHz);
 async function played(setup, hands, play) {
   const { left } = await perform(setup, (engine, at) =>
     play(
-      fingersOn(engine, STANDARD_GUITAR, hands, () => engine.now() * 1000),
+      fingersOn(engine.player, STANDARD_GUITAR, hands, () => engine.now() * 1000),
       at,
     ),
   );

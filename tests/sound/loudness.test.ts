@@ -35,7 +35,7 @@ const strumSong = (strokes, strengths) => (engine, at) => {
     strings.forEach((string, order) =>
       at((2 * stroke) / strokes + 0.008 * order, () => {
         const fret = Number(frets[string]);
-        if (frets[string] === "x") engine.mute(string);
+        if (frets[string] === "x") engine.player.mute(string);
         else engine.noteOn(string, tuning[string] + fret, { fretFromCapo: fret, strength });
       }),
     );

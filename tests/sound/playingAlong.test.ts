@@ -18,7 +18,7 @@ const RATE = 48000;
 const LEVEL = 0.3;
 
 const playerOf = (engine, instrument, hands) =>
-  fingersOn(engine.guitarOf("player"), instrument, hands, () => 1000 * engine.now());
+  fingersOn(engine.player, instrument, hands, () => 1000 * engine.now());
 
 test("Listen's pitches and times are the same under a player who bends, mutes and strums", async (t) => {
   const route = listenRoute(STANDARD_GUITAR, findOverlay("scale", 9, "pentatonic"));
@@ -49,7 +49,7 @@ test("Listen's pitches and times are the same under a player who bends, mutes an
   async function hear(play) {
     const voices = [];
     const { left } = await perform({ seconds: route.length / 2 + 1, samples }, (engine, at) => {
-      engine.onVoice((voice) => voices.push(voice));
+      engine.player.onVoice((voice) => voices.push(voice));
       playRoute(engine, route, { ringOn: false, onEnd() {} });
       play?.(engine, at);
       return engine.start();
@@ -63,7 +63,7 @@ test("Listen's pitches and times are the same under a player who bends, mutes an
   }
 
   const [alone, along] = [await hear(), await hear(playOver)];
-  const played = along.voices.filter(({ performer }) => performer === "player");
+  const played = along.voices;
   assert.equal(played.filter(({ state }) => state === "free").length, 6 * route.length);
   assert.ok(played.some(({ bendCents }) => bendCents === 200));
   assert.equal(alone.plucks.length, route.length);
@@ -90,14 +90,15 @@ for (const sound of SOUNDS) {
       const alive = new Map();
       let [most, mostPerformers] = [0, 0];
       const { left, right } = await perform({ seconds: 6, sound, effects }, (engine, at) => {
-        engine.onVoice(({ id, state, performer }) => {
-          if (state === "free") alive.delete(id);
-          else alive.set(id, performer);
-          most = Math.max(most, alive.size);
-          mostPerformers = Math.max(mostPerformers, new Set(alive.values()).size);
-        });
+        for (const performer of ["player", "listen", "drone"])
+          engine[performer].onVoice(({ id, state }) => {
+            if (state === "free") alive.delete(id);
+            else alive.set(id, performer);
+            most = Math.max(most, alive.size);
+            mostPerformers = Math.max(mostPerformers, new Set(alive.values()).size);
+          });
         playRoute(engine, route, { ringOn: true, onEnd() {} });
-        holdRoot(engine.guitarOf("drone"), 9);
+        holdRoot(engine, 9);
         const { down, move } = playerOf(engine, STANDARD_GUITAR, "one");
         for (const stroke of range(20)) {
           at(1 + 0.23 * stroke, () => {

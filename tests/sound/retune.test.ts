@@ -40,7 +40,7 @@ for (const sound of SOUNDS) {
         if (levelDb(plain, age) < -90 && open + from > 70) continue;
         const { left } = await perform({ seconds, sound }, (engine, at) => {
           engine.noteOn(0, open + from, pluck);
-          at(age, () => engine.retune(0, open + to, { fretFromCapo: to }));
+          at(age, () => engine.player.retune(0, open + to, { fretFromCapo: to }));
         });
         // Through the change of sample and after it, against the note left alone.
         for (const time of [age - 0.015, age, age + 0.02, age + 0.05]) {
@@ -62,7 +62,7 @@ for (const sound of SOUNDS) {
     ]) {
       const { left } = await perform({ seconds: ring + 0.1, sound }, (engine, at) => {
         engine.noteOn(0, 43);
-        at(0.05, () => engine.retune(0, midi, { bendCents }));
+        at(0.05, () => engine.player.retune(0, midi, { bendCents }));
       });
       const fallDb = levelDb(left, ring - 1.4) - levelDb(left, ring - 0.4);
       assertWithin(t, `MIDI ${midi}, fall in the last second, dB`, fallDb, 0, 12);
@@ -79,7 +79,7 @@ for (const sound of SOUNDS) {
         for (const hold of [1, 2, 3]) {
           for (const step of range(1, 11)) {
             const bendCents = holds[hold - 1] + ((holds[hold] - holds[hold - 1]) * step) / 10;
-            at(0.6 * hold + step / 120, () => engine.retune(0, midi, { bendCents }));
+            at(0.6 * hold + step / 120, () => engine.player.retune(0, midi, { bendCents }));
           }
         }
       });
@@ -99,7 +99,7 @@ test("legato neither clicks nor dips, at any phase of the wave", async (t) => {
     for (const age of [0.003, 0.1 + 0.0027 * s, 1.5]) {
       const { left } = await withSines(age + 0.2, (engine, at) => {
         engine.noteOn(0, SINE);
-        at(age, () => engine.retune(0, SINE + step));
+        at(age, () => engine.player.retune(0, SINE + step));
       });
       clicks.push(clickDb(left, RATE, LEVEL));
       swings.push(swingDb(left, 0, age + 0.2));
@@ -113,10 +113,10 @@ test("a slide over 12 frets in 150 ms is one smooth voice on few samples", async
   const sources = countSources(t);
   const voices = [];
   const { left } = await withSines(1, (engine, at) => {
-    engine.onVoice((voice) => voices.push(voice));
+    engine.player.onVoice((voice) => voices.push(voice));
     engine.noteOn(0, 50, { fretFromCapo: 0 });
     for (const fret of range(1, 13))
-      at(0.2 + fret / 80, () => engine.retune(0, 50 + fret, { fretFromCapo: fret }));
+      at(0.2 + fret / 80, () => engine.player.retune(0, 50 + fret, { fretFromCapo: fret }));
   });
   assert.deepEqual([...new Set(voices.map(({ midi }) => midi))], range(50, 63));
   assert.equal(new Set(voices.map(({ id, startedAt }) => `${id} ${startedAt}`)).size, 1);
@@ -129,7 +129,7 @@ test("a slide over 12 frets in 150 ms is one smooth voice on few samples", async
 test("a note that is retuned while queued starts on time, at its new pitch", async (t) => {
   const { left } = await withSines(0.8, (engine, at) => {
     engine.noteOn(0, SINE, { at: 0.25 });
-    at(0.1, () => engine.retune(0, SINE + 9));
+    at(0.1, () => engine.player.retune(0, SINE + 9));
   });
   assert.equal(peak(between(left, RATE, 0, 0.25)), 0);
   assertWithin(t, "swing, dB", swingDb(left, 0.25, 0.8), 0, 0.5);
@@ -139,7 +139,9 @@ test("a note that is retuned while queued starts on time, at its new pitch", asy
 test("a bend ends in tune after a second of moves arrives at once", async (t) => {
   const { left } = await withSines(0.8, (engine, at) => {
     engine.noteOn(0, SINE);
-    at(0.2, () => range(81, 201).forEach((bendCents) => engine.retune(0, SINE, { bendCents })));
+    at(0.2, () =>
+      range(81, 201).forEach((bendCents) => engine.player.retune(0, SINE, { bendCents })),
+    );
   });
   assertWithin(t, "error, cents", offPitch(left, 0.3, 0.8, SINE + 2), 0, 0.1);
 });
@@ -162,7 +164,7 @@ for (const fails of [false, true]) {
     });
     const { left } = await perform({ seconds: 1, samples, midis: [50] }, (engine, at) => {
       engine.noteOn(0, 50);
-      at(0.2, () => engine.retune(0, 62));
+      at(0.2, () => engine.player.retune(0, 62));
       at(0.3, () => Promise.allSettled(loads));
     });
     assert.deepEqual([loads.length, sources()], [1, fails ? 1 : 2]);
@@ -175,7 +177,7 @@ test("a lift, a mute or a steal just after a change of sample ends the note as e
     const end = async (act) => {
       const { left } = await withSines(0.6, (engine, at) => {
         engine.noteOn(0, SINE);
-        at(0.2 - wait, () => engine.retune(0, SINE + 7));
+        at(0.2 - wait, () => engine.player.retune(0, SINE + 7));
         at(0.2, () => act(engine));
       });
       assert.ok(clickDb(left, RATE, LEVEL) < -35);
@@ -191,7 +193,7 @@ test("a release that was planned before a slide still comes", async (t) => {
   const { left } = await withSines(1, (engine, at) => {
     engine.noteOn(0, SINE);
     engine.noteOff(0, 0.5);
-    at(0.2, () => engine.retune(0, SINE + 7));
+    at(0.2, () => engine.player.retune(0, SINE + 7));
   });
   assertWithin(t, "swing before it, dB", swingDb(left, 0.1, 0.5), 0, 0.5);
   assertWithin(t, "click, dB", clickDb(left, RATE, LEVEL), -100, -43);
@@ -204,7 +206,7 @@ test("mute damps a held or a released string within 0.1 s, and drops its queued 
       engine.noteOn(0, SINE);
       engine.noteOn(0, SINE, { at: 0.4 });
       if (released) at(0.19, () => engine.noteOff(0));
-      at(0.2, () => engine.mute(0));
+      at(0.2, () => engine.player.mute(0));
     });
     assert.ok(peak(between(left, RATE, 0.195, 0.2)) > LEVEL / 2);
     assert.equal(peak(between(left, RATE, 0.3, 0.6)), 0);
@@ -222,7 +224,7 @@ test("ten minutes of vibrato at 120 steps a second drop no step, and change no s
       at(step / STEP_RATE, () => {
         const isPluck = step % (NOTE_SECONDS * STEP_RATE) === 0;
         if (isPluck) engine.noteOn(0, SINE, { bendCents });
-        else engine.retune(0, SINE, { bendCents });
+        else engine.player.retune(0, SINE, { bendCents });
         steps.push({
           bendCents,
           frame: Math.round(engine.now() * RATE),

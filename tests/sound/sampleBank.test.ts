@@ -37,7 +37,7 @@ for (const sound of SOUNDS) {
           await Promise.all(loads);
           await sleep(2);
         });
-        at(i * TEST_SECONDS + 0.05, () => engine.mute(0));
+        at(i * TEST_SECONDS + 0.05, () => engine.player.mute(0));
       });
       at(seconds - 0.01, async () => {
         await sleep(100);

@@ -20,7 +20,7 @@ const STROKE_SECONDS = 0.064;
 const STRUMMER = 9;
 
 const fingers = (engine, hands, instrument = STANDARD_GUITAR) =>
-  fingersOn(engine, instrument, hands, () => engine.now() * 1000);
+  fingersOn(engine.player, instrument, hands, () => engine.now() * 1000);
 
 /** Lets only some strings be heard, while the rules believe that all are. */
 function solo(engine, isHeard) {
@@ -170,7 +170,7 @@ test("two fingers sliding from fret 1 to 13 in 150 ms steal nothing", async () =
   const alive = new Map();
   let ringing;
   await perform({ seconds: 1 }, (engine, at) => {
-    engine.onVoice((voice) => alive.set(voice.id, voice));
+    engine.player.onVoice((voice) => alive.set(voice.id, voice));
     const hand = fingers(engine, "two", { ...STANDARD_GUITAR, fretCount: 13 });
     for (const string of [1, 2]) hand.down(string, string, 1);
     stroke(hand, at, 0.1, true);

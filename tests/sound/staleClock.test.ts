@@ -11,9 +11,9 @@ import { RATE } from "./support/effects";
 
 const ACTS = {
   lift: (engine) => engine.noteOff(0),
-  mute: (engine) => engine.mute(0),
+  mute: (engine) => engine.player.mute(0),
   "re-pluck": (engine) => engine.noteOn(0, SINE),
-  "change of sample": (engine) => engine.retune(0, SINE + 3),
+  "change of sample": (engine) => engine.player.retune(0, SINE + 3),
   chord: (engine) => crowd(engine, 5),
   steal: crowd,
 };

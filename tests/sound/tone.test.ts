@@ -28,7 +28,7 @@ async function playInTurn(sound, notes) {
   const { left } = await perform({ seconds: notes.length * NOTE_SECONDS, sound }, (engine, at) =>
     notes.forEach(([midi, options], i) => {
       at(i * NOTE_SECONDS, () => engine.noteOn(0, midi, options));
-      at(i * NOTE_SECONDS + HEARD_SECONDS, () => engine.mute(0));
+      at(i * NOTE_SECONDS + HEARD_SECONDS, () => engine.player.mute(0));
     }),
   );
   return notes.map((_, i) =>
@@ -149,7 +149,7 @@ test("a note that was made ready sounds just as one that was not", async () => {
   const play = (anticipated) =>
     perform({ seconds: 1 }, (engine, at) => {
       for (const [i, midi] of [52, 52, 53, 64].entries()) {
-        if (anticipated) at(0.2 * i, () => engine.anticipate(0, anticipated[i]));
+        if (anticipated) at(0.2 * i, () => engine.player.anticipate(0, anticipated[i]));
         at(0.2 * i + 0.1, () => engine.noteOn(0, midi, { strength: 0.7, fretFromCapo: 3 }));
       }
     });

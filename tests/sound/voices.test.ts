@@ -47,7 +47,7 @@ for (const sampleRate of [44100, 48000]) {
 
   for (const [name, act] of Object.entries({
     "re-pluck": (engine) => engine.noteOn(0, SINE),
-    mute: (engine) => engine.mute(0),
+    mute: (engine) => engine.player.mute(0),
     "chord over it": (engine) => crowd(engine, 5),
     release: (engine) => engine.noteOff(0),
     "release of all": (engine) => engine.releaseAll(),
@@ -146,7 +146,7 @@ test("contexts closed under ringing notes leave no threads behind", async () => 
   for (const _ of range(30)) {
     const { left } = await perform({ ...short, seconds: 0.05 }, (engine) => {
       engine.noteOn(0, SINE);
-      engine.anticipate(1, SINE);
+      engine.player.anticipate(1, SINE);
     });
     assert.ok(peak(left) > 0.99 * LEVEL);
     threads.push(readdirSync("/proc/self/task").length);
@@ -189,8 +189,8 @@ test("2,000 notes leave nodes and memory flat", async (t) => {
       at(i * NOTE_SECONDS, async () => {
         engine.noteOn(i % 6, 40 + (i % 37));
         // Most sources that are made ready are played, and the others thrown away.
-        engine.anticipate((i + 1) % 6, i % 5 === 1 ? 90 : 40 + ((i + 1) % 37));
-        if (i % 5 === 0) engine.retune(i % 6, 50 + (i % 37));
+        engine.player.anticipate((i + 1) % 6, i % 5 === 1 ? 90 : 40 + ((i + 1) % 37));
+        if (i % 5 === 0) engine.player.retune(i % 6, 50 + (i % 37));
         if (i % 7 === 0) engine.noteOff(i % 6);
         // The library frees nodes and reports their end on threads of its own, in real time.
         await sleep(1);

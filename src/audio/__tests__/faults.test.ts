@@ -4,6 +4,7 @@ import { Player } from "@/player/player";
 import { GuitarEngine } from "../engine";
 import { SampleBank } from "../samples/sampleBank";
 import { sampleRootFor } from "../samples/sampleRoots";
+import { SILENT_CHANNEL } from "../silentEngine";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -35,16 +36,15 @@ function rig(steps = {}) {
       },
       close: async () => state.steps.close?.(),
       keepOnly: (sound, midis) => bank.keepOnly(context, sound, midis),
-      losePatience: () => bank.losePatience(),
       load: ({ sound, midi }) => bank.load(context, sound, midi),
       isLoaded: ({ sound, midi }) => bank.get(context, sound, midi) !== undefined,
-      play: () => new Proxy({}, { get: () => () => {} }),
+      channelFor: () => SILENT_CHANNEL,
       setEffects() {},
     };
   });
   engine.prepare("acoustic", MIDIS);
   engine.onError((error) => (state.failed = error !== null));
-  engine.onVoice((voice) => voice.state === "attack" && state.played.push(voice.midi));
+  engine.player.onVoice((voice) => voice.state === "attack" && state.played.push(voice.midi));
   void engine.start({ patient: true });
   return { engine, state };
 }
@@ -97,7 +97,7 @@ test.each([
   }
   await wait(2900);
   expect([state.failed, state.opened, state.played]).toEqual([true, 1, [40, 50, 55, 59, 64]]);
-  expect(engine.isRinging(0)).toBe(true);
+  expect(engine.player.isRinging(0)).toBe(true);
 
   const inVain = engine.start();
   await wait(3000);
@@ -173,11 +173,17 @@ test("a clock that stands still frees the voices, and the next note opens a new 
   engine.noteOn(0, 40);
   state.stuckAt = 1;
   await wait(2000);
-  expect([engine.isRunning(), engine.isRinging(0)]).toEqual([false, false]);
+  expect([engine.isRunning(), engine.player.isRinging(0), state.failed]).toEqual([
+    false,
+    false,
+    true,
+  ]);
   state.stuckAt = undefined;
   engine.noteOn(1, 45);
   await wait(5);
-  expect([state.opened, state.played, state.failed]).toEqual([2, [40, 45], false]);
+  expect([state.opened, state.played]).toEqual([2, [40, 45]]);
+  await wait(250);
+  expect(state.failed).toBe(false);
 });
 
 test("a clock that never starts is reported", async () => {

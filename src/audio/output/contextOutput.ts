@@ -1,20 +1,27 @@
-import { delay } from "es-toolkit";
+import { delay, once } from "es-toolkit";
 import type { AudioContext } from "react-native-audio-api";
 import { createRack, type Rack } from "../effects/rack";
+import type { Part } from "../parts";
 import type { SampleBank } from "../samples/sampleBank";
+import type { SampledVoice } from "../voices/sampledVoice";
 import { Sampler } from "../voices/sampler";
 import type { AudioOutput } from "../types";
 
 const POLL_MS = 5;
-const START_LIMIT_MS = 2000;
 
-/** The real output: sampled voices into the effects rack, on one audio context. */
+/** The real output: a sampler for each guitar into the effects rack, on one audio context. */
 export function createContextOutput(context: AudioContext, samples: SampleBank): AudioOutput {
-  // Both are made on first use, since the graph may be touched only once the context runs.
+  // These are made on first use, since the graph may be touched only once the context runs.
   let builtRack: Rack | undefined;
-  let builtSampler: Sampler | undefined;
   const rack = (): Rack => (builtRack ??= createRack(context));
-  const sampler = (): Sampler => (builtSampler ??= new Sampler(rack(), samples));
+  const samplers = new Map<Part, Sampler>();
+  const allVoices = (): SampledVoice[] => [...samplers.values()].flatMap(({ voices }) => voices);
+
+  let isClosed = false;
+  const isStarting = (): boolean => !isClosed && context.state !== "running";
+  const untilStarted = once(async () => {
+    while (isStarting()) await delay(POLL_MS);
+  });
 
   return {
     isRunning: () => context.state === "running",
@@ -22,22 +29,21 @@ export function createContextOutput(context: AudioContext, samples: SampleBank):
     async resume() {
       await context.resume();
       // Android resolves while its stream is still starting.
-      for (let waitedMs = 0; context.state !== "running"; waitedMs += POLL_MS) {
-        if (waitedMs >= START_LIMIT_MS) throw new Error("The audio output did not start");
-        await delay(POLL_MS);
-      }
+      await untilStarted();
     },
     close() {
+      isClosed = true;
       builtRack?.stop();
-      builtSampler?.close();
+      for (const sampler of samplers.values()) sampler.close();
       return context.close();
     },
     keepOnly: (sound, midis) => samples.keepOnly(context, sound, midis),
-    losePatience: () => samples.losePatience(),
     load: ({ sound, midi }) => samples.load(context, sound, midi),
     isLoaded: ({ sound, midi }) => samples.get(context, sound, midi) !== undefined,
-    anticipate: (note) => sampler().anticipate(note),
-    play: (note, at) => sampler().play(note, at),
+    channelFor(part) {
+      if (!samplers.has(part)) samplers.set(part, new Sampler(part, rack(), samples, allVoices));
+      return samplers.get(part)!;
+    },
     setEffects: (settings) => rack().apply(settings),
   };
 }

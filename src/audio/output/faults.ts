@@ -1,31 +1,28 @@
-export type FaultKind = "output" | "samples";
-type Listener = (error: unknown) => void;
+import { Listeners } from "@/lib/listeners";
 
-/** What keeps sound from being heard. Listeners get an error, or null once all is well again. */
+/** A player who has waited this long for sound is told so. The wait itself goes on. */
+export const ANSWER_MS = 2500;
+
+/** What keeps sound from being heard. Each fault is held by its cause, and goes with it. */
 export class Faults {
-  private readonly kinds = new Set<FaultKind>();
-  private readonly listeners = new Set<Listener>();
+  /** They get an error, or null once all is well again. */
+  readonly listeners = new Listeners<unknown>();
+  private readonly causes = new Set<unknown>();
 
   get isClear(): boolean {
-    return this.kinds.size === 0;
+    return this.causes.size === 0;
   }
 
-  has(kind: FaultKind): boolean {
-    return this.kinds.has(kind);
+  has(cause: unknown): boolean {
+    return this.causes.has(cause);
   }
 
-  raise(kind: FaultKind, error: unknown): void {
-    this.kinds.add(kind);
-    for (const listener of this.listeners) listener(error);
+  raise(cause: unknown, error: unknown): void {
+    this.causes.add(cause);
+    this.listeners.tell(error);
   }
 
-  clear(kind: FaultKind): void {
-    if (!this.kinds.delete(kind) || !this.isClear) return;
-    for (const listener of this.listeners) listener(null);
-  }
-
-  subscribe(listener: Listener): () => void {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+  clear(cause: unknown): void {
+    if (this.causes.delete(cause) && this.isClear) this.listeners.tell(null);
   }
 }

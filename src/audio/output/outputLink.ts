@@ -1,41 +1,68 @@
-import { withTimeout } from "es-toolkit";
-import type { Sound } from "@/lib/instrument/sounds";
-import { Faults } from "./faults";
-import { watchForStop } from "./watchForStop";
-import type { AudioOutput, Note } from "../types";
+import { noop, withTimeout } from "es-toolkit";
+import { Listeners } from "@/lib/listeners";
+import { ANSWER_MS, type Faults } from "./faults";
+import { watchClock } from "./watchClock";
+import type { AudioOutput } from "../types";
 
-interface Owner {
-  onRunning(output: AudioOutput): void;
-  onClosed(): void;
-  onFailed(): void;
+/** The output says that it runs. It is "stalled" while its clock stands still all the same. */
+interface Started {
+  name: "running" | "stalled";
+  output: AudioOutput;
+  /** On the output's clock: when a person last wanted sound. */
+  wantedAt: number;
+  stopWatching(): void;
 }
 
-/** A player who has waited this long for sound is told so. The wait itself goes on. */
-const ANSWER_MS = 2500;
+type State =
+  | { name: "closed"; output?: never }
+  /** Waits for the last output to close, and for the session. */
+  | { name: "opening"; output?: never; opening: Promise<AudioOutput> }
+  /** Waits for the device, or in a browser for a gesture. */
+  | { name: "resuming"; output: AudioOutput }
+  | Started;
+
+/** New notes wait from here on. A phone's graph takes only so many while nothing renders them. */
+const STALLED_MS = 500;
+const FAILED_MS = 1500;
+/** An output that ran for less than this after a touch was not heard. */
+const HEARD_SECONDS = 0.2;
 const CLOSE_MS = 1000;
 
-/** Opens, reopens and closes the output, keeps its samples loaded, and tells what goes wrong. */
+/** The life cycle of the output. There is one at most, and only `wake` opens it. */
 export class OutputLink {
-  readonly faults = new Faults();
+  readonly events = {
+    /** The output exists and can decode, though it may not run for a long time. */
+    opened: new Listeners(),
+    /** At first, and again after each stall. */
+    running: new Listeners(),
+    /** The player has just been told that the output is late. */
+    overdue: new Listeners(),
+    closed: new Listeners(),
+  };
   /** When the output opened. Its own clock starts at zero, and this one never goes back. */
   openedAt = 0;
-  sound: Sound = "acoustic";
-  private midis: number[] = [];
-  private opening?: Promise<AudioOutput>;
-  private output?: AudioOutput;
-  private hasRun = false;
-  private loading?: Promise<void>;
-  private stopWatching?: () => void;
-  private closed = Promise.resolve();
+  private state: State = { name: "closed" };
+  private lastClosing: Promise<void> = Promise.resolve();
+  private readonly answerWaiters: (() => void)[] = [];
 
   constructor(
     private readonly openOutput: () => Promise<AudioOutput>,
-    private readonly owner: Owner,
+    private readonly faults: Faults,
   ) {}
 
-  /** A stopped context must get no graph call: on phones, enough of them hang the thread. */
+  get output(): AudioOutput | undefined {
+    return this.state.output;
+  }
+
+  /** The output, while it takes new notes. */
   get running(): AudioOutput | undefined {
-    return this.hasRun && this.output!.isRunning() ? this.output : undefined;
+    return this.state.name === "running" && this.isStarted ? this.state.output : undefined;
+  }
+
+  /** A stopped context must get no graph call: on phones, enough of them hang the thread. */
+  get isStarted(): boolean {
+    const { state } = this;
+    return (state.name === "running" || state.name === "stalled") && state.output.isRunning();
   }
 
   now(): number {
@@ -46,96 +73,123 @@ export class OutputLink {
     return this.output?.now() ?? 0;
   }
 
-  async open(isPatient: boolean): Promise<boolean> {
+  /** A person wants sound now. */
+  wake(): void {
+    const { state } = this;
+    if (state.name === "closed") return this.open();
+    if (state.name === "opening") return;
+    // Again, and with no await before it: Safari unlocks audio only from within a gesture.
+    if (state.name === "resuming") return this.resume(state.output);
+    state.wantedAt = state.output.now();
+    if (state.output.isRunning()) return;
     // A stopped context would replay its old tails, and Android never reopens a failed one.
-    if (this.hasRun && !this.running) this.close();
-    this.retrySamples();
-    const opening = (this.opening ??= this.closed.then(this.openOutput));
-    const starting = this.run(opening);
-    await (isPatient ? starting : withTimeout(() => starting, ANSWER_MS)).catch((error) => {
-      if (opening === this.opening) this.faults.raise(this.hasRun ? "samples" : "output", error);
+    this.close();
+    this.open();
+  }
+
+  /** Resolves once the output works, or has been closed. */
+  answer(): Promise<void> {
+    return new Promise((resolve) => {
+      this.answerWaiters.push(resolve);
+      this.answerIfKnown();
     });
-    return opening === this.opening && this.faults.isClear;
+  }
+
+  /** Tells the player if that answer takes too long. */
+  expectAnswer(): void {
+    withTimeout(() => this.answer(), ANSWER_MS).catch((error) => {
+      if (this.state.name !== "running") this.tellOverdue("start", error);
+    });
   }
 
   /** The next output waits for this one to close: Android grants one low-latency stream. */
   close(): void {
-    const { opening } = this;
+    const { state } = this;
+    if (state.name === "closed") return;
+    if ("stopWatching" in state) state.stopWatching();
     this.openedAt = this.now();
-    this.opening = this.output = this.loading = undefined;
-    this.hasRun = false;
-    this.stopWatching?.();
+    this.state = { name: "closed" };
+    const output = state.name === "opening" ? state.opening : state.output;
     // An output that failed to open or to close is silent, which is all that is wanted.
-    if (opening)
-      this.closed = withTimeout(async () => (await opening).close(), CLOSE_MS).catch(() => {});
-    this.owner.onClosed();
+    this.lastClosing = withTimeout(async () => (await output).close(), CLOSE_MS).catch(noop);
+    this.events.closed.tell();
+    this.answerIfKnown();
   }
 
-  keepOnly(sound: Sound, midis: number[]): void {
-    this.sound = sound;
-    this.midis = midis;
-    this.loadSamples();
-  }
-
-  /** For a note that is waiting for its sample on a running output. */
-  load(note: Note, onLoaded: () => void): void {
-    const output = this.output!;
-    const loading = output.load(note).then(() => {
-      onLoaded();
-      if (this.faults.has("samples")) this.loadSamples();
-    });
-    withTimeout(() => loading, ANSWER_MS).catch((error) => {
-      if (output === this.output && !output.isLoaded(note)) this.faults.raise("samples", error);
+  private open(): void {
+    const opening = this.lastClosing.then(this.openOutput);
+    this.state = { name: "opening", opening };
+    this.after(opening, (output) => {
+      this.state = { name: "resuming", output };
+      this.events.opened.tell();
+      this.resume(output);
     });
   }
 
-  private async run(opening: Promise<AudioOutput>): Promise<void> {
-    try {
-      // No await once open: Safari unlocks audio only from within the gesture.
-      const output = this.output ?? (await opening);
-      if (opening === this.opening) await this.resume(output);
-      await this.loading;
-    } catch (error) {
-      // An error from an output that was already replaced is no news.
-      if (opening !== this.opening) return;
-      this.close();
-      this.owner.onFailed();
-      this.faults.raise("output", error);
-    }
+  private resume(output: AudioOutput): void {
+    this.after(output.resume(), () => {
+      const stopWatching = watchClock(output, (stillMs) => this.look(started, stillMs));
+      const started: Started = { name: "running", output, wantedAt: 0, stopWatching };
+      this.state = started;
+      this.run(started);
+    });
   }
 
-  private async resume(output: AudioOutput): Promise<void> {
-    if (!this.output) {
-      this.output = output;
-      this.loadSamples();
-    }
-    if (!this.hasRun) await output.resume();
-    if (output !== this.output || this.hasRun) return;
-    this.hasRun = true;
-    this.stopWatching = watchForStop(output, () => this.giveUp(output));
-    this.owner.onRunning(output);
-    this.faults.clear("output");
-  }
-
-  /** The next note opens another. If this one never played, that is unlikely to be enough. */
-  private giveUp(output: AudioOutput): void {
-    const hasPlayed = output.now() > 0;
-    this.close();
-    if (!hasPlayed) this.faults.raise("output", new Error("The audio clock did not start"));
-  }
-
-  /** A sample that fails leaves the output open, so that the other notes play. */
-  private loadSamples(): void {
-    const loading: Promise<void> | undefined = this.output?.keepOnly(this.sound, this.midis).then(
-      () => void (loading === this.loading && this.faults.clear("samples")),
-      (error) => void (loading === this.loading && this.faults.raise("samples", error)),
+  /** Takes the next step, unless the state has changed meanwhile: then even an error is no news. */
+  private after<Result>(step: Promise<Result>, next: (result: Result) => void): void {
+    const { state } = this;
+    step.then(
+      (result) => this.state === state && next(result),
+      (error) => {
+        if (this.state !== state) return;
+        this.faults.raise("start", error);
+        this.close();
+      },
     );
-    this.loading = loading;
   }
 
-  private retrySamples(): void {
-    if (!this.faults.has("samples") || !this.running) return;
-    this.running.losePatience();
-    this.loadSamples();
+  private run(started: Started): void {
+    started.name = "running";
+    this.events.running.tell();
+    this.faults.clear("start");
+    this.answerIfKnown();
+  }
+
+  private look(started: Started, stillMs: number): void {
+    const { output } = started;
+    if (!output.isRunning()) return this.lose(started);
+    if (stillMs === STALLED_MS) started.name = "stalled";
+    if (stillMs === FAILED_MS) return this.judgeStall(started);
+    if (stillMs > 0) return;
+    if (started.name === "stalled") this.run(started);
+    if (output.now() >= HEARD_SECONDS) this.faults.clear("clock");
+    this.answerIfKnown();
+  }
+
+  /**
+   * A clock that never ran, or that stalls right after another did, may belong to a speaker that
+   * is waking up. A new output would only start that wait again, so it is left to Retry.
+   */
+  private judgeStall(started: Started): void {
+    const mayBeWaking = started.output.now() === 0 || this.faults.has("clock");
+    if (mayBeWaking) this.tellOverdue("clock", new Error("The audio clock stands still"));
+    else this.lose(started);
+  }
+
+  private lose({ output, wantedAt }: Started): void {
+    const wasHeard = output.now() - wantedAt >= HEARD_SECONDS;
+    if (!wasHeard) this.faults.raise("clock", new Error("The audio output stopped"));
+    this.close();
+  }
+
+  private answerIfKnown(): void {
+    const { name } = this.state;
+    const works = name === "running" && !this.faults.has("clock");
+    if (works || name === "closed") for (const resolve of this.answerWaiters.splice(0)) resolve();
+  }
+
+  private tellOverdue(cause: "start" | "clock", error: unknown): void {
+    this.faults.raise(cause, error);
+    this.events.overdue.tell();
   }
 }

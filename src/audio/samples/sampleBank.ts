@@ -11,13 +11,16 @@ export type SampleLoader = (
 ) => Promise<AudioBuffer>;
 
 interface Entry {
-  loading?: Promise<unknown>;
-  isOverdue?: boolean;
+  request?: { answer: Promise<void>; atMs: number };
   sample?: Sample;
 }
 
-/** Samples kept beyond the instrument's own, as for the editor's Test. It keeps all within 30 MB. */
-const MAX_GUESTS = 4;
+/** Samples kept beyond the instrument's own: enough for the drone and Try together. */
+const MAX_GUESTS = 5;
+/** Keeps all within 30 MB. */
+const MAX_SAMPLES = 24;
+/** An older request may never be answered, so whoever needs its sample makes another. */
+const SHARED_MS = 2000;
 
 /** Phones play a buffer of another sample rate out of tune, so the rate is part of the key. */
 const keyOf = (context: BaseAudioContext, sound: Sound, root: number): string =>
@@ -56,26 +59,24 @@ export class SampleBank {
     return Promise.all(roots.map((root) => this.loadRoot(context, sound, root)));
   }
 
-  losePatience(): void {
-    for (const entry of this.entries.values()) entry.isOverdue = true;
-  }
-
   private loadRoot(context: BaseAudioContext, sound: Sound, root: number): Promise<unknown> {
     const key = keyOf(context, sound, root);
     const entry = this.entries.get(key) ?? {};
-    if (entry.loading && (entry.sample || !entry.isOverdue)) return entry.loading;
+    if (entry.sample) return Promise.resolve();
+    if (entry.request && Date.now() - entry.request.atMs < SHARED_MS) return entry.request.answer;
     this.entries.set(key, entry);
     this.dropOldGuests();
-    const request = this.loadSample(context, sound, root).then(
-      (buffer) => (entry.sample ??= new Sample(buffer, root)),
+    const answer = this.loadSample(context, sound, root).then(
+      (buffer) => void (entry.sample ??= new Sample(buffer, root)),
     );
-    const loading = entry.loading ? Promise.any([request, entry.loading]) : request;
-    loading.catch(() => entry.loading === loading && delete entry.loading);
-    return Object.assign(entry, { loading, isOverdue: false }).loading;
+    entry.request = { answer, atMs: Date.now() };
+    answer.catch(() => delete entry.request);
+    return answer;
   }
 
   private dropOldGuests(): void {
     const guests = [...this.entries.keys()].filter((key) => !this.wanted.has(key));
-    for (const guest of guests.slice(0, -MAX_GUESTS)) this.entries.delete(guest);
+    const room = Math.min(MAX_GUESTS, MAX_SAMPLES - this.wanted.size);
+    for (const guest of guests.slice(0, -room)) this.entries.delete(guest);
   }
 }

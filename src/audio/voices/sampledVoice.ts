@@ -26,6 +26,8 @@ const SLIGHT = 0.06;
 export interface Stage {
   context: BaseAudioContext;
   samples: SampleBank;
+  /** The voices of all guitars on this output. Some may have faded, or not have started. */
+  neighbours(): SampledVoice[];
   createSource(sample: Sample): SampleSource;
   toneInput(cutDb: number): AudioNode;
   /** False once the graph must be left alone. */

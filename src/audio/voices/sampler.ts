@@ -1,52 +1,46 @@
-import { sumBy } from "es-toolkit";
+import { difference, partition, sumBy } from "es-toolkit";
 import { LEAD_SECONDS } from "../effects/nodes";
 import type { Rack } from "../effects/rack";
-import { DRONE_GAINS, gainAmong } from "./headroom";
+import type { Part } from "../parts";
 import type { Sample } from "../samples/sample";
 import type { SampleBank } from "../samples/sampleBank";
 import { SampledVoice, type Stage } from "./sampledVoice";
 import { SampleSource } from "./sampleSource";
-import { isSameString } from "./stringId";
 import { createToneInputs } from "./tone";
-import type { Note, Playback } from "../types";
+import type { Channel, Note, Playback } from "../types";
+import { polarityBeside } from "./unison";
 
-/** Strings at one pitch can cancel. Inverting the newcomer keeps it within 90 degrees of them. */
-function polarityBeside(unisons: SampledVoice[], sample: Sample, at: number): number {
-  const agreement = sumBy(
-    unisons,
-    (voice) => voice.powerAt(at) * Math.cos(voice.phaseAt(at) - sample.phaseAt(0)),
-  );
-  return agreement < 0 ? -1 : 1;
-}
-
-const isDrone = ({ performer }: Note): boolean => performer === "drone";
-
-/** Plucks notes into the rack, each with the sample, level and polarity that suit what is ringing. */
-export class Sampler {
+/** Plucks one guitar's notes, each with the sample, level and polarity that suit what is ringing. */
+export class Sampler implements Channel {
+  /** Some may have faded since the last pluck. */
+  voices: SampledVoice[] = [];
   private readonly stage: Stage;
-  private readonly droneStage: Stage;
   private readonly unended = new Set<SampleSource>();
   /** By string. */
   private readonly readied = new Map<number, SampleSource>();
   /** By MIDI note. */
   private readonly lastRoots = new Map<number, number>();
-  private voices: SampledVoice[] = [];
   private crowding?: { share: number; at: number };
   private isClosed = false;
 
-  constructor({ input, afterFuzz }: Pick<Rack, "input" | "afterFuzz">, samples: SampleBank) {
+  constructor(
+    private readonly part: Part,
+    rack: Pick<Rack, Part["input"]>,
+    samples: SampleBank,
+    neighbours: Stage["neighbours"],
+  ) {
+    const input = rack[part.input];
     const { context } = input;
     this.stage = {
       context,
       samples,
+      neighbours,
       createSource: (sample) => new SampleSource(context, sample, this.unended),
       toneInput: createToneInputs(input),
       isOpen: () => !this.isClosed && context.state === "running",
     };
-    this.droneStage = { ...this.stage, toneInput: createToneInputs(afterFuzz) };
   }
 
-  /** The note's nearest sample must be decoded, here and in `play`. */
   anticipate(note: Note): void {
     const sample = this.nextTake(note);
     const readied = this.readied.get(note.stringIndex);
@@ -63,17 +57,21 @@ export class Sampler {
     const at = Math.max(plannedAt, now);
 
     this.voices = this.voices.filter((voice) => !voice.hasFadedBy(now));
-    const others = this.voices.filter((voice) => !isSameString(voice.note, note));
-    const unisons = others.filter((voice) => voice.note.midi === note.midi);
-    const polarity = polarityBeside(unisons, sample, at);
-    const rivals = isDrone(note) ? [] : others.filter((voice) => !isDrone(voice.note));
-    const [stage, share] = isDrone(note)
-      ? [this.droneStage, DRONE_GAINS[note.sound]]
-      : [this.stage, gainAmong(1 + sumBy(rivals, (voice) => voice.powerAt(at)))];
+    const [replaced, rivals] = partition(
+      this.voices,
+      (voice) => voice.note.stringIndex === note.stringIndex,
+    );
+    const polarity = polarityBeside(
+      difference(this.stage.neighbours(), replaced),
+      note,
+      sample,
+      at,
+    );
+    const share = this.part.gainAmong(1 + sumBy(rivals, (voice) => voice.powerAt(at)), note.sound);
     const isStrummed = rivals.some(
       ({ startedAt }) => startedAt < at && at - startedAt < LEAD_SECONDS,
     );
-    const voice = new SampledVoice(stage, { note, source, at, share, polarity, isStrummed });
+    const voice = new SampledVoice(this.stage, { note, source, at, share, polarity, isStrummed });
     this.voices.push(voice);
     if (rivals.length > 0) this.makeRoom(share, at);
     return voice;

@@ -1,11 +1,10 @@
 import { remove } from "es-toolkit";
-import type { Fingering, Note } from "../types";
-import { isSameString, type StringId } from "./stringId";
+import type { Note, Pitch } from "../types";
 
 interface WaitingNote {
   note: Note;
-  released: boolean;
-  touchedAtMs: number;
+  isReleased: boolean;
+  sinceMs: number;
 }
 
 /** Later than this, a note would come as a surprise rather than as an answer. */
@@ -20,42 +19,52 @@ export class WaitingNotes {
   }
 
   add(note: Note): void {
-    this.drop(note);
-    this.notes.push({ note, released: false, touchedAtMs: Date.now() });
+    this.drop(note.stringIndex);
+    this.notes.push({ note, isReleased: false, sinceMs: Date.now() });
   }
 
-  /** Keeps the note. Where the lift `unlocks` a browser's audio, the wait starts only now. */
-  release(string: StringId, unlocks: boolean): void {
-    const waiting = this.on(string);
+  /** Keeps the note, as a short tap. */
+  release(stringIndex: number): void {
+    const waiting = this.on(stringIndex);
+    if (waiting) waiting.isReleased = true;
+  }
+
+  /** Returns the note if it is now another one, which may need another sample. */
+  retune(stringIndex: number, pitch: Pitch): Note | undefined {
+    const waiting = this.on(stringIndex);
     if (!waiting) return;
-    waiting.released = true;
-    if (unlocks) waiting.touchedAtMs = Date.now();
+    const { midi } = waiting.note;
+    waiting.note = { ...waiting.note, ...pitch };
+    return pitch.midi === midi ? undefined : waiting.note;
   }
 
-  retune(string: StringId, pitch: Fingering & { midi: number }): void {
-    const waiting = this.on(string);
-    if (waiting) waiting.note = { ...waiting.note, ...pitch };
+  isRinging(stringIndex: number): boolean {
+    return this.on(stringIndex)?.isReleased === false;
   }
 
-  isRinging(string: StringId): boolean {
-    return this.on(string)?.released === false;
+  drop(stringIndex: number): void {
+    remove(this.notes, ({ note }) => note.stringIndex === stringIndex);
   }
 
-  drop(string: StringId): void {
-    this.clear((note) => isSameString(note, string));
+  dropReleased(): void {
+    remove(this.notes, ({ isReleased }) => isReleased);
   }
 
-  clear(isMeant: (note: Note) => boolean = () => true): void {
-    remove(this.notes, ({ note }) => isMeant(note));
+  clear(): void {
+    this.notes = [];
+  }
+
+  restartWait(): void {
+    for (const waiting of this.notes) waiting.sinceMs = Date.now();
   }
 
   /** Takes out the notes that can sound now, and drops those that have waited too long. */
   takeReady(isReady: (note: Note) => boolean): WaitingNote[] {
-    remove(this.notes, ({ touchedAtMs }) => Date.now() - touchedAtMs > PATIENCE_MS);
+    remove(this.notes, ({ sinceMs }) => Date.now() - sinceMs > PATIENCE_MS);
     return remove(this.notes, ({ note }) => isReady(note));
   }
 
-  private on(string: StringId): WaitingNote | undefined {
-    return this.notes.find(({ note }) => isSameString(note, string));
+  private on(stringIndex: number): WaitingNote | undefined {
+    return this.notes.find(({ note }) => note.stringIndex === stringIndex);
   }
 }

@@ -14,7 +14,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   const display = new Display();
   [engine, readings] = [new SilentEngine(), []];
-  engine.onVoice((voice) => display.showVoice(voice));
+  engine.player.onVoice((voice) => display.showPlayed(voice));
   await engine.start();
   engine.noteOn(3, 62, { fretFromCapo: 7 });
   await wait();
@@ -22,7 +22,7 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 async function bend(bendCents, vibratoCents = 0) {
-  engine.retune(3, 62, { fretFromCapo: 7, bendCents, vibratoCents });
+  engine.player.retune(3, 62, { fretFromCapo: 7, bendCents, vibratoCents });
   await wait();
 }
 

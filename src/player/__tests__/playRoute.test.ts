@@ -88,7 +88,7 @@ test("waits for late samples, starts from its first note, and can be stopped mea
   const [kept, stopped] = [listen("scale", "pentatonic"), listen("scale", "pentatonic")];
   const arrivalMs = Date.now() + 5000;
   for (const { engine } of [kept, stopped])
-    engine.canSound = (midi) => midi < 60 || Date.now() > arrivalMs;
+    engine.listen.canSound = (midi) => midi < 60 || Date.now() > arrivalMs;
   await wait(4900);
   expect(kept.attacks()).toEqual([]);
   stopped.stop();

@@ -28,7 +28,7 @@ export function playScore(score: Score, engine: AudioEngine, at: At): void {
     at(step.seconds, () => {
       if ("effects" in step) engine.setEffects((settings = { ...settings, ...step.effects }));
       else if ("retune" in step)
-        engine.retune(step.stringIndex, step.retune, { bendCents: step.bendCents ?? 0 });
+        engine.player.retune(step.stringIndex, step.retune, { bendCents: step.bendCents ?? 0 });
       else if (step.midi === undefined) engine.noteOff(step.stringIndex);
       else engine.noteOn(step.stringIndex, step.midi);
     });

@@ -34,13 +34,15 @@ test("any run of touches, in either way of playing, stays on the neck, within 16
       let { rules } = p;
       const last = new Map();
       let mostActive = 0;
-      p.engine.onVoice(() => (mostActive = Math.max(mostActive, p.engine.activeVoices.length)));
+      p.engine.player.onVoice(
+        () => (mostActive = Math.max(mostActive, p.engine.activeVoices.length)),
+      );
       for (const { phase, waitMs, keepsX, ...touch } of events) {
         if (phase === "switch") {
           seen.switchesWithFingersDown += Number(rules.held.cells.length > 0);
           rules.reset();
           hands = hands === "one" ? "two" : "one";
-          rules = new PlayingRules(p.geometry, p.engine, later, hands);
+          rules = new PlayingRules(p.geometry, p.engine.player, later, hands);
           expect(p.ringing(100)).toBe("");
           continue;
         }
@@ -53,7 +55,7 @@ test("any run of touches, in either way of playing, stays on the neck, within 16
           .map((voice) => voice.stringIndex);
         expect(new Set(strings).size).toBe(strings.length);
         const { bends, barreFrets, mutedStrings } = rules.held;
-        expect(mutedStrings.filter((string) => p.engine.isRinging(string))).toEqual([]);
+        expect(mutedStrings.filter((string) => p.engine.player.isRinging(string))).toEqual([]);
         seen.bends += Object.keys(bends).length;
         seen.barres += barreFrets.length;
         seen.mutes += mutedStrings.length;

@@ -19,7 +19,7 @@ export async function player(instrument = guitar(), hands = "one") {
   return {
     engine,
     onStrum,
-    ...fingersOn(engine, instrument, hands, () => Date.now(), onStrum),
+    ...fingersOn(engine.player, instrument, hands, () => Date.now(), onStrum),
     wait: (ms) => jest.advanceTimersByTime(ms),
     notes: () => sounds(engine.calls),
     /** What has sounded since the last look: ~ marks a change with no pluck, + a bend in cents. */
