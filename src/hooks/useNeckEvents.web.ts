@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit";
 import { type RefObject, useEffect } from "react";
 import type { View } from "react-native";
 
@@ -13,6 +14,8 @@ export function useNeckEvents(view: RefObject<View | null>): void {
       (event) => event.button !== 0 && event.stopPropagation(),
       options,
     );
+    // Chromium hands a touch that grazes a button to that button, unless its own target takes clicks.
+    element.addEventListener("click", noop, options);
     // A claimed lift is not played again as a mouse's move, press and click.
     for (const type of ["contextmenu", "touchend"]) {
       element.addEventListener(

@@ -1,10 +1,13 @@
 import type { CDPSession, Locator, Page } from "@playwright/test";
 import type { Instrument } from "@/lib/instrument/instrument";
-import { centreOf, type Point } from "@/lib/playing/neckGeometry";
+import { centreOf, type Point, type Rect } from "@/lib/playing/neckGeometry";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { DEFAULT_SESSION, type Session } from "@/lib/instrument/schemas";
 
 export const PHONE = { viewport: { width: 844, height: 390 }, hasTouch: true };
+
+/** A fingertip. Chromium moves a touch of this size to a button nearby, and a mere point never. */
+const FINGERTIP = { radiusX: 14, radiusY: 14 };
 
 export const INSTRUMENTS_KEY = "configurable-guitar:v1:instruments";
 export const SESSION_KEY = "configurable-guitar:v1:session";
@@ -93,6 +96,12 @@ export class GuitarPage {
     return centreOf((await control.boundingBox())!);
   }
 
+  /** The bounds of anything, once it stands still. */
+  async boxOf(part: Locator): Promise<Rect> {
+    await part.scrollIntoViewIfNeeded();
+    return (await part.boundingBox())!;
+  }
+
   /** Lands or moves fingers, all in one event. Each is placed by a test id or a point. */
   async touch(places: Record<number, string | Point>): Promise<void> {
     const moving = Object.keys(places).every((id) => this.fingers.has(Number(id)));
@@ -128,7 +137,7 @@ export class GuitarPage {
       const timestamp = start + index * 0.008;
       await this.devtools.send("Input.dispatchTouchEvent", {
         type,
-        touchPoints: [place],
+        touchPoints: [{ ...place, ...FINGERTIP }],
         timestamp,
       });
     }
@@ -138,7 +147,7 @@ export class GuitarPage {
     type: "touchStart" | "touchMove" | "touchEnd" | "touchCancel",
     ids: number[],
   ): Promise<void> {
-    const touchPoints = ids.map((id) => ({ id, ...this.fingers.get(id)! }));
+    const touchPoints = ids.map((id) => ({ id, ...this.fingers.get(id)!, ...FINGERTIP }));
     await this.devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
   }
 }
