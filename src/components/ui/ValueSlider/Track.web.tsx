@@ -1,41 +1,63 @@
-import { type ReactElement, useRef } from "react";
+import { clamp } from "es-toolkit";
+import { type PointerEvent, type ReactElement, useRef } from "react";
 import { TARGET } from "@/themes/tokens";
 import type { TrackProps } from "./types";
 
-const STYLE = {
+/** The width of Chromium's thumb, whose centre stops half of that from each end. */
+const THUMB_POINTS = 16;
+
+const AREA = {
   position: "relative",
-  width: "100%",
+  display: "flex",
   // Taller than its place, so that the focus ring goes round the caption, not through it.
   height: TARGET + 16,
   margin: "-8px 0",
-  outlineOffset: 2,
+  cursor: "pointer",
   // Or a browser takes a drag to the right for its own back swipe.
   touchAction: "none",
 } as const;
 
-/** The browser's own, which knows keys, and its own finger among several. */
+const INPUT = { width: "100%", margin: 0, outlineOffset: 2, pointerEvents: "none" } as const;
+
+/**
+ * The browser's own slider draws the value, and serves keys and screen readers. Pointers are
+ * followed here: Chromium's ignores a drag's first 15 points, and all of one that starts downwards.
+ */
 export function Track({ limits, step, onChange, ...props }: TrackProps): ReactElement {
-  const grain = useRef(1);
-  const grab = (): number => (grain.current = step);
-  const letGo = (): number => (grain.current = 1);
+  const input = useRef<HTMLInputElement>(null);
+
+  function follow({ currentTarget, pointerId, clientX }: PointerEvent): void {
+    if (!currentTarget.hasPointerCapture(pointerId)) return;
+    const { x, width } = currentTarget.getBoundingClientRect();
+    const share = clamp((clientX - x - THUMB_POINTS / 2) / (width - THUMB_POINTS), 0, 1);
+    const value = Math.round((limits.min + share * (limits.max - limits.min)) / step) * step;
+    if (value !== props.value) onChange(value);
+  }
+
+  function grab(event: PointerEvent): void {
+    if (event.button !== 0) return;
+    event.currentTarget.setPointerCapture(event.pointerId);
+    follow(event);
+  }
+
   return (
-    <input
-      type="range"
-      aria-label={props.name}
-      aria-valuetext={props.valueText}
-      {...limits}
-      step={Math.min(...props.steps)}
-      value={props.value}
-      onChange={({ target }) =>
-        onChange(Math.round(target.valueAsNumber / grain.current) * grain.current)
-      }
-      onTouchStart={grab}
-      onTouchEnd={letGo}
-      onTouchCancel={letGo}
-      // A tap moves it only after the lift, as a mouse.
-      onMouseDown={grab}
-      onMouseUp={letGo}
-      style={{ ...STYLE, accentColor: props.color }}
-    />
+    <div
+      onPointerDown={grab}
+      onPointerMove={follow}
+      onClick={() => input.current!.focus()}
+      style={AREA}
+    >
+      <input
+        ref={input}
+        type="range"
+        aria-label={props.name}
+        aria-valuetext={props.valueText}
+        {...limits}
+        step={Math.min(...props.steps)}
+        value={props.value}
+        onChange={({ target }) => onChange(target.valueAsNumber)}
+        style={{ ...INPUT, accentColor: props.color }}
+      />
+    </div>
   );
 }
