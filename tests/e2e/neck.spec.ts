@@ -3,6 +3,7 @@ import { CHORDS } from "@/lib/theory/chords";
 import { SCALES } from "@/lib/theory/scales";
 import { INSTRUMENTS_KEY } from "../support/web-app/guitarPage";
 import {
+  cutTexts,
   expect,
   expectPitches,
   nthNote,
@@ -188,21 +189,6 @@ test("the neck refits a resized window, and no note sticks", async ({ guitar, pa
   await expect(page.getByTestId("readout")).toContainText("E3");
 });
 
-/** The top bar's texts that are clipped or cut short. */
-const cutTexts = (page) =>
-  page
-    .getByTestId("top-bar")
-    .locator("[dir=auto]")
-    .evaluateAll((all) =>
-      all
-        .filter(
-          (text) =>
-            text.scrollWidth > text.clientWidth ||
-            text.scrollHeight > Math.min(text.clientHeight + 1, 52),
-        )
-        .map((text) => text.textContent),
-    );
-
 const LONGEST_NAMES = Object.entries({ scale: SCALES, chord: CHORDS }).map(
   ([overlayMode, types]) => ({
     overlayMode,
@@ -228,7 +214,7 @@ for (const overlay of LONGEST_NAMES) {
       await press(guitar, "Instrument");
       await guitar.choice(name).click();
       await expect(page.getByRole("heading", { name })).toBeVisible();
-      expect(await cutTexts(page)).toEqual([]);
+      expect(await cutTexts(page.getByTestId("top-bar"))).toEqual([]);
     }
   });
 }
@@ -245,7 +231,7 @@ test("at 568x320, Standard guitar and A minor pentatonic read in full", async ({
   await expect(page.getByTestId("top-bar")).toContainText(
     /Standard guitar.*A minor pentatonic.*D♯5/,
   );
-  expect(await cutTexts(page)).toEqual([]);
+  expect(await cutTexts(page.getByTestId("top-bar"))).toEqual([]);
 });
 
 test("all 42 types read in full in the top bar, in every root at 568x320", async ({
@@ -273,7 +259,9 @@ test("all 42 types read in full in the top bar, in every root at 568x320", async
       for (const root of await roots.elementHandles()) {
         await root.dispatchEvent("click");
         names.add(await page.getByTestId("top-bar").textContent());
-        expect(await cutTexts(page)).toEqual(["A name that takes all its room"]);
+        expect(await cutTexts(page.getByTestId("top-bar"))).toEqual([
+          "A name that takes all its room",
+        ]);
       }
     }
   }

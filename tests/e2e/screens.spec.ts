@@ -1,6 +1,17 @@
 import AxeBuilder from "@axe-core/playwright";
+import { peak } from "../support/signal";
 import { INSTRUMENTS_KEY } from "../support/web-app/guitarPage";
-import { expect, press, test, typeName } from "./support";
+import {
+  audioTime,
+  cutTexts,
+  enlargeText,
+  expect,
+  press,
+  recorded,
+  test,
+  typeName,
+  unlockAudio,
+} from "./support";
 
 const LONGEST = {
   instruments: [{ name: "W".repeat(30), fretCount: 13, capo: 2, leftHanded: true }],
@@ -140,6 +151,62 @@ test("held upright, a phone is asked to turn, and an edit survives", async ({ gu
   await page.setViewportSize({ width: 768, height: 1024 });
   await expect(page.getByRole("textbox")).toHaveValue("Tenor");
 });
+
+for (const sheet of [[], ["Effects"]]) {
+  test(`held upright${sheet.length ? " with a sheet open" : ""}, Listen, the drone and a held note end`, async ({
+    guitar,
+    page,
+  }) => {
+    await guitar.open({ instruments: [{ sound: "electric" }], session: LONGEST.session });
+    await unlockAudio(guitar);
+    await press(guitar, "Scale/Chord");
+    await page.getByRole("switch", { name: "Drone" }).click();
+    await press(guitar, "Listen");
+    await guitar.touch({ 0: "cell-6-1" });
+    for (const name of sheet) await guitar.button(name).press("Enter");
+    await expect(page.getByTestId("lit-6-1")).toBeAttached();
+    await expect(page.getByTestId("top-bar")).toContainText("Drone");
+
+    await page.setViewportSize({ width: 390, height: 844 });
+    await expect(page.getByTestId("top-bar")).not.toContainText("Drone");
+    await expect(page.getByTestId(/^(vibrating|lit)-/)).toHaveCount(0);
+    const end = await audioTime(page);
+    // Longer than from one pluck of the drone to the next.
+    expect(peak((await recorded(page, end + 0.5, end + 3)).samples)).toBeLessThan(1e-4);
+
+    await page.setViewportSize({ width: 844, height: 390 });
+    await page.keyboard.press("Escape");
+    await expect(guitar.button("Listen")).toBeVisible();
+    await expect(page.getByTestId(/^(vibrating|lit)-/)).toHaveCount(0);
+  });
+}
+
+for (const scale of [1, 1.15, 1.3]) {
+  test(`at 568x320 with text at ${Math.round(scale * 100)} %, the Scale/Chord header reads in full`, async ({
+    guitar,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 568, height: 320 });
+    await guitar.open(LONGEST);
+    await press(guitar, "Scale/Chord");
+    const sheet = page.getByRole("dialog");
+    await enlargeText(sheet, scale);
+    let edge = 0;
+    for (const control of [
+      ...["Off", "Scale", "Chord", "Notes", "Degrees"].map((name) => guitar.choice(name)),
+      guitar.button("Listen"),
+      sheet.getByRole("switch"),
+      guitar.button("Close"),
+    ]) {
+      const { x, width } = await control.boundingBox();
+      expect(x).toBeGreaterThanOrEqual(edge - 0.1);
+      expect(width).toBeGreaterThanOrEqual(44);
+      expect(await cutTexts(control)).toEqual([]);
+      edge = x + width;
+    }
+    expect(edge).toBeLessThanOrEqual(556.1);
+  });
+}
 
 test("the list opens on the active instrument", async ({ guitar, page }) => {
   const instruments = Array.from({ length: 60 }, () => ({}));

@@ -1,3 +1,4 @@
+import { centreOf } from "@/lib/playing/neckGeometry";
 import { expect, pauseTimers, press, startedNotes, test, typeName, unlockAudio } from "./support";
 
 const EIGHT = { instruments: Array.from({ length: 8 }, () => ({})) };
@@ -175,7 +176,7 @@ test.describe("on a mobile browser, a tap just after a fast stroke counts", () =
     await guitar.open();
     await press(guitar, "Effects");
     const close = await guitar.placeOf(guitar.button("Close"));
-    const from = await guitar.placeOf(page.getByRole("slider", { name: "Fuzz drive" }));
+    const from = centreOf(await guitar.boxOf(page.getByRole("slider", { name: "Fuzz drive" })));
     await flickAndTap(guitar, from, { ...from, x: from.x + 250 }, close);
     await expect(page.getByRole("dialog")).toBeHidden();
   });
@@ -235,3 +236,73 @@ for (const order of ["first", "last"]) {
     await expect(page.getByRole("dialog")).toBeVisible();
   });
 }
+
+test.describe("in Two hands, by the top bar's lower edge", () => {
+  const controls = (guitar) => [guitar.choice("One hand"), guitar.button("Effects")];
+  const rulerTop = async (page) => (await page.getByTestId("barre-1").boundingBox()).y;
+
+  test.beforeEach(async ({ guitar, page }) => {
+    await page.clock.install();
+    await guitar.open({ session: { hands: "two" } });
+  });
+
+  /** The page's clock stands still meanwhile, so that a slow machine cannot lengthen it. */
+  async function hold(guitar, place, ms) {
+    const { page } = guitar;
+    await pauseTimers(page);
+    await guitar.touch({ 0: place });
+    await page.clock.runFor(ms);
+    await guitar.lift();
+    await page.clock.runFor(50);
+    await page.clock.resume();
+  }
+
+  async function expectNoPress({ page }) {
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await expect(page.getByRole("radio", { name: "Two hands" })).toBeChecked();
+  }
+
+  test("a fingertip on a fret number is a barre, though it grazes a button", async ({
+    guitar,
+    page,
+  }) => {
+    for (const control of controls(guitar)) {
+      const { x } = await control.boundingBox();
+      for (const depth of [1, 5, 9]) {
+        await guitar.touch({ 0: { x: x + 20, y: (await rulerTop(page)) + depth } });
+        await expect(page.getByTestId(/^bar-/)).toHaveCount(1);
+        await guitar.lift();
+        await expect(page.getByTestId(/^bar-/)).toHaveCount(0);
+        await expectNoPress(guitar);
+      }
+    }
+  });
+
+  for (const [company, others] of [
+    ["alone", []],
+    ["beside another finger", ["cell-4-10"]],
+  ]) {
+    test(`a barre that rests 8 points too high, ${company}, presses nothing`, async ({
+      guitar,
+      page,
+    }) => {
+      for (const control of controls(guitar)) {
+        const { x } = await guitar.placeOf(control);
+        for (const cell of others) await guitar.touch({ 1: cell });
+        await hold(guitar, { x, y: (await rulerTop(page)) - 8 }, 400);
+        await expectNoPress(guitar);
+      }
+    });
+  }
+
+  for (const [name, height, ms] of [
+    ["a tap on a button's lowest part", 6, 150],
+    ["a slow press in a button's middle", 26, 400],
+  ]) {
+    test(`${name} still counts`, async ({ guitar, page }) => {
+      const { x } = await guitar.placeOf(guitar.button("Effects"));
+      await hold(guitar, { x, y: (await rulerTop(page)) - height }, ms);
+      await expect(page.getByRole("dialog")).toBeVisible();
+    });
+  }
+});

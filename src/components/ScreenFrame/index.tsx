@@ -1,17 +1,16 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
+import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useIsUpright } from "@/hooks/useIsUpright";
 import { t } from "@/i18n";
 import { usePalette } from "@/themes/tokens";
 import { Notices } from "../Notices";
 import { coveredIf } from "../ui/covered";
 import { FullMessage } from "../ui/FullMessage";
-import { countFingers } from "../ui/Tappable/fingers";
+import { watchFingers } from "../ui/Tappable/presses";
 import { TapShield } from "../ui/TapShield";
 
-/** The narrowest screen that the app is laid out for. */
-const MIN_WIDTH = 568;
 const NOTICE_PLACES = { stage: "overTopBar", page: "below", sheet: "above" } as const;
 
 interface Props {
@@ -23,13 +22,12 @@ interface Props {
 export function ScreenFrame({ kind, children }: Props): ReactElement {
   const inFront = useIsFocused();
   const { scrim } = usePalette();
-  const { width, height } = useWindowDimensions();
-  const upright = width < Math.min(height, MIN_WIDTH);
+  const upright = useIsUpright();
   return (
     // Each screen has its own root, with none around them. On Android a slider or a scroll cancels
     // every gesture of its roots, and an outer root keeps the system's cancel from an inner one.
     <GestureHandlerRootView>
-      <View {...countFingers(kind === "sheet")} style={styles.frame}>
+      <View {...watchFingers(kind === "sheet")} style={styles.frame}>
         <View
           // Phones keep what lies under a sheet from screen readers by themselves.
           {...coveredIf(upright || (Platform.OS === "web" && !inFront))}

@@ -21,6 +21,7 @@ export function HandsSwitch(): ReactElement {
         <Tappable
           key={hands}
           repeatable
+          arrowsChoose
           role="radio"
           aria-checked={hands === chosen}
           aria-label={t(`hands.${hands}`)}

@@ -6,10 +6,12 @@ import { Fingerboard } from "@/components/Fingerboard";
 import { TOP_BAR_HEIGHT, TopBar } from "@/components/TopBar";
 import { preventFlings } from "@/components/ui/preventFlings";
 import { useAppState } from "@/hooks/useAppState";
+import { useIsUpright } from "@/hooks/useIsUpright";
 import { player } from "@/player";
 import { activeInstrument, useOverlay, useSaved } from "@/store/saved";
 import type { ScreenProps } from "@/types";
 import { StageMode } from "./StageMode";
+import { useStrayFingers } from "./useStrayFingers";
 
 const SIDE_MARGIN = 8;
 /** Nearer the edge, an upstroke would start a system gesture. */
@@ -25,7 +27,8 @@ export function Play({ navigation }: ScreenProps<"Play">): ReactElement {
     routes.every(({ name }) => name !== "InstrumentList"),
   );
   const appState = useAppState();
-  const playable = inSight && appState !== "background" && appState !== "inactive";
+  const isUpright = useIsUpright();
+  const playable = inSight && !isUpright && appState !== "background" && appState !== "inactive";
   useEffect(() => (playable ? () => player.endAccompaniment() : undefined), [playable]);
 
   const screen = useWindowDimensions();
@@ -34,6 +37,7 @@ export function Play({ navigation }: ScreenProps<"Play">): ReactElement {
   const y = insets.top + TOP_BAR_HEIGHT;
   const width = screen.width - x - Math.max(insets.right, SIDE_MARGIN);
   const height = screen.height - y - Math.max(insets.bottom, BOTTOM_MARGIN);
+  useStrayFingers(hands, y);
 
   return (
     <View ref={preventFlings} style={styles.screen}>

@@ -65,3 +65,22 @@ export const expectRinging = async (page, ...midis) =>
 
 export const pauseTimers = async (page) =>
   page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+
+/** As a browser's or a phone's setting for larger text does. */
+export const enlargeText = (area, scale) =>
+  area.locator("[dir=auto]").evaluateAll((all, by) => {
+    const sizes = all.map((text) => parseFloat(getComputedStyle(text).fontSize));
+    all.forEach((text, index) => (text.style.fontSize = `${sizes[index] * by}px`));
+  }, scale);
+
+/** The texts in a bar or a control that are clipped or cut short. */
+export const cutTexts = (area) =>
+  area.evaluate((element) =>
+    [...element.querySelectorAll("[dir=auto]")]
+      .filter(
+        (text) =>
+          text.scrollWidth > text.clientWidth ||
+          text.scrollHeight > Math.min(text.clientHeight + 1, element.clientHeight),
+      )
+      .map((text) => text.textContent),
+  );

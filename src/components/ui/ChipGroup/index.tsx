@@ -14,6 +14,7 @@ export interface ChoiceProps<T> {
 interface Props<T> extends ChoiceProps<T> {
   isEnabled?(option: T): boolean;
   perRow?: number;
+  style?: StyleProp<ViewStyle>;
   rowStyle?: StyleProp<ViewStyle>;
   chipStyle?: StyleProp<ViewStyle>;
 }
@@ -22,7 +23,7 @@ interface Props<T> extends ChoiceProps<T> {
 export function ChipGroup<T extends string | number>(props: Props<T>): ReactElement {
   const { options, value, perRow = options.length } = props;
   return (
-    <View role="radiogroup" aria-label={props.name} style={styles.group}>
+    <View role="radiogroup" aria-label={props.name} style={[styles.group, props.style]}>
       {chunk(options, perRow).map((row) => (
         <View key={row[0]} style={[styles.row, props.rowStyle]}>
           {row.map((option) => (
@@ -30,6 +31,7 @@ export function ChipGroup<T extends string | number>(props: Props<T>): ReactElem
               key={option}
               role="radio"
               repeatable
+              arrowsChoose
               aria-checked={option === value}
               name={props.textOf(option)}
               look={option === value ? "selected" : "plain"}

@@ -1,51 +1,37 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { create } from "zustand";
 import type { Point } from "@/lib/playing/neckGeometry";
+import { presses, useShield } from "../Tappable/presses";
+import { SHIELD_MS, SHIELD_REACH_POINTS } from "../Tappable/pressRules";
 
-const SHIELD_MS = 400;
-/** Short of the middle of the next control. */
-const REACH_POINTS = 24;
-
-const useShield = create<{ centre?: Point }>(() => ({}));
-
-export const raiseShield = (centre: Point): void => useShield.setState({ centre });
-const lowerShield = (): void => useShield.setState({ centre: undefined });
-
-/** A busy phone can aim a second tap at the old control, before the shield is drawn. */
-export function isShielded({ x, y }: Point): boolean {
-  const { centre } = useShield.getState();
-  return !!centre && Math.max(Math.abs(x - centre.x), Math.abs(y - centre.y)) <= REACH_POINTS;
+function swallow(event: GestureResponderEvent): void {
+  event.preventDefault();
+  presses.touchShield(false);
 }
 
 function Shield({ centre }: { centre: Point }): ReactElement {
-  const [expired, setExpired] = useState(false);
-  // It outlasts a finger on it: a browser would click whatever lay there at the lift.
-  const [touched, setTouched] = useState(false);
   // On Android, gestures beneath a clear view get its touches unless it has one of its own.
   const [gesture] = useState(() => Gesture.Manual());
   useEffect(() => {
-    const timer = setTimeout(() => setExpired(true), SHIELD_MS);
+    // On a new screen this is a new view, and a finger on the old one never reports its lift.
+    presses.touchShield(false);
+    const timer = setTimeout(() => presses.expireShield(), SHIELD_MS);
     return () => clearTimeout(timer);
   }, []);
-  useEffect(() => {
-    if (expired && !touched) lowerShield();
-  }, [expired, touched]);
 
-  function swallow(event: GestureResponderEvent): void {
-    event.preventDefault();
-    setTouched(false);
-  }
   return (
     <GestureDetector gesture={gesture}>
       <View
         testID="tap-shield"
         collapsable={false}
-        onTouchStart={() => setTouched(true)}
+        onTouchStart={() => presses.touchShield(true)}
         onTouchEnd={swallow}
-        onTouchCancel={() => setTouched(false)}
-        style={[styles.shield, { left: centre.x - REACH_POINTS, top: centre.y - REACH_POINTS }]}
+        onTouchCancel={() => presses.touchShield(false)}
+        style={[
+          styles.shield,
+          { left: centre.x - SHIELD_REACH_POINTS, top: centre.y - SHIELD_REACH_POINTS },
+        ]}
       />
     </GestureDetector>
   );
@@ -61,5 +47,5 @@ export function TapShield(): ReactElement | undefined {
 }
 
 const styles = StyleSheet.create({
-  shield: { position: "absolute", width: 2 * REACH_POINTS, height: 2 * REACH_POINTS },
+  shield: { position: "absolute", width: 2 * SHIELD_REACH_POINTS, height: 2 * SHIELD_REACH_POINTS },
 });

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from "react";
 import { Gesture, GestureDetector, type ManualGesture } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
-import { type ExtraFingerProps, useExtraTaps } from "./fingers";
+import { type ExtraFingerProps, useExtraTaps } from "./extraTaps";
 
 /** Never activated, so that it cancels neither the neck's touches nor React Native's. */
 function createGesture({ land, lift }: ReturnType<typeof useExtraTaps>): ManualGesture {

@@ -1,5 +1,6 @@
 import { cloneElement, type ReactElement } from "react";
-import { type ExtraFingerProps, useExtraTaps } from "./fingers";
+import { type ExtraFingerProps, useExtraTaps } from "./extraTaps";
+import { presses } from "./presses";
 
 /** A browser makes no click of a tap while another finger is down. */
 export function ExtraFinger({ children, onTap }: ExtraFingerProps): ReactElement {
@@ -9,5 +10,9 @@ export function ExtraFinger({ children, onTap }: ExtraFingerProps): ReactElement
       if (pointerType === "touch") taps.land({ x: pageX, y: pageY });
     },
     onPointerUp: ({ nativeEvent: { pageX, pageY } }) => taps.lift({ x: pageX, y: pageY }),
+    // A click does not say that a finger made it, so a finger that is no tap must make none.
+    onTouchEnd: (event) => {
+      if (event.cancelable && !presses.isLoneTap(performance.now())) event.preventDefault();
+    },
   });
 }

@@ -27,17 +27,14 @@ function followArrow(event: KeyEvent, chooses: boolean): void {
   if (chooses) next.click();
 }
 
-/**
- * Props for the keys that `Pressable` leaves out. Where a choice closes the screen, arrows only
- * move the focus.
- */
-export function browserKeys(role?: Role, isChecked = false, staysOpen = false): object {
+/** Props for the keys that `Pressable` leaves out. A group whose arrows choose is one stop for Tab. */
+export function browserKeys(role?: Role, isChecked = false, arrowsChoose = false): object {
   if (role !== "radio" && role !== "switch") return {};
   return {
-    ...(role === "radio" && staysOpen && !isChecked && { tabIndex: -1 }),
+    ...(role === "radio" && arrowsChoose && !isChecked && { tabIndex: -1 }),
     onKeyDown(event: KeyEvent): void {
       if (event.key === " ") event.preventDefault();
-      if (role === "radio") followArrow(event, staysOpen);
+      if (role === "radio") followArrow(event, arrowsChoose);
     },
     onKeyUp(event: KeyEvent): void {
       if (event.key === " ") event.currentTarget.click();
