@@ -1,31 +1,29 @@
-import SegmentedControl from "@react-native-segmented-control/segmented-control";
-import { selectionAsync } from "expo-haptics";
 import type { ReactElement } from "react";
-import { TARGET, TYPE, usePalette } from "@/themes/tokens";
-import type { ChoiceProps } from "../ChipGroup";
+import { StyleSheet } from "react-native";
+import { RADIUS, usePalette } from "@/themes/tokens";
+import { ChipGroup, type ChoiceProps } from "../ChipGroup";
 
-const SEGMENT_WIDTH = 76;
+const MAX_SEGMENT_WIDTH = 80;
 
+/**
+ * For Android and browsers. The library's control misses a tap on Android while a fret is held, and
+ * in a browser it does not tell screen readers what is selected.
+ */
 export function Segmented<T extends string>(props: ChoiceProps<T>): ReactElement {
-  const palette = usePalette();
-  const texts = props.options.map(props.textOf);
+  const backgroundColor = usePalette().control;
   return (
-    <SegmentedControl
-      accessibilityLabel={props.name}
-      values={texts}
-      // Android names each segment by its test id, or else "0", "1". The types omit this prop.
-      {...{ testIDS: texts }}
-      selectedIndex={props.options.indexOf(props.value)}
-      onChange={({ nativeEvent }) => {
-        props.onChange(props.options[nativeEvent.selectedSegmentIndex]);
-        void selectionAsync();
-      }}
-      tintColor={palette.selected}
-      backgroundColor={palette.control}
-      fontStyle={{ ...TYPE.control, color: palette.text }}
-      // The default, bold, would send Android to the system font.
-      activeFontStyle={{ ...TYPE.control, color: palette.onSelected, fontWeight: "normal" }}
-      style={{ width: SEGMENT_WIDTH * props.options.length, height: TARGET, flexShrink: 1 }}
+    <ChipGroup
+      {...props}
+      style={[styles.elastic, { maxWidth: MAX_SEGMENT_WIDTH * props.options.length }]}
+      rowStyle={[styles.track, { backgroundColor }]}
+      chipStyle={[styles.elastic, styles.segment]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The space around the words is whatever the row has left, so large text takes that first.
+  elastic: { flexGrow: 1, flexShrink: 1 },
+  track: { gap: 0, borderRadius: RADIUS.pill },
+  segment: { paddingHorizontal: 4 },
+});

@@ -1,0 +1,31 @@
+import SegmentedControl from "@react-native-segmented-control/segmented-control";
+import { selectionAsync } from "expo-haptics";
+import type { ReactElement } from "react";
+import { TARGET, TYPE, usePalette } from "@/themes/tokens";
+import type { ChoiceProps } from "../ChipGroup";
+
+const SEGMENT_WIDTH = 76;
+
+export function Segmented<T extends string>(props: ChoiceProps<T>): ReactElement {
+  const palette = usePalette();
+  const texts = props.options.map(props.textOf);
+  return (
+    <SegmentedControl
+      accessibilityLabel={props.name}
+      values={texts}
+      // Android names each segment by its test id, or else "0", "1". The types omit this prop.
+      {...{ testIDS: texts }}
+      selectedIndex={props.options.indexOf(props.value)}
+      onChange={({ nativeEvent }) => {
+        props.onChange(props.options[nativeEvent.selectedSegmentIndex]);
+        void selectionAsync();
+      }}
+      tintColor={palette.selected}
+      backgroundColor={palette.control}
+      fontStyle={{ ...TYPE.control, color: palette.text }}
+      // The default, bold, would send Android to the system font.
+      activeFontStyle={{ ...TYPE.control, color: palette.onSelected, fontWeight: "normal" }}
+      style={{ width: SEGMENT_WIDTH * props.options.length, height: TARGET, flexShrink: 1 }}
+    />
+  );
+}
