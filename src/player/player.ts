@@ -1,3 +1,4 @@
+import { watchUnplugging } from "@/audio/output/unplugging";
 import type { AudioEngine } from "@/audio/types";
 import type { Hands } from "@/lib/instrument/hands";
 import { Listeners } from "@/lib/listeners";
@@ -34,6 +35,7 @@ export class Player {
       this.engine.player.onVoice((voice) => this.display.showPlayed(voice)),
       this.engine.listen.onVoice((voice) => this.display.showListened(voice)),
       explainTwoHands(),
+      watchUnplugging(() => this.endAccompaniment()),
       this.lifeCycle.connect(),
     ];
     return () => {

@@ -1,7 +1,9 @@
 import { SilentEngine } from "@/audio/silentEngine";
+import { NOTHING_HELD } from "@/lib/playing/frettingHand";
 import { useLive } from "@/store/live";
 import { Display } from "../display";
 
+let display;
 let engine;
 let readings;
 const wait = (ms = 100) => jest.advanceTimersByTimeAsync(ms);
@@ -12,9 +14,10 @@ useLive.subscribe(({ lastNote, bendCents }, before) => {
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  const display = new Display();
+  display = new Display();
   [engine, readings] = [new SilentEngine(), []];
   engine.player.onVoice((voice) => display.showPlayed(voice));
+  engine.listen.onVoice((voice) => display.showListened(voice));
   await engine.start();
   engine.noteOn(3, 62, { fretFromCapo: 7 });
   await wait();
@@ -39,4 +42,34 @@ test("vibrato never reaches the readout", async () => {
   for (const bendCents of [0, 100])
     for (const cents of [25, -25, 25, 0]) await bend(bendCents, cents);
   expect(readings).toEqual([62, 63]);
+});
+
+test("a bend is read out only while its note sounds", async () => {
+  await bend(200);
+  await wait(4000);
+  expect(readings).toEqual([62, 64, 62]);
+});
+
+test("a held note keeps the readout from Listen, until it is lifted", async () => {
+  async function listenTo(midi) {
+    engine.listen.noteOn(3, midi, { fretFromCapo: midi - 55 });
+    await wait();
+  }
+  display.showHeld({ ...NOTHING_HELD, cells: [{ stringIndex: 3, fret: 7 }] });
+  await listenTo(57);
+  await bend(100);
+  await listenTo(59);
+  engine.noteOff(3);
+  display.showHeld(NOTHING_HELD);
+  await wait();
+  await listenTo(60);
+  expect(readings).toEqual([62, 63, 60]);
+});
+
+test("an open string that rings on leaves the readout to Listen", async () => {
+  engine.noteOn(3, 55, { fretFromCapo: 0 });
+  await wait();
+  engine.listen.noteOn(0, 45, { fretFromCapo: 5 });
+  await wait();
+  expect(readings).toEqual([62, 55, 45]);
 });
