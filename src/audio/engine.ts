@@ -54,6 +54,7 @@ export class GuitarEngine implements AudioEngine {
   start({ patient = false } = {}): Promise<boolean> {
     const { link, needs } = this.backline;
     link.wake();
+    if (needs.hasFault) link.output?.forgetRequests();
     needs.retry();
     if (patient) return this.isAllWell();
     link.expectAnswer();

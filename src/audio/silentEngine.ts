@@ -35,6 +35,7 @@ function silentOutput(driver: Driver): AudioOutput {
     },
     close: async () => {},
     keepOnly: async () => {},
+    forgetRequests() {},
     load: async () => {},
     isLoaded: () => true,
     channelFor: () => SILENT_CHANNEL,

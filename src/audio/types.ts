@@ -95,6 +95,8 @@ export interface AudioOutput {
   close(): Promise<void>;
   /** Loads the samples for these notes, and drops all but the last few others. */
   keepOnly(sound: Sound, midis: number[]): Promise<unknown>;
+  /** The next load of a sample that has not come asks for it again. Either answer counts. */
+  forgetRequests(): void;
   load(note: Pick<Note, "sound" | "midi">): Promise<unknown>;
   isLoaded(note: Pick<Note, "sound" | "midi">): boolean;
   channelFor(part: Part): Channel;

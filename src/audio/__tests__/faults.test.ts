@@ -36,6 +36,7 @@ function rig(steps = {}) {
       },
       close: async () => state.steps.close?.(),
       keepOnly: (sound, midis) => bank.keepOnly(context, sound, midis),
+      forgetRequests: () => bank.forgetRequests(),
       load: ({ sound, midi }) => bank.load(context, sound, midi),
       isLoaded: ({ sound, midi }) => bank.get(context, sound, midi) !== undefined,
       channelFor: () => SILENT_CHANNEL,

@@ -44,13 +44,15 @@ describe.each([
     expect(device.showsMessage()).toBe(false);
   });
 
-  test("Listen starts by itself once it can be had", async () => {
+  test("Listen starts once it can be had", async () => {
     device = launchOn({ load: (_sound, root) => root === 62 && load() });
     device.player.listen.start();
     await wait(4000);
     expect([device.showsMessage(), heard()]).toEqual([true, []]);
     device.load = () => {};
-    await wait(4000);
+    // A request that failed is repeated by itself. One that hangs is given up only by Retry.
+    if (load === never) void device.player.lifeCycle.retry();
+    await wait(2000);
     expect([device.showsMessage(), heard().slice(0, 2)]).toEqual([false, [45, 48]]);
   });
 

@@ -110,6 +110,17 @@ test("a drone that is started just after an interruption plays", async () => {
   expect([...accompanies(), device.heard().length > 2]).toEqual([true, true, true]);
 });
 
+test("a touch that an interruption cut short gets the message, until sound is back", async () => {
+  device = launchOn();
+  await wait(1010);
+  device.touch("down", "up");
+  device.interrupt();
+  device.player.listen.start();
+  expect(device.showsMessage()).toBe(true);
+  await wait(300);
+  expect(device.showsMessage()).toBe(false);
+});
+
 test("unplugged headphones end Listen and the drone", async () => {
   device = launchOn();
   await accompany();

@@ -58,6 +58,7 @@ export function launchOn({ habit = {}, load = () => {} } = {}) {
       resume: context.resume,
       close: async () => context.end("closed"),
       keepOnly: (sound, midis) => bank.keepOnly(context, sound, midis),
+      forgetRequests: () => bank.forgetRequests(),
       load: ({ sound, midi }) => bank.load(context, sound, midi),
       isLoaded: ({ sound, midi }) => bank.get(context, sound, midi) !== undefined,
       channelFor: () => ({ ...SILENT_CHANNEL, play }),

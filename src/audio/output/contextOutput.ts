@@ -38,6 +38,7 @@ export function createContextOutput(context: AudioContext, samples: SampleBank):
       return context.close();
     },
     keepOnly: (sound, midis) => samples.keepOnly(context, sound, midis),
+    forgetRequests: () => samples.forgetRequests(),
     load: ({ sound, midi }) => samples.load(context, sound, midi),
     isLoaded: ({ sound, midi }) => samples.get(context, sound, midi) !== undefined,
     channelFor(part) {

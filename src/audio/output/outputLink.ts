@@ -80,11 +80,13 @@ export class OutputLink {
     if (state.name === "opening") return;
     // Again, and with no await before it: Safari unlocks audio only from within a gesture.
     if (state.name === "resuming") return this.resume(state.output);
-    state.wantedAt = state.output.now();
-    if (state.output.isRunning()) return;
-    // A stopped context would replay its old tails, and Android never reopens a failed one.
-    this.close();
-    this.open();
+    if (state.output.isRunning()) {
+      state.wantedAt = state.output.now();
+    } else {
+      // A stopped context would replay its old tails, and Android never reopens a failed one.
+      this.lose(state);
+      this.open();
+    }
   }
 
   /** Resolves once the output works, or has been closed. */

@@ -11,7 +11,7 @@ export type SampleLoader = (
 ) => Promise<AudioBuffer>;
 
 interface Entry {
-  request?: { answer: Promise<void>; atMs: number };
+  request?: Promise<Sample>;
   sample?: Sample;
 }
 
@@ -19,8 +19,10 @@ interface Entry {
 const MAX_GUESTS = 5;
 /** Keeps all within 30 MB. */
 const MAX_SAMPLES = 24;
-/** An older request may never be answered, so whoever needs its sample makes another. */
-const SHARED_MS = 2000;
+
+function forgetUnanswered(entry: Entry): void {
+  if (!entry.sample) entry.request = undefined;
+}
 
 /** Phones play a buffer of another sample rate out of tune, so the rate is part of the key. */
 const keyOf = (context: BaseAudioContext, sound: Sound, root: number): string =>
@@ -59,19 +61,23 @@ export class SampleBank {
     return Promise.all(roots.map((root) => this.loadRoot(context, sound, root)));
   }
 
+  forgetRequests(): void {
+    this.entries.forEach(forgetUnanswered);
+  }
+
   private loadRoot(context: BaseAudioContext, sound: Sound, root: number): Promise<unknown> {
     const key = keyOf(context, sound, root);
     const entry = this.entries.get(key) ?? {};
-    if (entry.sample) return Promise.resolve();
-    if (entry.request && Date.now() - entry.request.atMs < SHARED_MS) return entry.request.answer;
     this.entries.set(key, entry);
     this.dropOldGuests();
-    const answer = this.loadSample(context, sound, root).then(
-      (buffer) => void (entry.sample ??= new Sample(buffer, root)),
+    entry.request ??= this.loadSample(context, sound, root).then(
+      (buffer) => (entry.sample ??= new Sample(buffer, root)),
+      (error) => {
+        forgetUnanswered(entry);
+        throw error;
+      },
     );
-    entry.request = { answer, atMs: Date.now() };
-    answer.catch(() => delete entry.request);
-    return answer;
+    return entry.request;
   }
 
   private dropOldGuests(): void {

@@ -22,6 +22,10 @@ export class SampleNeeds {
 
   constructor(private readonly faults: Faults) {}
 
+  get hasFault(): boolean {
+    return [...this.open].some((need) => this.faults.has(need));
+  }
+
   /** Asking for the same again makes another attempt, and keeps the first deadline. */
   add(need: Need): void {
     const same = [...this.open].find(({ owner, key }) => owner === need.owner && key === need.key);
@@ -40,8 +44,7 @@ export class SampleNeeds {
 
   /** If one has failed or is late, asks for all of them again. */
   retry(): void {
-    const needs = [...this.open];
-    if (needs.some((need) => this.faults.has(need))) for (const need of needs) this.attempt(need);
+    if (this.hasFault) for (const need of this.open) this.attempt(need);
   }
 
   /** Resolves when each latest attempt has worked or failed. */
