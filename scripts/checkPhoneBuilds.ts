@@ -20,6 +20,11 @@ const LOCAL_MODULES = {
   apple: ["MediaVolumeModule", "OutputBufferModule"],
   android: ["MediaVolumeModule"],
 };
+/** A line that our patch adds to each file that it mends in the audio library. */
+const AUDIO_PATCH_LINES = {
+  "jsi/RuntimeLifecycleMonitor.cpp": "std::scoped_lock lock(listenersMutex);",
+  "core/utils/AudioDestructor.hpp": "bool tryAddForDeconstruction(std::shared_ptr<U> &&object) {",
+};
 /** React Native's Hermes compiler for Linux is built for x64 alone. */
 const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";
 
@@ -133,6 +138,19 @@ function checkReanimated(): void {
   console.log("Reanimated: settled values are kept, and Android commits every frame");
 }
 
+function checkAudioPatch(): void {
+  const sources = path.join(ROOT, "node_modules/react-native-audio-api/common/cpp/audioapi");
+  for (const [file, mended] of Object.entries(AUDIO_PATCH_LINES)) {
+    assert(
+      read(sources, file).includes(mended),
+      `The audio library's ${file} is not patched, so the app would crash. Run npm ci, without --ignore-scripts`,
+    );
+  }
+  const { dependencies } = JSON.parse(read(ROOT, "package.json"));
+  assert("patch-package" in dependencies, "A production-only install needs patch-package too");
+  console.log("Audio library: patched against both crashes");
+}
+
 function checkNativeProjects(): void {
   // A copy, since prebuild rewrites package.json, ios/ and android/.
   const project = fs.mkdtempSync(path.join(os.tmpdir(), "guitar-prebuild-"));
@@ -150,6 +168,7 @@ function checkNativeProjects(): void {
   }
 }
 
+checkAudioPatch();
 checkReanimated();
 checkNativeProjects();
 checkBundles();
