@@ -179,9 +179,6 @@ test("2,000 notes leave nodes and memory flat", async (t) => {
   // The process is still growing to its working size meanwhile.
   const WARM_UP_NOTES = 1000;
   const NOTES = WARM_UP_NOTES + 2000;
-  // Closing crashes the library if over 1,023 nodes were ever collected at once. Hermes is told
-  // what each source weighs, which hurries its collector; Node is not.
-  const NOTES_PER_READING = 250;
   const setup = { seconds: NOTES * NOTE_SECONDS + 0.1, sound: "electric" };
   const { left } = await perform(setup, (engine, at) => {
     at(0, read);
@@ -194,14 +191,14 @@ test("2,000 notes leave nodes and memory flat", async (t) => {
         if (i % 7 === 0) engine.noteOff(i % 6);
         // The library frees nodes and reports their end on threads of its own, in real time.
         await sleep(1);
-        if ((i + 1) % NOTES_PER_READING === 0) await read();
+        if (i + 1 >= WARM_UP_NOTES && i % 500 === 499) await read();
       });
     }
   });
   t.diagnostic(JSON.stringify(readings));
   assert.ok(sources.length > 1.1 * NOTES);
   assert.ok(peak(between(left, 48000, NOTES * NOTE_SECONDS, Infinity)) > 0.1);
-  const [cold, warm] = [readings[0], readings.slice(WARM_UP_NOTES / NOTES_PER_READING)];
+  const [cold, ...warm] = readings;
   // Samples that are freed only by garbage collection level off too, but some 900 MB higher.
   assert.ok(warm[0].mb - cold.mb < 200, `${warm[0].mb - cold.mb} MB more while warming up`);
   for (const { nodes, mb } of warm) {
