@@ -123,24 +123,24 @@ for (const sound of SOUNDS) {
     // Points across the string, and the semitones that they should give.
     const steps = [
       [8, 0],
-      [38, 1],
-      [56, 2],
+      [43, 1],
+      [63, 2],
       [3, 0],
     ];
-    const { left } = await perform({ seconds: 2.7, sound }, (engine, at) => {
+    const { left } = await perform({ seconds: 3.9, sound }, (engine, at) => {
       const hand = fingers(engine, "one");
       hand.down(0, 3, 7);
       steps.forEach(([points], i) => {
         const from = steps[i - 1]?.[0] ?? 0;
-        for (const frame of range(1, 34)) {
+        for (const frame of range(1, 52)) {
           const tremor = frame % 2 ? 1 : -1;
           const now = from + (points - from) * Math.min(1, frame / 6) + tremor;
-          at(0.2 + i * 0.6 + frame / 60, () => hand.move(0, 3, 7, now / hand.geometry.rowHeight));
+          at(0.2 + i * 0.9 + frame / 60, () => hand.move(0, 3, 7, now / hand.geometry.rowHeight));
         }
       });
     });
     steps.forEach(([, semitones], i) => {
-      const error = centsFrom(left, 0.35 + i * 0.6, 62 + semitones);
+      const error = centsFrom(left, 0.65 + i * 0.9, 62 + semitones);
       assert.ok(Math.abs(error) <= 1, `step ${i} is ${error} cents off`);
     });
   });
