@@ -1,11 +1,12 @@
 import { clamp } from "es-toolkit";
-import { memo, type ReactElement, useEffect } from "react";
-import { View, type ViewStyle } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { memo, type ReactElement } from "react";
+import type { ViewStyle } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { stringNumber } from "@/lib/instrument/instrument";
 import { centreOf, type NeckGeometry } from "@/lib/playing/neckGeometry";
-import { type LiveState, ON_CHANGE, useLive, voiceOn } from "@/store/live";
+import { voiceOn } from "@/store/live";
 import { usePalette } from "@/themes/tokens";
+import { useLiveValue } from "../Live/useLiveValue";
 import { placedAt } from "./layout";
 import { Swing } from "./Swing";
 
@@ -37,7 +38,6 @@ export const GuitarString = memo(function GuitarString({
   stringIndex,
 }: Props): ReactElement {
   const backgroundColor = usePalette().string;
-  const isMuted = useLive((live) => live.held.mutedStrings.includes(stringIndex));
   const { instrument, strumColumn, rowHeight } = geometry;
   const bridgeX = geometry.edgeX(strumColumn + 1);
   /** The capo pins the string, or else the nut does. */
@@ -46,24 +46,20 @@ export const GuitarString = memo(function GuitarString({
     : geometry.edgeX(1);
   const width = Math.abs(bridgeX - headX);
 
-  const stopX = useSharedValue(headX);
-  /** At the head end while nothing bends. */
-  const fingerX = useSharedValue(headX);
-  const push = useSharedValue(0);
-  // Outside React, so that slides and bends render nothing.
-  useEffect(() => {
-    const { capo, fretCount } = geometry.instrument;
-    function shapeOf(live: LiveState): number[] {
-      const bend = live.held.bends[stringIndex];
-      const fret = Math.min(capo + (voiceOn(live, stringIndex)?.fretFromCapo ?? 0), fretCount);
-      const bentAtX = bend ? centreOf(geometry.columnsRect(bend.fret)).x : headX;
-      return [geometry.edgeX(fret + 1), bentAtX, bend?.push ?? 0];
-    }
-    const follow = (shape: number[]): void =>
-      [stopX, fingerX, push].forEach((value, i) => value.set(shape[i]));
-    return useLive.subscribe(shapeOf, follow, ON_CHANGE);
-  }, [geometry, stringIndex, headX, stopX, fingerX, push]);
+  const stopX = useLiveValue((live) => {
+    const fret = instrument.capo + (voiceOn(live, stringIndex)?.fretFromCapo ?? 0);
+    return geometry.edgeX(Math.min(fret, instrument.fretCount) + 1);
+  });
+  const fingerX = useLiveValue(({ held }) => {
+    const bend = held.bends[stringIndex];
+    return bend ? centreOf(geometry.columnsRect(bend.fret)).x : headX;
+  });
+  const push = useLiveValue(({ held }) => held.bends[stringIndex]?.push ?? 0);
+  const opacity = useLiveValue(({ held }) =>
+    held.mutedStrings.includes(stringIndex) ? MUTED_OPACITY : 1,
+  );
 
+  const dimmed = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const headSide = useAnimatedStyle(() =>
     stretch(width, headX, fingerX.get(), fingerX.get(), push.get()),
   );
@@ -86,13 +82,15 @@ export const GuitarString = memo(function GuitarString({
     transformOrigin: fromX < toX ? "left" : "right",
   });
   const thickness = clamp(1.25 + (64 - instrument.tuning[stringIndex]) / 12, 1, 4);
-  const wire = { backgroundColor, opacity: isMuted ? MUTED_OPACITY : 1 };
+  const wire = [{ backgroundColor }, dimmed];
   const reach = rowHeight * 0.18;
   const number = stringNumber(instrument, stringIndex);
 
   return (
     <>
-      {instrument.capo > 0 && <View style={[span(geometry.edgeX(1), headX, thickness), wire]} />}
+      {instrument.capo > 0 && (
+        <Animated.View style={[span(geometry.edgeX(1), headX, thickness), wire]} />
+      )}
       <Animated.View
         testID={`string-head-${number}`}
         style={[span(headX, bridgeX, thickness), wire, headSide]}

@@ -1,3 +1,4 @@
+import { range } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
@@ -8,23 +9,30 @@ import { RADIUS, usePalette } from "@/themes/tokens";
 import { Icon } from "../ui/Icon";
 import { placedAt } from "./layout";
 
-/** A × in place of each muted string's open note, as in a chord chart. */
+/** One element for good, so that React never renders its drawing again. */
+const CROSS = <Icon name="close" tone="onMark" size={24} />;
+
+/** A × in place of each muted string's open note, as in a chord chart. The others wait unseen. */
 export function MuteMarks({ geometry }: { geometry: NeckGeometry }): ReactElement[] {
   const backgroundColor = usePalette().touch;
   const { instrument } = geometry;
-  return useLive(useShallow((live) => live.held.mutedStrings)).map((stringIndex) => (
-    <View
-      key={stringIndex}
-      testID={`muted-${stringNumber(instrument, stringIndex)}`}
-      style={[
-        placedAt(inset(geometry.cellRect({ stringIndex, fret: instrument.capo }), 1)),
-        styles.mark,
-        { backgroundColor },
-      ]}
-    >
-      <Icon name="close" tone="onMark" size={24} />
-    </View>
-  ));
+  const mutedStrings = useLive(useShallow((live) => live.held.mutedStrings));
+  return range(instrument.stringCount).map((stringIndex) => {
+    const isMuted = mutedStrings.includes(stringIndex);
+    return (
+      <View
+        key={stringIndex}
+        testID={isMuted ? `muted-${stringNumber(instrument, stringIndex)}` : undefined}
+        style={[
+          placedAt(inset(geometry.cellRect({ stringIndex, fret: instrument.capo }), 1)),
+          styles.mark,
+          { backgroundColor, opacity: isMuted ? 1 : 0 },
+        ]}
+      >
+        {CROSS}
+      </View>
+    );
+  });
 }
 
 const styles = StyleSheet.create({
