@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { memoize } from "es-toolkit";
+import { type ReactElement, useMemo } from "react";
 import type { ViewStyle } from "react-native";
 import { type Cell, cellsOfPitch, cellTag } from "@/lib/instrument/instrument";
 import { inset, type NeckGeometry } from "@/lib/playing/neckGeometry";
@@ -30,7 +31,11 @@ function lookOf(light: Light, palette: Palette): ViewStyle {
 }
 
 /** By plain numbers, so that a bend or a strum draws nothing here. */
-function litCells({ held, voices }: LiveState, geometry: NeckGeometry): Map<number, Light> {
+function litCells(
+  { held, voices }: LiveState,
+  geometry: NeckGeometry,
+  cellsOf: (midi: number) => Cell[],
+): Map<number, Light> {
   const { instrument, strumColumn } = geometry;
   const slotOf = ({ stringIndex, fret }: Cell): number => stringIndex * strumColumn + fret;
   const lights = new Map<number, Light>();
@@ -38,7 +43,7 @@ function litCells({ held, voices }: LiveState, geometry: NeckGeometry): Map<numb
     ({ performer, state }) => performer === "listen" && state !== "release",
   );
   const newest = played.at(-1);
-  for (const cell of newest ? cellsOfPitch(instrument, newest.midi) : []) {
+  for (const cell of newest ? cellsOf(newest.midi) : []) {
     lights.set(slotOf(cell), "samePitch");
   }
   for (const cell of held.cells) lights.set(slotOf(cell), "held");
@@ -53,6 +58,11 @@ function litCells({ held, voices }: LiveState, geometry: NeckGeometry): Map<numb
 export function Highlights({ geometry }: { geometry: NeckGeometry }): ReactElement {
   const palette = usePalette();
   const { instrument, strumColumn } = geometry;
+  // Asked in every frame while Listen plays.
+  const cellsOf = useMemo(
+    () => memoize((midi: number) => cellsOfPitch(instrument, midi)),
+    [instrument],
+  );
   function boxOf([slot, light]: [number, Light]): Box {
     const cell = { stringIndex: Math.floor(slot / strumColumn), fret: slot % strumColumn };
     const style = { ...placedAt(inset(geometry.cellRect(cell), 0.5)), ...lookOf(light, palette) };
@@ -60,7 +70,7 @@ export function Highlights({ geometry }: { geometry: NeckGeometry }): ReactEleme
   }
   return (
     <LiveBoxes
-      select={(live) => litCells(live, geometry)}
+      select={(live) => litCells(live, geometry, cellsOf)}
       show={(lights) => [...lights].map(boxOf)}
     />
   );
