@@ -2,6 +2,7 @@ import { memo, type ReactElement, useEffect } from "react";
 import Animated, {
   cancelAnimation,
   Easing,
+  type SharedValue,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
@@ -12,11 +13,20 @@ import { FADES } from "@/audio/voices/envelope";
 import type { Voice } from "@/audio/types";
 import { useLive, voiceOn } from "@/store/live";
 import { usePalette } from "@/themes/tokens";
-import { useLiveTestID } from "../Live";
+import { runWorklet, useLiveTestID } from "../Live";
 
 /** Slow enough to follow at 60 frames a second. */
 const SWINGS_PER_SECOND = 11;
 const DYING_AWAY = Easing.out(Easing.sin);
+
+/** A worklet, since an animation that is made on the JS thread must be copied across whole. */
+function dieAway(amplitude: SharedValue<number>, durationMs: number, from?: number): void {
+  "worklet";
+  // Or the new timing would take over the start of the old one, which has the same target.
+  cancelAnimation(amplitude);
+  if (from !== undefined) amplitude.set(from);
+  amplitude.set(withTiming(0, { duration: durationMs, easing: DYING_AWAY }));
+}
 
 interface BowProps {
   width: number;
@@ -55,13 +65,11 @@ export const Swing = memo(function Swing({ stringIndex, string, ...bow }: Props)
     function follow(voice?: Voice, before?: Voice): void {
       if (!voice || reduceMotion) return amplitude.set(voice ? 1 : 0);
       const isReleased = voice.state === "release";
+      const durationMs = isReleased ? FADES.release.seconds * 1000 : voice.endsAt - voice.startedAt;
       // A short tap is first seen when it is already released.
-      if (!before || voice.id > before.id) amplitude.set(0.4 + 0.6 * voice.strength);
-      else if (!isReleased) return;
-      const duration = isReleased ? FADES.release.seconds * 1000 : voice.endsAt - voice.startedAt;
-      // Or the new timing would take over the start of the old one, which has the same target.
-      cancelAnimation(amplitude);
-      amplitude.set(withTiming(0, { duration, easing: DYING_AWAY }));
+      const isPlucked = !before || voice.id > before.id;
+      if (isPlucked) runWorklet(dieAway, amplitude, durationMs, 0.4 + 0.6 * voice.strength);
+      else if (isReleased) runWorklet(dieAway, amplitude, durationMs);
     }
     return useLive.subscribe((live) => voiceOn(live, stringIndex), follow);
   }, [stringIndex, amplitude, reduceMotion]);

@@ -17,3 +17,5 @@ export function LiveBoxes<T>({ select, show }: LiveProps<T, Box[]>): ReactElemen
 export const useLiveTestID = (select: Select<string | undefined>): object => ({
   testID: useLive(select),
 });
+
+export { scheduleOnUI as runWorklet } from "react-native-worklets";

@@ -35,3 +35,9 @@ export function LiveBoxes<T>({ select, show }: LiveProps<T, Box[]>): ReactElemen
 export const useLiveTestID = (select: Select<string | undefined>): object => ({
   ref: useLiveElement(select, (element, testID = "") => (element.dataset.testid = testID)),
 });
+
+/** In a browser `scheduleOnUI` would wait for the next frame. */
+export const runWorklet = <Args extends unknown[]>(
+  worklet: (...args: Args) => void,
+  ...args: Args
+): void => worklet(...args);
