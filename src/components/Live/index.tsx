@@ -13,9 +13,7 @@ export function LiveBoxes<T>({ select, show }: LiveProps<T, Box[]>): ReactElemen
   return show(useLive(useShallow(select))).map((box) => <View key={box.testID} {...box} />);
 }
 
-/** Returns props for a view. */
-export const useLiveTestID = (select: Select<string | undefined>): object => ({
-  testID: useLive(select),
-});
+/** Returns props for a view. Only browsers show the id, since here it would cost a render. */
+export const useLiveTestID = (_select: Select<string | undefined>): object => ({});
 
 export { scheduleOnUI as runWorklet } from "react-native-worklets";

@@ -43,3 +43,11 @@ test("a string follows a bend and comes back, without a render", async () => {
   expect(angle()).toBe(0);
   expect(onRender).not.toHaveBeenCalled();
 });
+
+test("a note starts, slides and ends without a render", async () => {
+  const voice = { id: 1, stringIndex: 0, strength: 1, startedAt: 0, endsAt: 4000 };
+  await show({ voices: [{ ...voice, state: "attack", fretFromCapo: 3 }] });
+  await show({ voices: [{ ...voice, state: "release", fretFromCapo: 5 }] });
+  await show({ voices: [] });
+  expect(onRender).not.toHaveBeenCalled();
+});

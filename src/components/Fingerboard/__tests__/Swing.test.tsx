@@ -10,7 +10,7 @@ async function widestOver(ms) {
   let widest = 0;
   for (let passed = 0; passed < ms; passed += 10) {
     await act(() => jest.advanceTimersByTimeAsync(10));
-    const [{ scaleY }] = getAnimatedStyle(screen.getByTestId("vibrating-6")).transform;
+    const [{ scaleY }] = getAnimatedStyle(screen.root).transform;
     widest = Math.max(widest, Math.abs(scaleY));
   }
   return widest;
