@@ -22,6 +22,8 @@ export function MuteMarks({ geometry }: { geometry: NeckGeometry }): ReactElemen
     return (
       <View
         key={stringIndex}
+        // Or a phone would move the drawing to another parent each time that the view turns opaque.
+        collapsable={false}
         testID={isMuted ? `muted-${stringNumber(instrument, stringIndex)}` : undefined}
         style={[
           placedAt(inset(geometry.cellRect({ stringIndex, fret: instrument.capo }), 1)),

@@ -61,7 +61,7 @@ export function Fingerboard(props: Props): ReactElement {
             <GuitarString key={stringIndex} geometry={geometry} stringIndex={stringIndex} />
           ))}
           <Marks geometry={geometry} overlay={overlay} labels={props.labels} />
-          <MuteMarks geometry={geometry} />
+          {hands === "two" && <MuteMarks geometry={geometry} />}
         </View>
         <AccessibleCells
           geometry={geometry}
