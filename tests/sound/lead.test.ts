@@ -53,7 +53,7 @@ const VIBRATOS = [
   { points: 6, hz: 5, reportHz: 60, note: D4, width: 36 },
   { points: 5, hz: 4, reportHz: 120, isAcross: true, note: D4, width: 30 },
   { points: 12, hz: 8, reportHz: 60, note: D4, width: 60 },
-  { points: 10, hz: 6, reportHz: 120, isAcross: true, push: 56, note: E4, width: 60 },
+  { points: 10, hz: 6, reportHz: 120, isAcross: true, push: 63, note: E4, width: 60 },
 ];
 
 for (const sound of SOUNDS) {

@@ -9,7 +9,7 @@ const PHASE_WINDOW = { from: 0.2, seconds: 0.12, points: 600 };
 
 /** One decoded sample, and what can be read from its waveform. Positions are seconds into it. */
 export class Sample {
-  private readonly hz: number;
+  readonly hz: number;
   private startingPhase?: number;
 
   constructor(

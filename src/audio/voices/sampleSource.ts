@@ -9,6 +9,7 @@ import type { Sample } from "../samples/sample";
 import type { Fade } from "../types";
 import { cancelOut } from "./cancelOut";
 import { CLOSING, FADES } from "./envelope";
+import { BEND_TIME_CONSTANT, type Glide } from "./pitchCurve";
 
 export const GLIDE_TIME_CONSTANT = 0.004;
 const SETTLE_SECONDS = 10 * GLIDE_TIME_CONSTANT;
@@ -19,19 +20,14 @@ interface Start {
   at: number;
   /** Seconds into the sample. */
   position: number;
-  /** A MIDI note, with a bend as its fraction. */
-  pitch: number;
+  glides: Glide[];
   gain: number;
 }
 
 /** One playing of one sample: a buffer source and its gain. Until it starts it costs no CPU. */
 export class SampleSource {
-  /** Seconds of the sample per second. */
-  rate = 1;
   private readonly source: AudioBufferSourceNode;
   private readonly level: GainNode;
-  /** Its position at a known time, since neither engine tells it. */
-  private mark = { at: 0, position: 0 };
   /** The time of its gain's last event. */
   private plannedUntil = -Infinity;
   private freeCut?: () => void;
@@ -50,23 +46,17 @@ export class SampleSource {
     unended.add(this);
   }
 
-  start(output: AudioNode, { at, position, pitch, gain }: Start): void {
-    this.mark = { at, position };
-    this.shiftTo(pitch, 0);
+  start(output: AudioNode, { at, position, glides, gain }: Start): void {
+    this.plan(glides, 0);
     this.setGain(gain);
     this.level.connect(output);
     this.source.start(at, position);
   }
 
-  positionAt(time: number): number {
-    return this.mark.position + (time - this.mark.at) * this.rate;
-  }
-
-  tune(pitch: number, now: number): void {
-    if (now > this.mark.at) this.mark = { at: now, position: this.positionAt(now) };
-    // After a stall, moves arrive together, and the phone engine would drop all beyond the 64th.
-    else this.source.detune.cancelScheduledValues(now);
-    this.shiftTo(pitch, now);
+  /** Replaces the plan. After a stall many arrive together, and phones keep only 64 events. */
+  tune(glides: Glide[], now: number): void {
+    this.source.detune.cancelScheduledValues(now);
+    this.plan(glides, now);
   }
 
   /** For a source that has not sounded yet. */
@@ -118,11 +108,21 @@ export class SampleSource {
     this.unended.delete(this);
   }
 
-  private shiftTo(pitch: number, now: number): void {
-    let cents = 100 * (pitch - this.sample.root);
-    if (Math.abs(cents) < LEAST_CENTS) cents = LEAST_CENTS;
-    this.rate = 2 ** (cents / 1200);
-    this.source.detune.setValueAtTime(cents, now);
+  private plan(glides: Glide[], now: number): void {
+    const { detune } = this.source;
+    const [first] = glides;
+    detune.setValueAtTime(this.shiftTo(first.fromCents, first.toCents), now);
+    if (glides.length === 1 && first.fromCents === first.toCents) return;
+    for (const { at, fromCents, toCents } of glides) {
+      detune.setTargetAtTime(this.shiftTo(toCents, fromCents), at, BEND_TIME_CONSTANT);
+    }
+  }
+
+  /** At the sample's own pitch, a glide's end keeps to the side of its other end. */
+  private shiftTo(cents: number, otherEndCents: number): number {
+    const rootCents = 100 * this.sample.root;
+    if (Math.abs(cents - rootCents) >= LEAST_CENTS) return cents - rootCents;
+    return otherEndCents < rootCents ? -LEAST_CENTS : LEAST_CENTS;
   }
 
   /** Drops what was planned for later: the phone engine would start it from a stale value. */

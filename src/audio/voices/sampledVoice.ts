@@ -1,10 +1,11 @@
 import { clamp, noop } from "es-toolkit";
 import type { AudioNode, BaseAudioContext } from "react-native-audio-api";
 import { RING_SECONDS } from "@/lib/instrument/sounds";
-import { LEAD_SECONDS } from "../effects/nodes";
+import { blockSeconds, LEAD_SECONDS } from "../effects/nodes";
 import { FADES } from "./envelope";
 import { findHandOver } from "./handOver";
 import { powerLeft, STRUM_GAIN } from "./headroom";
+import { PitchCurve } from "./pitchCurve";
 import type { Sample } from "../samples/sample";
 import type { SampleBank } from "../samples/sampleBank";
 import { CLOSING_FADE_SECONDS, suits } from "../samples/sampleRoots";
@@ -45,16 +46,16 @@ export interface Pluck {
   isStrummed?: boolean;
 }
 
-const pitchOf = ({ midi, bendCents = 0, vibratoCents = 0 }: Note): number =>
-  midi + (bendCents + vibratoCents) / 100;
-
 const usable = (sample: Sample): number => sample.buffer.duration - CLOSING_FADE_SECONDS;
 
 /** One vibration of a string, from its pluck to its end, whichever samples carry it. */
 export class SampledVoice implements Playback {
   note: Note;
   readonly startedAt: number;
+  readonly pitch: PitchCurve;
   private source: SampleSource;
+  /** Where in its sample the source would have been at the pluck. */
+  private firstPosition = 0;
   private share: number;
   /** Matches the sample to the one before it, and is negative if it is inverted. */
   private match: number;
@@ -79,11 +80,13 @@ export class SampledVoice implements Playback {
     this.share = share;
     this.match = polarity;
     this.startedAt = at;
+    this.pitch = new PitchCurve(note, at, blockSeconds(stage.context));
     this.sentAt = stage.context.currentTime;
     this.cutDb = trebleCutDb(note);
     this.gain = this.wantedGain();
     const gain = isStrummed ? clamp(this.gain, -STRUM_GAIN, STRUM_GAIN) : this.gain;
-    source.start(stage.toneInput(this.cutDb), { at, position: 0, pitch: pitchOf(note), gain });
+    const glides = this.pitch.glidesFrom(at);
+    source.start(stage.toneInput(this.cutDb), { at, position: 0, glides, gain });
     this.isHeldBack = gain !== this.gain;
     if (this.isHeldBack) source.glideTo(this.gain, at + LEAD_SECONDS);
     if (note.bendCents) this.reviewSoon(at);
@@ -101,7 +104,7 @@ export class SampledVoice implements Playback {
   /** Of the fundamental, in radians. */
   phaseAt(time: number): number {
     const { source } = this;
-    return source.sample.phaseAt(source.positionAt(time)) + (this.match < 0 ? Math.PI : 0);
+    return source.sample.phaseAt(this.positionAt(time)) + (this.match < 0 ? Math.PI : 0);
   }
 
   /** Never up, so that a ringing note cannot swell. */
@@ -114,7 +117,8 @@ export class SampledVoice implements Playback {
   retune(note: Note): void {
     const now = this.stage.context.currentTime;
     this.note = note;
-    for (const source of this.sourcesAt(now)) source.tune(pitchOf(note), now);
+    this.pitch.retune(note, now);
+    this.tuneSources(now);
     this.updateGain(now, now);
     this.reviewSoon(now);
   }
@@ -148,6 +152,15 @@ export class SampledVoice implements Playback {
   private sourcesAt(time: number): SampleSource[] {
     const { crossing, source } = this;
     return crossing && time < crossing.until + CROSS_SECONDS ? [crossing.source, source] : [source];
+  }
+
+  private tuneSources(now: number): void {
+    const glides = this.pitch.glidesFrom(now);
+    for (const source of this.sourcesAt(now)) source.tune(glides, now);
+  }
+
+  private positionAt(time: number): number {
+    return this.firstPosition + this.pitch.cyclesAt(time) / this.source.sample.hz;
   }
 
   private wantedGain(): number {
@@ -188,7 +201,7 @@ export class SampledVoice implements Playback {
     const nearest = samples.get(context, sound, midi);
     // Until it is decoded, or if it cannot be, the sample that is there plays on in tune.
     if (!nearest) return void samples.load(context, sound, midi).then(() => this.review(), noop);
-    const isRunningOut = this.source.positionAt(now + RENEW_SECONDS) > usable(this.source.sample);
+    const isRunningOut = this.positionAt(now + RENEW_SECONDS) > usable(this.source.sample);
     const isNeeded = !suits(this.source.sample.root, midi) || (isRunningOut && !this.lasts());
     if (isNeeded && now >= this.startedAt) this.handOver(nearest);
     this.reviewSoon(now);
@@ -199,28 +212,28 @@ export class SampledVoice implements Playback {
   }
 
   private lasts(): boolean {
-    return this.source.positionAt(this.releaseAt()) <= usable(this.source.sample);
+    return this.positionAt(this.releaseAt()) <= usable(this.source.sample);
   }
 
   private handOver(sample: Sample): void {
     const [old, source] = [this.source, this.stage.createSource(sample)];
-    const pitch = pitchOf(this.note);
-    const rate = 2 ** ((pitch - sample.root) / 12);
+    const rate = this.pitch.restingHz / sample.hz;
     const matchedAt = this.stage.context.currentTime + LEAD_SECONDS;
     const age = matchedAt - this.startedAt;
     // Far enough from the end to last, unless that would go back to the pluck.
     const lasting = usable(sample) - (this.releaseAt() - matchedAt) * rate - RENEW_SECONDS;
     const near = Math.min(age * rate, Math.max(lasting, age / 2, LEAD_SECONDS * rate));
-    const from = { sample: old.sample, position: old.positionAt(matchedAt), gain: this.match };
+    const from = { sample: old.sample, position: this.positionAt(matchedAt), gain: this.match };
     const place = findHandOver(from, sample, near);
     const output = this.stage.toneInput(this.cutDb);
+    this.source = source;
+    this.firstPosition = place.position - this.pitch.cyclesAt(matchedAt) / sample.hz;
 
     // The search took time. From here on both run side by side, so further slides keep them in step.
     const at = this.stage.context.currentTime;
-    const position = Math.max(0, place.position + (at - matchedAt) * rate);
-    source.start(output, { at, position, pitch, gain: 0 });
+    const position = Math.max(0, this.positionAt(at));
+    source.start(output, { at, position, glides: this.pitch.glidesFrom(at), gain: 0 });
     const crossesAt = at + LEAD_SECONDS;
-    this.source = source;
     this.match = place.gain;
     this.gain = this.wantedGain();
     this.crossing = { source: old, until: crossesAt + CROSS_SECONDS };
