@@ -31,3 +31,16 @@ export function findHandOver(from: Place, sample: Sample, position: number): Pla
   const boost = level < MAX_BOOST * rms ? level / rms : MAX_BOOST;
   return { sample, position: fit.position, gain: Math.sign(from.gain) * fit.polarity * boost };
 }
+
+/** Of the fundamental, in radians. */
+export const phaseOf = ({ sample, position, gain }: Place): number =>
+  sample.phaseAt(position) + (gain < 0 ? Math.PI : 0);
+
+/**
+ * Moves a hand-over on, by less than a period, to where the fundamental carries on exactly. The
+ * best fit of the whole wave can turn it by any angle, and then it might cancel a unison.
+ */
+export function keepFundamental(from: Place, to: Place): Place {
+  const cycles = (phaseOf(from) - phaseOf(to)) / (2 * Math.PI);
+  return { ...to, position: to.position + (cycles - Math.floor(cycles)) / to.sample.hz };
+}

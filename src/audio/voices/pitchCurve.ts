@@ -5,6 +5,8 @@ import type { Note } from "../types";
 export const BEND_TIME_CONSTANT = BEND_GLIDE_MS / 1000;
 /** A glide with less than this to go is over. */
 const ARRIVED_CENTS = 0.01;
+/** Short enough to be over when a bend has settled. */
+const DETOUR_SECONDS = 0.06;
 
 export type Pitch = Pick<Note, "midi" | "bendCents" | "passing" | "vibratoCents">;
 
@@ -85,11 +87,11 @@ export class PitchCurve {
   }
 
   /** Gains `cycles`, or loses them if negative, by heading beside the resting pitch for a while. */
-  detour(cycles: number, seconds: number, now: number): void {
+  detour(cycles: number, now: number): void {
     const at = Math.max(now, this.glideAt(Infinity).at);
-    const cents = 1200 * Math.log2(1 + cycles / (this.restingHz * seconds));
+    const cents = 1200 * Math.log2(1 + cycles / (this.restingHz * DETOUR_SECONDS));
     this.headFor(this.restingCents + cents, at);
-    this.headFor(this.restingCents, at + seconds);
+    this.headFor(this.restingCents, at + DETOUR_SECONDS);
   }
 
   /** What is left of the curve at `time`. */

@@ -3,7 +3,7 @@ import type { AudioNode, BaseAudioContext } from "react-native-audio-api";
 import { RING_SECONDS } from "@/lib/instrument/sounds";
 import { blockSeconds, LEAD_SECONDS } from "../effects/nodes";
 import { FADES } from "./envelope";
-import { findHandOver } from "./handOver";
+import { findHandOver, keepFundamental, phaseOf } from "./handOver";
 import { powerLeft, STRUM_GAIN } from "./headroom";
 import { PitchCurve } from "./pitchCurve";
 import type { Sample } from "../samples/sample";
@@ -12,6 +12,7 @@ import { CLOSING_FADE_SECONDS, suits } from "../samples/sampleRoots";
 import { GLIDE_TIME_CONSTANT, type SampleSource } from "./sampleSource";
 import { makeUpGain, trebleCutDb } from "./tone";
 import type { Fade, Note, Playback } from "../types";
+import { cyclesToJoin, restingOn } from "./unison";
 
 /** A fast slide changes its sample this often at most. */
 const REVIEW_SECONDS = 0.05;
@@ -22,6 +23,8 @@ const CROSS_OUT: Fade = { timeConstant: GLIDE_TIME_CONSTANT, seconds: 0.08 };
 const CROSS_SECONDS = 4 * GLIDE_TIME_CONSTANT;
 /** A smaller change of gain, about 0.5 dB, is not worth its events. */
 const SLIGHT = 0.06;
+/** Nor is a smaller change of phase. */
+const SLIGHT_CYCLES = 0.01;
 
 /** What the voices of one sampler share. */
 export interface Stage {
@@ -53,10 +56,11 @@ export class SampledVoice implements Playback {
   note: Note;
   readonly startedAt: number;
   readonly pitch: PitchCurve;
+  /** Its part of the headroom. */
+  share: number;
   private source: SampleSource;
   /** Where in its sample the source would have been at the pluck. */
   private firstPosition = 0;
-  private share: number;
   /** Matches the sample to the one before it, and is negative if it is inverted. */
   private match: number;
   private gain: number;
@@ -101,10 +105,20 @@ export class SampledVoice implements Playback {
     return time < this.startedAt || this.hasFadedBy(time) ? 0 : powerLeft(time - this.startedAt);
   }
 
-  /** Of the fundamental, in radians. */
-  phaseAt(time: number): number {
-    const { source } = this;
-    return source.sample.phaseAt(this.positionAt(time)) + (this.match < 0 ? Math.PI : 0);
+  /** Roughly, for weighing it against other voices. One that is queued counts as just plucked. */
+  amplitudeAt(time: number): number {
+    const power = this.powerAt(Math.max(time, this.startedAt));
+    return this.note.strength * this.share * Math.sqrt(power);
+  }
+
+  /** In radians: that of the steady sine which its fundamental becomes once the pitch rests. */
+  restingPhaseAt(time: number): number {
+    const phase = phaseOf({
+      sample: this.source.sample,
+      position: this.firstPosition,
+      gain: this.match,
+    });
+    return phase + 2 * Math.PI * this.pitch.restingCyclesAt(time);
   }
 
   /** Never up, so that a ringing note cannot swell. */
@@ -116,11 +130,15 @@ export class SampledVoice implements Playback {
 
   retune(note: Note): void {
     const now = this.stage.context.currentTime;
+    const isNewFret = note.midi !== this.note.midi;
     this.note = note;
     this.pitch.retune(note, now);
     this.tuneSources(now);
     this.updateGain(now, now);
     this.reviewSoon(now);
+    if (this.unisonsAt(now).length === 0) return;
+    // Once the touch has moved all its strings: under a barre, the other one may be about to leave.
+    void Promise.resolve().then(() => this.joinUnisons(isNewFret));
   }
 
   fade(plannedAt: number, fade: Fade): void {
@@ -157,6 +175,32 @@ export class SampledVoice implements Playback {
   private tuneSources(now: number): void {
     const glides = this.pitch.glidesFrom(now);
     for (const source of this.sourcesAt(now)) source.tune(glides, now);
+  }
+
+  /** The voices that will ring together with this one, at its resting pitch. */
+  private unisonsAt(now: number): SampledVoice[] {
+    const at = Math.max(now, this.startedAt);
+    return restingOn(this.stage.neighbours(), this.pitch.restingCents, at).filter(
+      (voice) => voice !== this && !this.hasFadedBy(Math.max(at, voice.startedAt)),
+    );
+  }
+
+  /**
+   * A change of fret hides the short dip in which a string is inverted. In a bend that would be
+   * heard, so there the string gets into step by arriving a little early or late.
+   */
+  private joinUnisons(isNewFret: boolean): void {
+    if (!this.stage.isOpen()) return;
+    const now = this.stage.context.currentTime;
+    const cycles = cyclesToJoin(this.unisonsAt(now), this.restingPhaseAt(now), now);
+    if (Math.abs(cycles) < SLIGHT_CYCLES) return;
+    if (isNewFret) {
+      this.match = -this.match;
+      this.updateGain(now, now);
+    } else {
+      this.pitch.detour(cycles, now);
+      this.tuneSources(now);
+    }
   }
 
   private positionAt(time: number): number {
@@ -224,7 +268,8 @@ export class SampledVoice implements Playback {
     const lasting = usable(sample) - (this.releaseAt() - matchedAt) * rate - RENEW_SECONDS;
     const near = Math.min(age * rate, Math.max(lasting, age / 2, LEAD_SECONDS * rate));
     const from = { sample: old.sample, position: this.positionAt(matchedAt), gain: this.match };
-    const place = findHandOver(from, sample, near);
+    const fit = findHandOver(from, sample, near);
+    const place = this.unisonsAt(matchedAt).length > 0 ? keepFundamental(from, fit) : fit;
     const output = this.stage.toneInput(this.cutDb);
     this.source = source;
     this.firstPosition = place.position - this.pitch.cyclesAt(matchedAt) / sample.hz;
