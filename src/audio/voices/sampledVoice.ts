@@ -4,7 +4,7 @@ import { RING_SECONDS } from "@/lib/instrument/sounds";
 import { blockSeconds, LEAD_SECONDS } from "../effects/nodes";
 import { FADES } from "./envelope";
 import { findHandOver, keepFundamental, phaseOf } from "./handOver";
-import { powerLeft, STRUM_GAIN } from "./headroom";
+import { powerLeft } from "./headroom";
 import { PitchCurve } from "./pitchCurve";
 import type { Sample } from "../samples/sample";
 import type { SampleBank } from "../samples/sampleBank";
@@ -45,8 +45,8 @@ export interface Pluck {
   /** Its part of the headroom. */
   share: number;
   polarity: number;
-  /** It follows another string by less than the lead. */
-  isStrummed?: boolean;
+  /** The most that it starts with, while the strings just before it cannot yet be turned down. */
+  heldGain: number;
 }
 
 const usable = (sample: Sample): number => sample.buffer.duration - CLOSING_FADE_SECONDS;
@@ -77,7 +77,7 @@ export class SampledVoice implements Playback {
 
   constructor(
     private readonly stage: Stage,
-    { note, source, at, share, polarity, isStrummed }: Pluck,
+    { note, source, at, share, polarity, heldGain }: Pluck,
   ) {
     this.note = note;
     this.source = source;
@@ -88,7 +88,7 @@ export class SampledVoice implements Playback {
     this.sentAt = stage.context.currentTime;
     this.cutDb = trebleCutDb(note);
     this.gain = this.wantedGain();
-    const gain = isStrummed ? clamp(this.gain, -STRUM_GAIN, STRUM_GAIN) : this.gain;
+    const gain = clamp(this.gain, -heldGain, heldGain);
     const glides = this.pitch.glidesFrom(at);
     source.start(stage.toneInput(this.cutDb), { at, position: 0, glides, gain });
     this.isHeldBack = gain !== this.gain;

@@ -4,6 +4,7 @@ import type { Rack } from "../effects/rack";
 import type { Part } from "../parts";
 import type { Sample } from "../samples/sample";
 import type { SampleBank } from "../samples/sampleBank";
+import { STRUM_GAIN } from "./headroom";
 import { SampledVoice, type Stage } from "./sampledVoice";
 import { SampleSource } from "./sampleSource";
 import { createToneInputs } from "./tone";
@@ -71,7 +72,8 @@ export class Sampler implements Channel {
     const isStrummed = rivals.some(
       ({ startedAt }) => startedAt < at && at - startedAt < LEAD_SECONDS,
     );
-    const voice = new SampledVoice(this.stage, { note, source, at, share, polarity, isStrummed });
+    const heldGain = isStrummed ? STRUM_GAIN : Infinity;
+    const voice = new SampledVoice(this.stage, { note, source, at, share, polarity, heldGain });
     this.voices.push(voice);
     if (rivals.length > 0) this.makeRoom(share, at);
     return voice;
