@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { Pill } from "@/components/ui/Pill";
@@ -9,6 +9,7 @@ import type { ScreenProps } from "@/types";
 import { EffectRow } from "./EffectRow";
 
 export function EffectsSheet({ navigation }: ScreenProps<"EffectsSheet">): ReactElement {
+  useEffect(() => () => player.previews.silence(), []);
   const header = (
     <>
       <Label type="title" role="heading" style={styles.title}>
