@@ -1,33 +1,36 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from "react-native";
+import { type ReactElement, useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { RADIUS, usePalette } from "@/themes/tokens";
 import { Label } from "../ui/Label";
 
-interface Props {
-  text: string;
-  style?: ViewStyle;
-  /** A button. Touches pass through a message that has none. */
-  children?: ReactNode;
-}
+/** On Play a message's room is fixed, since the neck must not move. */
+const TEXTS = {
+  free: {},
+  fixed: { maxFontSizeMultiplier: 1.1, style: { lineHeight: 14 } },
+  narrow: { maxFontSizeMultiplier: 1, style: { fontSize: 11, lineHeight: 13 } },
+};
 
-export function Message({ text, style, children }: Props): ReactElement {
+export type MessageRoom = keyof typeof TEXTS;
+
+/** Touches pass through it. */
+export function Message({ text, room }: { text: string; room: MessageRoom }): ReactElement {
   const backgroundColor = usePalette().selected;
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
-    <View
-      role="alert"
-      style={[styles.message, !children && styles.passive, { backgroundColor }, style]}
-    >
-      <Label type="control" tone="onSelected" style={styles.text}>
+    <View role="alert" style={[styles.message, { backgroundColor }]}>
+      <Label type="control" tone="onSelected" {...TEXTS[room]}>
         {text}
       </Label>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { flexDirection: "row", alignItems: "center", padding: 2, borderRadius: RADIUS.sheet },
-  passive: { minHeight: 20, borderRadius: RADIUS.large, pointerEvents: "none" },
-  text: { flexShrink: 1, paddingHorizontal: 12 },
+  message: {
+    flexShrink: 1,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: RADIUS.small,
+    pointerEvents: "none",
+  },
 });

@@ -11,7 +11,7 @@ import { FullMessage } from "../ui/FullMessage";
 import { watchFingers } from "../ui/Tappable/presses";
 import { TapShield } from "../ui/TapShield";
 
-const NOTICE_PLACES = { stage: "overTopBar", page: "below", sheet: "above" } as const;
+const NOTICE_PLACES = { stage: "underNeck", page: "below", sheet: "above" } as const;
 
 interface Props {
   kind: "stage" | "page" | "sheet";

@@ -8,7 +8,7 @@ jest.mock("@/player", () => ({ player: { lifeCycle: { retry: jest.fn(async () =>
 test("every Retry that fails shows that it tried", async () => {
   jest.useFakeTimers();
   useLive.setState({ audioFailed: true });
-  render(<Notices place="overTopBar" />);
+  render(<Notices place="above" />);
   for (const tries of [1, 2]) {
     fireEvent.press(screen.getByRole("button", { name: "Retry" }));
     await act(() => jest.advanceTimersByTimeAsync(500));

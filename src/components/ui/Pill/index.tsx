@@ -42,6 +42,8 @@ export function Pill({
   return (
     <Tappable
       aria-label={name}
+      // For the forced colours in public/index.html. The types omit this prop of the web's.
+      {...{ dataSet: { look } }}
       {...rest}
       style={[styles.pill, text !== null && styles.padded, !glass && { backgroundColor }, style]}
     >
