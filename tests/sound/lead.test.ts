@@ -1,15 +1,15 @@
 // Vibrato, bends and pull-offs, from the fingers through the playing rules to the phone engine's output.
 import { test } from "node:test";
-import { mean, range } from "es-toolkit";
+import { inRange, mean, median, range } from "es-toolkit";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { SOUNDS } from "@/lib/instrument/sounds";
 import { frequencyHz } from "@/lib/theory/pitch";
-import { assertWithin } from "../support/assertWithin";
+import { assertAllWithin, assertWithin } from "../support/assertWithin";
 import { fingersOn, STRUM } from "../support/fingers";
 import { stroke } from "../support/loose-hand/motions";
 import { perform } from "../support/phone-engine/perform";
 import { sines } from "../support/phone-engine/sines";
-import { pitchTrack, wobbleOf } from "../support/pitchTrack";
+import { largestChange, pitchTrack, sinePitchTrack, wobbleOf } from "../support/pitchTrack";
 import {
   bandPower,
   between,
@@ -82,6 +82,38 @@ test("vibrato's steps make no click and no buzz, even at its start and its end",
     const buzz = powerDb(outside / bandPower(heard, 20, 20000));
     assertWithin(t, `buzz at ${finger.reportHz} Hz, dB`, buzz, -120, -36);
   }
+});
+
+/** D4 is pushed up by `points` in 250 ms from 0.2 s on, and let down as fast from 1 s on. */
+const bendAndRelease = (points, reportHz, firstReportMs) => (hand, at) => {
+  hand.down(0, 3, 7);
+  const push = stroke({ x: 0, y: points / hand.geometry.rowHeight }, 250);
+  for (const report of range(1.3 * reportHz)) {
+    const ms = firstReportMs + (1000 * report) / reportHz;
+    // A finger that rests is not reported.
+    if (!inRange(ms, 200, 467) && !inRange(ms, 1000, 1267)) continue;
+    at(ms / 1000, () => hand.move(0, 3, 7, push(ms - 200).y - push(ms - 1000).y));
+  }
+};
+
+test("a whole bend in 250 ms glides up and down, and comes to rest in tune", async (t) => {
+  const BLOCKS_IN_16_MS = 6;
+  const [rises, falls, errors] = [[], [], []];
+  for (const points of [58, 63, 70]) {
+    for (const reportHz of [60, 120]) {
+      for (const firstReportMs of range(0, 16, 4)) {
+        const fingers = bendAndRelease(points, reportHz, firstReportMs);
+        const part = await played({ seconds: 1.8, samples: sines }, "one", fingers);
+        rises.push(largestChange(sinePitchTrack(part(0.2, 1), RATE, D4), BLOCKS_IN_16_MS));
+        falls.push(largestChange(sinePitchTrack(part(1, 1.8), RATE, D4), BLOCKS_IN_16_MS));
+        errors.push(centsOff(part(0.8, 1), RATE, E4), centsOff(part(1.5, 1.8), RATE, D4));
+      }
+    }
+  }
+  assertAllWithin(t, "steepest rise in 16 ms, cents", rises, 12, 32);
+  assertWithin(t, "median steepest fall in 16 ms, cents", median(falls), 12, 45);
+  assertWithin(t, "at worst, cents", Math.max(...falls), 12, 51);
+  assertAllWithin(t, "error at rest, cents", errors, -1, 1);
 });
 
 const pullOff = (liftAt) => (hand, at) => {

@@ -19,6 +19,26 @@ const NOTES = [
   ...CHORD.map((_, stringIndex) => ({ seconds: 2.5, stringIndex })),
 ];
 
+/** The lower string is pushed, rocked, half let down, and slid to another sample while it glides. */
+const UNISON_BEND = [
+  { seconds: 0, stringIndex: 1, midi: 64 },
+  { seconds: 0.02, stringIndex: 0, midi: 62 },
+  ...[
+    ...range(1, 16).map((step) => ({
+      seconds: 0.1 + step / 60,
+      bendCents: 100 * Math.round(step / 7.5),
+      passing: { cents: 12 * step, forMs: 40 },
+    })),
+    ...range(1, 21).map((step) => ({
+      seconds: 0.8 + step / 60,
+      bendCents: 200,
+      vibratoCents: Math.round(30 * Math.sin((Math.PI * step) / 5)),
+    })),
+    { seconds: 1.4, bendCents: 100 },
+    { seconds: 1.42, bendCents: 100, retune: 69 },
+  ].map((step) => ({ stringIndex: 0, retune: 62, ...step })),
+];
+
 const CASES = {
   "no effect": { effects: {} },
   fuzz: { effects: { fuzzOn: true, fuzzDrive: 100 } },
@@ -104,5 +124,16 @@ for (const sampleRate of [FILES_SAMPLE_RATE, 48000]) {
       return powerDb(sum(misses) / sum(phone));
     });
     assertWithin(t, "apart in the worst 0.1 s, dB", Math.max(...apartDb), -Infinity, -20);
+  });
+
+  // They differ in a glide that starts within a block, which leaves the phase a few degrees apart.
+  test(`their waves agree at ${sampleRate} Hz through a unison bend, its vibrato and a slide`, async (t) => {
+    const score = { seconds: 2, sampleRate, sound: "electric", effects: {}, steps: UNISON_BEND };
+    const [[phone, browser]] = await playOnBoth({ ...score, midis: [62, 64, 69] });
+    const apartDb = range(20).map((tenth) => {
+      const part = (heard) => between(heard, sampleRate, tenth / 10, (tenth + 1) / 10);
+      return decibels(rms(difference(part(phone), part(browser))) / rms(part(phone)));
+    });
+    assertWithin(t, "apart in the worst 0.1 s, dB", Math.max(...apartDb), -Infinity, -14);
   });
 }
