@@ -7,6 +7,7 @@ export type Notice =
   | "muteAndBarre"
   | "nothingToListenTo"
   | "storageSlow"
+  | "storageUnavailable"
   | "instrumentsUnreadable"
   | "sessionUnreadable"
   | "writeFailed";

@@ -8,9 +8,8 @@ import { freeCopyName, namesBesides } from "@/lib/instrument/names";
 import { findOverlay, type Overlay } from "@/lib/theory/overlay";
 import { PRESETS, STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { DEFAULT_SESSION, type Settings } from "@/lib/instrument/schemas";
+import { announceChange, type Choice, type ListEdit } from "./changes";
 import { useLive } from "./live";
-
-export type Choice = Partial<Omit<Settings, "effects">> & { effects?: Partial<EffectSettings> };
 
 export interface SavedState {
   /** False until the first read has ended, or has taken too long. */
@@ -18,8 +17,6 @@ export interface SavedState {
   /** The player's own; presets are never stored. */
   instruments: Instrument[];
   session: Settings;
-  /** The fields that the player set last. Storage needs them even where they changed nothing here. */
-  choice: Choice;
   /** As picked or saved in this tab, whatever others do to the list. Null until it is known. */
   inHand: Instrument | null;
 }
@@ -28,7 +25,6 @@ export const useSaved = create<SavedState>(() => ({
   loaded: false,
   instruments: [],
   session: omit(DEFAULT_SESSION, ["lastNote"]),
-  choice: {},
   inHand: null,
 }));
 
@@ -51,8 +47,9 @@ export function updateSession(choice: Choice): void {
   useSaved.setState((state) => {
     const { effects } = choice.effects ? toMerged(state.session, choice) : state.session;
     const inHand = findInstrument(state, choice.activeInstrumentId) ?? state.inHand;
-    return { session: { ...state.session, ...choice, effects }, choice, inHand };
+    return { session: { ...state.session, ...choice, effects }, inHand };
   });
+  announceChange({ kind: "choice", choice });
 }
 
 export const updateEffects = (effects: Partial<EffectSettings>): void => updateSession({ effects });
@@ -73,23 +70,31 @@ export const newInstrumentId = (): string =>
     (digit === "x" ? randomInt(16) : randomInt(8, 12)).toString(16),
   );
 
-/** Of an edit, only what differs from `opened` counts, since another tab may have saved meanwhile. */
-export function saveInstrument(id: string, setup: InstrumentSetup, opened?: Instrument): void {
-  const state = useSaved.getState();
-  const updatedAt = new Date().toISOString();
-  const createdAt = findInstrument(state, id)?.createdAt ?? updatedAt;
-  const edited = { ...setup, id, builtIn: false, createdAt, updatedAt };
-  const instruments = mergeInstruments(opened ? [opened] : [], [edited], state.instruments);
-  const saved = findInstrument({ ...state, instruments }, id);
-  useSaved.setState({ instruments, inHand: state.inHand?.id === id ? saved : state.inHand });
+function editList(edit: ListEdit): void {
+  useSaved.setState(({ instruments: before, inHand }) => {
+    const instruments = edit.applyTo(before);
+    const edited = instruments.find(({ id }) => id === edit.id);
+    return { instruments, inHand: edited && edited.id === inHand?.id ? edited : inHand };
+  });
+  announceChange({ kind: "listEdit", edit });
 }
 
-export function duplicateInstrument(instrument: Instrument): void {
-  const name = freeCopyName(instrument.name, takenNames());
-  saveInstrument(newInstrumentId(), { ...instrument, name });
+/** Of an edit, only what differs from `opened` counts, since another tab may have saved meanwhile. */
+export function saveInstrument(id: string, setup: InstrumentSetup, opened?: Instrument): void {
+  const updatedAt = new Date().toISOString();
+  const createdAt = findInstrument(useSaved.getState(), id)?.createdAt ?? updatedAt;
+  const edited = { ...setup, id, builtIn: false, createdAt, updatedAt };
+  editList({ id, applyTo: (list) => mergeInstruments(opened ? [opened] : [], [edited], list) });
+}
+
+/** Returns the copy's id. */
+export function duplicateInstrument(instrument: Instrument): string {
+  const id = newInstrumentId();
+  saveInstrument(id, { ...instrument, name: freeCopyName(instrument.name, takenNames()) });
+  return id;
 }
 
 export function deleteInstrument(id: string): void {
-  useSaved.setState((state) => ({ instruments: state.instruments.filter((old) => old.id !== id) }));
+  editList({ id, applyTo: (list) => list.filter((instrument) => instrument.id !== id) });
   if (useSaved.getState().session.activeInstrumentId === id) selectInstrument(STANDARD_GUITAR.id);
 }

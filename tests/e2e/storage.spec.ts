@@ -9,6 +9,7 @@ import { expect, press, test, typeName, unlockAudio } from "./support";
 const storedInstruments = (page) =>
   page.evaluate((key) => JSON.parse(localStorage[key]), INSTRUMENTS_KEY);
 const storedNames = async (page) => (await storedInstruments(page)).map(({ name }) => name);
+const storedTuning = async (page) => (await storedInstruments(page))[0].tuning;
 const bringToFront = (page) =>
   page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
 
@@ -82,6 +83,52 @@ for (const editorOpens of ["before", "after"]) {
     await expect(other.page.getByText("Capo 1")).toBeVisible();
   });
 }
+
+test("two tabs each lower a string of one instrument, and both hold", async ({
+  guitar,
+  page,
+  context,
+}) => {
+  await guitar.open({ instruments: [{ name: "Dropped" }] });
+  const other = await openTab(context);
+  await press(other, "Instrument", "Edit Dropped", "Lower string 1 by a semitone");
+  await press(guitar, "Instrument", "Edit Dropped", "Lower string 6 by a semitone", "Save");
+  await expect.poll(() => storedTuning(other.page)).toEqual([39, 45, 50, 55, 59, 64]);
+  await press(other, "Save");
+  await expect.poll(() => storedTuning(page)).toEqual([39, 45, 50, 55, 59, 63]);
+});
+
+test("a window that stays in view lists and edits what another has saved", async ({
+  guitar,
+  context,
+}) => {
+  await guitar.open({ instruments: [{ name: "Tenor" }] });
+  const other = await openTab(context);
+  await press(guitar, "Instrument", "Edit Tenor", "Raise string 6 by a semitone", "Save");
+  await press(other, "Instrument");
+  await expect(other.choice("Tenor")).toContainText("F2 A2 D3 G3 B3 E4");
+  await press(other, "Edit Tenor");
+  await expect(other.button("String 6 tuning: F2")).toBeVisible();
+});
+
+test("a first visit with site data blocked says that storage is not available, and plays", async ({
+  guitar,
+  page,
+}) => {
+  await page.addInitScript(() =>
+    Object.defineProperty(window, "localStorage", {
+      get() {
+        throw new DOMException("Access is denied for this document.", "SecurityError");
+      },
+    }),
+  );
+  await page.goto("/");
+  await expect(page.getByRole("alert")).toContainText("Storage is not available");
+  await create(guitar, "Tenor");
+  await expect(page.getByRole("heading")).toHaveText("Tenor");
+  await guitar.tap("cell-1-5");
+  await expect(page.getByTestId("readout")).toContainText("A4");
+});
 
 test("an instrument that another tab deletes plays on, and can be saved again", async ({
   guitar,

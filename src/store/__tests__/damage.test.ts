@@ -2,9 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { range, sum } from "es-toolkit";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { DEFAULT_SESSION } from "@/lib/instrument/schemas";
-import { INSTRUMENTS_FORMAT } from "../formats";
 import { dismissNotice } from "../notices";
 import * as saved from "../saved";
+import { INSTRUMENTS_FORMAT } from "../storage/instruments";
 import {
   A4,
   addBass,

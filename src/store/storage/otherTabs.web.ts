@@ -1,0 +1,8 @@
+/** Calls `onWrite` when another tab or window writes the key. Returns the unsubscribe. */
+export function watchOtherTabs(key: string, onWrite: () => void): () => void {
+  function onStorage(event: StorageEvent): void {
+    if (event.key === key) onWrite();
+  }
+  window.addEventListener("storage", onStorage);
+  return () => window.removeEventListener("storage", onStorage);
+}
