@@ -66,6 +66,30 @@ test("a list of 100 instruments draws only the rows near the screen", async ({ g
   expect(await page.getByRole("radio").count()).toBeLessThan(60);
 });
 
+for (const [name, block] of [
+  ["Balalaika", "center"],
+  ["Own 1", "center"],
+  ["Own 3", "end"],
+  ["Own 7", "end"],
+]) {
+  test(`two slow taps on Duplicate copy only ${name}, at the ${block} of the view, and show each copy`, async ({
+    guitar,
+    page,
+  }) => {
+    await guitar.open({ instruments: Array.from({ length: 8 }, () => ({})) });
+    await press(guitar, "Instrument");
+    const button = guitar.button(`Duplicate ${name}`);
+    await guitar.placeOf(button);
+    await button.evaluate((element, options) => element.scrollIntoView(options), { block });
+    const place = await guitar.placeOf(button);
+    for (const copy of [`${name} copy`, `${name} copy 2`]) {
+      await guitar.tap(place);
+      await expect(guitar.choice(copy)).toBeInViewport({ ratio: 1 });
+      await expect(page.getByTestId("tap-shield")).toHaveCount(0);
+    }
+  });
+}
+
 test("above an open keyboard, the name, its error and Save are in reach", async ({
   guitar,
   page,

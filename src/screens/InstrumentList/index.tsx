@@ -1,32 +1,21 @@
-import { unionBy } from "es-toolkit";
-import { type ReactElement, useCallback, useRef, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { type ReactElement, useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Page } from "@/components/ui/Page";
 import { Pill } from "@/components/ui/Pill";
-import { ScrollCue } from "@/components/ui/ScrollCue";
 import { t } from "@/i18n";
 import type { Instrument } from "@/lib/instrument/instrument";
-import { PRESETS } from "@/lib/instrument/presets";
-import {
-  activeInstrument,
-  deleteInstrument,
-  duplicateInstrument,
-  selectInstrument,
-  useSaved,
-} from "@/store/saved";
+import { activeInstrument, deleteInstrument, selectInstrument, useSaved } from "@/store/saved";
 import type { ScreenProps } from "@/types";
-import { InstrumentRow, ROW_HEIGHT, type RowAction } from "./InstrumentRow";
+import type { RowAction } from "./InstrumentRow";
+import { Rows } from "./Rows";
+import { useRows } from "./useRows";
 
 export function InstrumentList({ navigation }: ScreenProps<"InstrumentList">): ReactElement {
-  const own = useSaved((state) => state.instruments);
+  const hasOwn = useSaved((state) => state.instruments.length > 0);
   const active = useSaved(activeInstrument);
+  const { rows, newCopyId, duplicate } = useRows();
   const [doomed, setDoomed] = useState<Instrument>();
-  const list = useRef<FlatList<Instrument>>(null);
-  // The active one stays listed even if another tab has deleted it.
-  const instruments = unionBy([...PRESETS, ...own], [active], ({ id }) => id);
-  const revealActive = useRef(true);
-  const revealCopy = useRef(false);
   const create = (): void => navigation.navigate("InstrumentEditor", {});
 
   const onAction = useCallback(
@@ -36,15 +25,14 @@ export function InstrumentList({ navigation }: ScreenProps<"InstrumentList">): R
           selectInstrument(instrument.id);
           return navigation.popTo("Play");
         case "duplicate":
-          revealCopy.current = true;
-          return duplicateInstrument(instrument);
+          return duplicate(instrument);
         case "edit":
           return navigation.navigate("InstrumentEditor", { instrumentId: instrument.id });
         case "delete":
           return setDoomed(instrument);
       }
     },
-    [navigation],
+    [navigation, duplicate],
   );
 
   return (
@@ -75,39 +63,8 @@ export function InstrumentList({ navigation }: ScreenProps<"InstrumentList">): R
         )
       }
     >
-      <ScrollCue>
-        {(watchers) => (
-          <FlatList
-            {...watchers}
-            ref={list}
-            data={instruments}
-            renderItem={({ item }) => (
-              <InstrumentRow instrument={item} active={item.id === active.id} onAction={onAction} />
-            )}
-            getItemLayout={(_, index) => ({
-              index,
-              length: ROW_HEIGHT,
-              offset: ROW_HEIGHT * index,
-            })}
-            initialNumToRender={8}
-            maxToRenderPerBatch={4}
-            windowSize={5}
-            onLayout={(event) => {
-              watchers.onLayout(event);
-              const index = instruments.findIndex(({ id }) => id === active.id);
-              if (revealActive.current)
-                list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-              revealActive.current = false;
-            }}
-            onContentSizeChange={(width, height) => {
-              watchers.onContentSizeChange(width, height);
-              if (revealCopy.current) list.current?.scrollToEnd();
-              revealCopy.current = false;
-            }}
-          />
-        )}
-      </ScrollCue>
-      {own.length === 0 && (
+      <Rows instruments={rows} activeId={active.id} newCopyId={newCopyId} onAction={onAction} />
+      {!hasOwn && (
         <Pill name={t("instruments.hint")} look="marked" onPress={create} style={styles.hint} />
       )}
     </Page>
