@@ -1,14 +1,12 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { useLive } from "../live";
 import { useNotices } from "../notices";
 import { startPersistence } from "../persistence";
 import { activeInstrument, saveInstrument, useSaved } from "../saved";
-import v1 from "./fixtures/v1.json";
+import { put } from "./fakeDisk";
 
-export { v1 };
-export const [INSTRUMENTS, SESSION] = Object.keys(v1);
-export const [tenor, guitarron] = v1[INSTRUMENTS];
+export * from "./fakeDisk";
+
 /** What a session that lacks these fields means. */
 export const LATER_FIELDS = {
   hands: "one",
@@ -17,17 +15,6 @@ export const LATER_FIELDS = {
   lastChordId: "major",
 };
 export const A4 = { midi: 69, string: 1, fret: 5 };
-
-export const disk = {};
-export const read = async (key) => disk[key] ?? null;
-export const write = async (key, text) => void (disk[key] = text);
-export const fail = async () => Promise.reject(new Error("disk error"));
-export const never = () => new Promise(() => {});
-export const stored = (key) => JSON.parse(disk[key]);
-export const setAside = () =>
-  Object.keys(disk)
-    .filter((key) => key.includes(":unreadable:"))
-    .map((key) => disk[key]);
 
 export const active = () => activeInstrument(useSaved.getState());
 export const names = (instruments = useSaved.getState().instruments) =>
@@ -45,13 +32,6 @@ export const add = (id, name) => saveInstrument(id, { ...STANDARD_GUITAR, name }
 export const addBass = () => add("bass", "Bass");
 export const play = (note = A4) => useLive.setState({ lastNote: { ...note } });
 
-/** Writes behind the app's back. */
-export function put(contents) {
-  for (const [key, value] of Object.entries(contents)) {
-    disk[key] = typeof value === "string" ? value : JSON.stringify(value);
-  }
-}
-
 export async function launch(contents = {}) {
   persistence?.stop();
   for (const store of [useSaved, useLive, useNotices]) store.setState(store.getInitialState());
@@ -60,10 +40,5 @@ export async function launch(contents = {}) {
   await wait();
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  for (const key of Object.keys(disk)) delete disk[key];
-  AsyncStorage.getItem.mockReset().mockImplementation(read);
-  AsyncStorage.setItem.mockReset().mockImplementation(write);
-});
+beforeEach(() => void jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

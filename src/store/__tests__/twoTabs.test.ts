@@ -1,6 +1,7 @@
-import { pick, range, uniq } from "es-toolkit";
+import { difference, omitBy, range, uniq } from "es-toolkit";
 import fc from "fast-check";
 import { DEFAULT_EFFECTS } from "@/lib/instrument/effectSettings";
+import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { disk, fail, INSTRUMENTS, never, read, SESSION, tenor, wait, write } from "./fakeStorage";
 
 /** How a tab's storage answers. A kill ends the tab after that many more writes have landed. */
@@ -9,6 +10,9 @@ const CONDITIONS = {
   readsFail: { getItem: fail },
   readsHang: { getItem: never },
   writesFail: { setItem: fail },
+  writesHang: { setItem: never },
+  writesAnswerLate: { lateWritesLand: "at once" },
+  writesLandLate: { lateWritesLand: "with the answer" },
   full: { setItem: (key, text) => (key.includes(":unreadable:") ? fail() : write(key, text)) },
   killedAtOnce: { writesLeft: 0 },
   killedHalfway: { writesLeft: 1 },
@@ -17,12 +21,26 @@ const CONDITIONS = {
 /** What has been saved, by instrument id or as "effects", kept apart from the code under test. */
 let expected;
 
+/** Each string is a field, named by its index. */
+const fieldsOf = ({ capo, stringCount, tuning }) => ({ capo, stringCount, ...tuning });
+
+/** A change without fields is a deletion. An edit of what was deleted brings back the `whole`. */
 function record(key, changes) {
-  for (const [id, changed] of changes[key]) {
-    if (changed) expected[key].set(id, { ...expected[key].get(id), ...changed });
+  for (const { id, fields, whole } of changes) {
+    const all = { ...(expected[key].get(id) ?? whole), ...fields };
+    const isTakenOff = (_, field) => Number(field) >= all.stringCount;
+    if (fields) expected[key].set(id, omitBy(all, isTakenOff));
     else expected[key].delete(id);
   }
-  changes[key].clear();
+}
+
+/** By key, the tab that has read it and written nothing since. */
+const lastReaders = new Map();
+
+/** A tab that reads and then writes nothing holds that its changes are stored, and is held to that. */
+function recordLastRead(key) {
+  record(key, lastReaders.get(key)?.unsaved[key].splice(0) ?? []);
+  lastReaders.delete(key);
 }
 
 /** Has its own copy of the store's modules, over the one disk. */
@@ -30,23 +48,41 @@ class Tab {
   constructor() {
     jest.resetModules();
     jest.doMock("@react-native-async-storage/async-storage", () => ({
-      getItem: (key) => (this.storage.getItem ?? read)(key),
+      getItem: (key) => this.getItem(key),
       setItem: (key, text) => this.setItem(key, text),
     }));
     Object.assign(this, require("../saved"), require("../live"), require("../persistence"));
   }
 
+  getItem(key) {
+    if (this.storage.getItem) return this.storage.getItem();
+    if (lastReaders.get(key) !== this) recordLastRead(key);
+    lastReaders.set(key, this);
+    return read(key);
+  }
+
   async setItem(key, text) {
+    const { setItem = write, lateWritesLand } = this.storage;
+    lastReaders.delete(key);
     if (this.storage.writesLeft-- <= 0) return never();
-    await (this.storage.setItem ?? write)(key, text);
-    if (key in expected) record(key, this.changes);
+    if (lateWritesLand === "with the answer") return this.holdAnswer().then(() => write(key, text));
+    await setItem(key, text);
+    record(key, this.unsaved[key] ?? []);
+    // With no answer, the tab cannot know that these changes are stored.
+    if (lateWritesLand === "at once") return this.holdAnswer();
+    this.unsaved[key] = [];
+  }
+
+  holdAnswer() {
+    return new Promise((answer) => this.heldAnswers.push(answer));
   }
 
   async launch(condition = "works") {
     this.persistence?.stop();
     for (const store of [this.useSaved, this.useLive]) store.setState(store.getInitialState());
     this.storage = { ...CONDITIONS[condition] };
-    this.changes = { [INSTRUMENTS]: new Map(), [SESSION]: new Map() };
+    this.unsaved = { [INSTRUMENTS]: [], [SESSION]: [] };
+    this.heldAnswers = [];
     this.persistence = this.startPersistence();
     await wait(2000);
   }
@@ -59,41 +95,65 @@ class Tab {
     return this.state.instruments[index % this.state.instruments.length];
   }
 
-  note(key, id, changed) {
-    this.changes[key].set(id, changed && { ...this.changes[key].get(id), ...changed });
+  save(id, setup, fields, opened) {
+    this.unsaved[INSTRUMENTS].push({ id, fields, whole: fieldsOf(setup) });
+    this.saveInstrument(id, setup, opened);
+    this.selectInstrument(id);
+  }
+
+  /** `change` gives the fields to set, named as in `fieldsOf`. */
+  edit(index, change) {
+    const opened = this.own(index);
+    if (!opened) return;
+    const fields = change(opened);
+    const { capo, stringCount, ...strings } = { ...fieldsOf(opened), ...fields };
+    const tuning = range(stringCount).map((string) => strings[string]);
+    this.save(opened.id, { ...opened, capo, stringCount, tuning }, fields, opened);
   }
 }
+
+const UNUSED_NOTES = difference(range(28, 89), STANDARD_GUITAR.tuning);
 
 /** `step` counts up, so each edit sets a value that its field has not had. */
 const ACTIONS = {
   create(tab, { step, index }) {
-    tab.note(INSTRUMENTS, `id-${step}`, pick(tenor, ["tuning", "capo"]));
-    tab.saveInstrument(`id-${step}`, { ...tenor, fretCount: 13, name: `Own ${index % 2}` });
-    tab.selectInstrument(`id-${step}`);
+    const setup = { ...tenor, fretCount: 13, name: `Own ${index % 2}` };
+    tab.save(`id-${step}`, setup, fieldsOf(setup));
   },
-  edit(tab, { step, index }) {
-    const opened = tab.own(index);
-    if (!opened) return;
-    const changed = step % 4 === 0 ? { capo: step / 4 + 1 } : { tuning: [28 + step, 28, 28, 28] };
-    tab.note(INSTRUMENTS, opened.id, changed);
-    tab.saveInstrument(opened.id, { ...opened, ...changed }, opened);
-    tab.selectInstrument(opened.id);
-  },
+  edit: (tab, { step, index, string }) =>
+    tab.edit(index, ({ stringCount }) =>
+      step % 4 === 0 ? { capo: step / 4 + 1 } : { [string % stringCount]: UNUSED_NOTES[step] },
+    ),
+  restring: (tab, { step, index, string }) =>
+    tab.edit(index, ({ stringCount: had }) => {
+      const stringCount = difference(range(1, 7), [had])[string % 5];
+      const added = range(had, stringCount).map((each) => [each, UNUSED_NOTES[step]]);
+      return { stringCount, ...Object.fromEntries(added) };
+    }),
   remove(tab, { index }) {
     if (!tab.own(index)) return;
-    tab.note(INSTRUMENTS, tab.own(index).id, null);
+    tab.unsaved[INSTRUMENTS].push({ id: tab.own(index).id });
     tab.deleteInstrument(tab.own(index).id);
   },
   setEffect(tab, { step, index }) {
-    const changed = { [["fuzzDrive", "echoMix", "reverbMix"][index % 3]]: step };
-    tab.note(SESSION, "effects", changed);
-    tab.updateEffects(changed);
+    const fields = { [["fuzzDrive", "echoMix", "reverbMix"][index % 3]]: step };
+    tab.unsaved[SESSION].push({ id: "effects", fields });
+    tab.updateEffects(fields);
   },
   play: (tab) => tab.useLive.setState({ lastNote: { midi: 64, string: 1, fret: 0 } }),
   comeToFront: (tab) => tab.persistence.sync(),
   relaunch: (tab, { condition }) => tab.launch(condition),
   breakStorage: (tab, { condition }) => (tab.storage = { ...CONDITIONS[condition] }),
   mendStorage: (tab) => (tab.storage = {}),
+  /** The tab catches up first: with no lock, a late write can spare only what its tab has seen. */
+  async answerLate(tab, { index }) {
+    if (tab.heldAnswers.length === 0) return;
+    ACTIONS.mendStorage(tab);
+    await wait(2000);
+    ACTIONS.comeToFront(tab);
+    await wait();
+    for (const answer of tab.heldAnswers.splice(index % tab.heldAnswers.length, 2)) answer();
+  },
   damage(_, { step }, damaged) {
     damaged.push(`{"name":"Damaged ${step}.`);
     disk[INSTRUMENTS] = `[${damaged.at(-1)},${(disk[INSTRUMENTS] ?? "[]").slice(1)}`;
@@ -102,8 +162,9 @@ const ACTIONS = {
 
 const anyStep = fc.record({
   tab: fc.nat(1),
-  action: fc.constantFrom("edit", "edit", ...Object.keys(ACTIONS)),
+  action: fc.constantFrom("edit", "edit", "breakStorage", ...Object.keys(ACTIONS)),
   index: fc.nat(5),
+  string: fc.nat(5),
   condition: fc.constantFrom(...Object.keys(CONDITIONS)),
   pauseMs: fc.constantFrom(1, 600, 2500),
 });
@@ -119,9 +180,12 @@ test("whatever two tabs do, and however storage fails, nothing that was saved is
     for (const tab of tabs) await tab.launch();
 
     for (const [step, { tab, action, pauseMs, ...details }] of steps.entries()) {
+      [INSTRUMENTS, SESSION].forEach(recordLastRead);
       const inHand = tabs.map(({ state }) => state.inHand);
-      if (["create", "edit", "remove", "relaunch"].includes(action)) inHand[tab] = null;
-      const isSettled = tabs.map(({ changes }, n) => !changes[INSTRUMENTS].has(inHand[n]?.id));
+      if (["create", "edit", "restring", "remove", "relaunch"].includes(action)) inHand[tab] = null;
+      const isSettled = tabs.map(
+        ({ unsaved }, n) => !unsaved[INSTRUMENTS].some(({ id }) => id === inHand[n]?.id),
+      );
       await ACTIONS[action](tabs[tab], { step, ...details }, damaged);
       await wait(pauseMs);
       for (const [n, each] of tabs.entries()) {
@@ -132,16 +196,18 @@ test("whatever two tabs do, and however storage fails, nothing that was saved is
 
     for (const tab of tabs) {
       ACTIONS.mendStorage(tab);
-      ACTIONS.comeToFront(tab);
       await wait(2000);
-      // Whatever is still in memory has to be out by now.
-      for (const key of [INSTRUMENTS, SESSION]) record(key, tab.changes);
+      // Whatever was still in memory has to have gone out by itself.
+      [INSTRUMENTS, SESSION].forEach(recordLastRead);
+      expect(Object.values(tab.unsaved).flat()).toEqual([]);
+      while (tab.heldAnswers.length > 0) await ACTIONS.answerLate(tab, { index: 0 });
+      await wait();
     }
     await tabs[0].launch();
     const { instruments, session } = tabs[0].state;
     expect(new Set(instruments.map(({ id }) => id))).toEqual(new Set(expected[INSTRUMENTS].keys()));
     for (const found of instruments)
-      expect(found).toMatchObject(expected[INSTRUMENTS].get(found.id));
+      expect(fieldsOf(found)).toMatchObject(expected[INSTRUMENTS].get(found.id));
     expect(uniq(instruments.map(({ name }) => name))).toHaveLength(instruments.length);
     expect(session.effects).toEqual(expected[SESSION].get("effects"));
     for (const text of damaged) expect(Object.values(disk).join()).toContain(text);

@@ -6,6 +6,7 @@ import {
   add,
   addBass,
   fail,
+  holdNextWrite,
   INSTRUMENTS,
   launch,
   names,
@@ -17,28 +18,24 @@ import {
   SESSION,
   setAside,
   stored,
+  storedNames,
   sync,
   tenor,
   wait,
   write,
 } from "./fakeStorage";
 
-const storedNames = () => names(stored(INSTRUMENTS));
 const storageCalls = () =>
   AsyncStorage.getItem.mock.calls.length + AsyncStorage.setItem.mock.calls.length;
 
-/** The next write answers only when the result is called. It `lands` "at once" or "late". */
-function holdNextWrite(lands) {
-  let answer;
-  AsyncStorage.setItem.mockImplementationOnce(async (key, text) => {
-    if (lands === "at once") await write(key, text);
-    await new Promise((done) => (answer = done));
-    if (lands === "late") await write(key, text);
-  });
-  return () => {
-    answer();
-    return wait();
-  };
+/** Bass's write is held past its time, and Alto is saved after it. */
+async function overtakeWrite(lands) {
+  const answer = holdNextWrite(lands);
+  addBass();
+  await wait(3000);
+  add("alto", "Alto");
+  await wait();
+  return answer;
 }
 
 async function expectStorageLeftAlone() {
@@ -89,7 +86,8 @@ describe.each(["at once", "late"])(
       deleteInstrument(tenor.id);
       await wait(1500);
       expect(storedNames()).toEqual(["Bass", "Alto"]);
-      await answer();
+      answer();
+      await wait();
       expect([names(), storedNames()]).toEqual([
         ["Bass", "Alto"],
         ["Bass", "Alto"],
@@ -103,7 +101,8 @@ describe.each(["at once", "late"])(
       updateSession({ overlayRoot: 7, hands: "two" });
       await wait(1500);
       expect(stored(SESSION)).toMatchObject({ overlayRoot: 7, hands: "two" });
-      await answer();
+      answer();
+      await wait();
       expect(stored(SESSION)).toMatchObject({ overlayRoot: 7, hands: "two" });
     });
 
@@ -116,31 +115,25 @@ describe.each(["at once", "late"])(
       saveInstrument(tenor.id, tenor, withCapo);
       await wait(1500);
       expect(stored(INSTRUMENTS)).toMatchObject([{ name: "Tenor", capo: 0 }]);
-      await answer();
+      answer();
+      await wait();
       expect(stored(INSTRUMENTS)).toMatchObject([{ name: "Tenor", capo: 0 }]);
     });
   },
 );
 
 test("a late answer to a write that landed in its turn leaves another tab's work alone", async () => {
-  const answer = holdNextWrite("at once");
-  addBass();
-  await wait(3000);
-  add("alto", "Alto");
-  await wait();
+  const answer = await overtakeWrite("at once");
   put({ [INSTRUMENTS]: [{ ...tenor, name: "Theirs" }] });
-  await answer();
+  answer();
+  await wait();
   expect([names(), storedNames()]).toEqual([["Theirs"], ["Theirs"]]);
 });
 
 test("what a late write has overwritten is put back, even if storage refuses that at first", async () => {
-  const answer = holdNextWrite("late");
-  addBass();
-  await wait(3000);
-  add("alto", "Alto");
-  await wait();
+  const answer = await overtakeWrite("late");
   AsyncStorage.setItem.mockImplementation(fail);
-  await answer();
+  answer();
   await wait(5000);
   AsyncStorage.setItem.mockImplementation(write);
   await wait(2000);
@@ -148,18 +141,14 @@ test("what a late write has overwritten is put back, even if storage refuses tha
 });
 
 test("a read from before a late write does not hide it", async () => {
-  const answer = holdNextWrite("late");
-  addBass();
-  await wait(3000);
-  add("alto", "Alto");
-  await wait();
+  const answer = await overtakeWrite("late");
   AsyncStorage.getItem.mockImplementation((key) => {
     const text = read(key);
     return new Promise((done) => setTimeout(() => done(text), 100));
   });
   sync();
   await wait(50);
-  await answer();
+  answer();
   await wait(1000);
   expect(storedNames()).toEqual(["Tenor", "Bass", "Alto"]);
 });
