@@ -1,7 +1,7 @@
 import { type NavigationAction, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Page } from "@/components/ui/Page";
 import { Pill } from "@/components/ui/Pill";
@@ -74,56 +74,59 @@ export function InstrumentEditor({
   );
 
   return (
-    <Page
-      title={t(source ? "editor.editTitle" : "editor.newTitle")}
-      leading={
-        <Pill name={t("action.cancel")} onPress={() => navigation.popTo("InstrumentList")} />
-      }
-      trailing={
-        <Pill
-          name={t(source?.builtIn ? "editor.saveAsCopy" : "editor.save")}
-          look="selected"
-          onPress={() => void form.handleSubmit(save, showName)()}
-        />
-      }
-      dialog={dialog}
-    >
-      <ScrollCue>
-        {(watchers) => (
-          <ScrollView
-            {...watchers}
-            ref={scroller}
-            keyboardShouldPersistTaps="handled"
-            automaticallyAdjustKeyboardInsets
-            contentContainerStyle={styles.columns}
-          >
-            <View style={styles.column}>
-              <NameField form={form} />
-              <SetupFields form={form} />
-            </View>
-            <View style={styles.column}>
-              {tuning
-                .map((_, index) => (
-                  <TuningRow
-                    key={index}
-                    {...stringProps(index)}
-                    onPick={() => {
-                      Keyboard.dismiss();
-                      setPickingIndex(index);
-                    }}
-                    onTest={() => player.previews.playOpenString(form.getValues(), index)}
-                  />
-                ))
-                .reverse()}
-            </View>
-          </ScrollView>
-        )}
-      </ScrollCue>
-    </Page>
+    // Drawn edge to edge, an Android window no longer shrinks for the keyboard by itself.
+    <KeyboardAvoidingView testID="editor" behavior="padding" style={styles.fill}>
+      <Page
+        title={t(source ? "editor.editTitle" : "editor.newTitle")}
+        leading={
+          <Pill name={t("action.cancel")} onPress={() => navigation.popTo("InstrumentList")} />
+        }
+        trailing={
+          <Pill
+            name={t(source?.builtIn ? "editor.saveAsCopy" : "editor.save")}
+            look="selected"
+            onPress={() => void form.handleSubmit(save, showName)()}
+          />
+        }
+        dialog={dialog}
+      >
+        <ScrollCue>
+          {(watchers) => (
+            <ScrollView
+              {...watchers}
+              ref={scroller}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.columns}
+            >
+              <View style={styles.column}>
+                <NameField form={form} />
+                <SetupFields form={form} />
+              </View>
+              <View style={styles.column}>
+                {tuning
+                  .map((_, index) => (
+                    <TuningRow
+                      key={index}
+                      {...stringProps(index)}
+                      onPick={() => {
+                        Keyboard.dismiss();
+                        setPickingIndex(index);
+                      }}
+                      onTest={() => player.previews.playOpenString(form.getValues(), index)}
+                    />
+                  ))
+                  .reverse()}
+              </View>
+            </ScrollView>
+          )}
+        </ScrollCue>
+      </Page>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   columns: {
     flexDirection: "row",
     flexWrap: "wrap",
