@@ -4,10 +4,9 @@ import { mean, range, sumBy } from "es-toolkit";
 import { frequencyHz } from "@/lib/theory/pitch";
 import { assertWithin } from "../support/assertWithin";
 import { bandPower, between, decibels, powerDb, rms, spectrum } from "../support/signal";
-import { peakDb, playWith, RATE } from "./support/effects";
+import { fuzz, peakDb, playWith, RATE } from "./support/effects";
 import { blip, throughRack } from "./support/rack";
 
-const fuzz = (fuzzDrive) => ({ fuzzOn: true, fuzzDrive });
 const sine = (hz, level) => (s) => level * Math.sin(2 * Math.PI * hz * s);
 const steadyPart = ({ left }) => spectrum(between(left, RATE, 0.2, 1.2), RATE);
 

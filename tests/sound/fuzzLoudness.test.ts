@@ -5,10 +5,9 @@ import { assertAllWithin, assertWithin } from "../support/assertWithin";
 import { lufs } from "../support/lufs";
 import { perform } from "../support/phone-engine/perform";
 import { decibels, rms } from "../support/signal";
-import { playWith } from "./support/effects";
+import { DRIVES, fuzz, playWith } from "./support/effects";
 
 const { tuning } = STANDARD_GUITAR;
-const DRIVES = [0, 25, 50, 75, 100];
 const RIFF_FRETS = [0, 0, 3, 5, 0, 3, 6, 5];
 
 /** Root, fifth and octave, or the first `strings` of them, from the string `lowest` up. */
@@ -42,7 +41,7 @@ async function measure(sound, pieces) {
     const hear = async (effects) => lufs(await perform({ seconds, sound, effects }, play));
     const clean = await hear({});
     for (const fuzzDrive of DRIVES) {
-      const fuzzed = await hear({ fuzzOn: true, fuzzDrive });
+      const fuzzed = await hear(fuzz(fuzzDrive));
       measured.push({ fuzzed, gain: fuzzed - clean });
     }
   }
@@ -87,7 +86,7 @@ for (const sound of SOUNDS) {
     const clean = await levelsDb({});
     const [gains, spreads] = [[], []];
     for (const fuzzDrive of DRIVES) {
-      const fuzzed = await levelsDb({ fuzzOn: true, fuzzDrive });
+      const fuzzed = await levelsDb(fuzz(fuzzDrive));
       gains.push(...fuzzed.map((db, note) => db - clean[note]));
       if (fuzzDrive >= 50) spreads.push(Math.max(...fuzzed) - Math.min(...fuzzed));
     }

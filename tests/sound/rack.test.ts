@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "es-toolkit";
+import { melodyLift } from "@/audio/effects/fuzz";
+import { PARTS } from "@/audio/parts";
 import { SOUNDS } from "@/lib/instrument/sounds";
 import { assertWithin } from "../support/assertWithin";
 import { perform, quarterLevelSamples } from "../support/phone-engine/perform";
@@ -84,13 +86,18 @@ test("going to the background leaves no tail, and the effects work on return", a
   assert.ok(peakDb(heard, 4.5) > -40);
 });
 
-test("sound that joins after the fuzz stays clean and has its tail, with fuzz on or off", async () => {
-  const setup = { seconds: 5, wave: (s) => blip(s % 1) };
-  const expected = await throughRack({ ...setup, effects: { ...ALL_ON, fuzzOn: false } });
-  assert.ok(peakDb(expected, 0.3, 0.5) > -30);
+test("sound that joins after the fuzz is only lifted by it, and has its tail", async () => {
+  const effects = { ...ALL_ON, fuzzDrive: 50 };
   for (const fuzzOn of [false, true]) {
-    const joining = { ...setup, into: "afterFuzz", effects: { ...ALL_ON, fuzzOn } };
-    const heard = await throughRack(joining, [[1.02, { fuzzOn: !fuzzOn }]]);
+    // Fuzz is switched between the second blip and the third.
+    const lifted = (s) => blip(s % 1) * (fuzzOn === s < 2 ? melodyLift(50) : 1);
+    const clean = { ...effects, fuzzOn: false };
+    const expected = await throughRack({ seconds: 5, wave: lifted, effects: clean });
+    assert.ok(peakDb(expected, 0.3, 0.5) > -30);
+    const heard = await throughRack(
+      { seconds: 5, wave: (s) => blip(s % 1), part: PARTS.drone, effects: { ...effects, fuzzOn } },
+      [[1.5, { fuzzOn: !fuzzOn }]],
+    );
     assert.ok(peak(difference(heard.left, expected.left)) < 1e-6);
   }
 });

@@ -4,7 +4,7 @@ import { sum } from "es-toolkit";
 import { AudioContext, GainNode } from "react-native-audio-api";
 import AudioParam from "react-native-audio-api/lib/commonjs/core/AudioParam";
 import { addon } from "../support/phone-engine/addon";
-import { ALL_ON, playWith } from "./support/effects";
+import { ALL_ON, fuzz, playWith, ROOT } from "./support/effects";
 
 const AudioNode = Object.getPrototypeOf(GainNode);
 
@@ -46,6 +46,32 @@ test("an effect is built once, when first needed, and is not rendered while off"
   assert.deepEqual(onAgain, on);
 });
 
+for (const performer of ["listen", "drone", "previews"]) {
+  test(`the lane for ${performer} is built once, and is rendered only around its notes`, async (t) => {
+    const countNodes = watchGraph(t);
+    const shapers = t.mock.method(AudioContext.prototype, "createWaveShaper");
+    const counts = [];
+    const setup = { seconds: 9, chord: [], effects: fuzz(50) };
+    // The second change comes while the lane is closed, and must not open it.
+    const changes = [1.5, 4].map((seconds) => [seconds, fuzz(20 * seconds)]);
+    await playWith(setup, changes, (engine, at) => {
+      for (const seconds of [0.5, 5]) {
+        at(seconds, () => engine[performer].noteOn(0, ROOT));
+        at(seconds + 0.5, () => engine[performer].noteOff(0));
+      }
+      for (const seconds of [0.4, 0.9, 4.1, 5.4, 8.6]) {
+        at(seconds, () => counts.push({ ...countNodes(), shapers: shapers.mock.callCount() }));
+      }
+    });
+    const [before, on, off, onAgain, offAgain] = counts;
+    t.diagnostic(`${before.rendered} nodes without it, ${on.rendered} with it and a note`);
+    assert.ok(on.rendered > before.rendered);
+    assert.equal(before.shapers, 4, "only the player's fuzz and the ceiling");
+    assert.deepEqual([off.rendered, offAgain.rendered], [before.rendered, before.rendered]);
+    assert.equal(onAgain.shapers, on.shapers);
+  });
+}
+
 /** Phones close on another thread, and the context reads "running" until that is done. */
 function closeSlowly(engine, t) {
   const { close } = AudioContext.prototype;
@@ -76,6 +102,8 @@ for (const [name, stop] of [
     let callsAtStop;
     await playWith({ seconds: 4, effects: ALL_ON }, changes, (engine, at) =>
       at(0.5, async () => {
+        engine.listen.noteOn(0, ROOT);
+        engine.listen.noteOff(0);
         stop(engine, t);
         await new Promise((resolve) => setImmediate(resolve));
         callsAtStop = countCalls();

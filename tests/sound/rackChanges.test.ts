@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "es-toolkit";
+import { PARTS } from "@/audio/parts";
 import { EFFECT_LIMITS } from "@/lib/instrument/limits";
 import { assertWithin } from "../support/assertWithin";
 import { between, clickDb, decibels, difference, peak, rms } from "../support/signal";
@@ -11,10 +12,13 @@ const LOUD = { echoTimeMs: 120, echoFeedback: 60, echoMix: 100, reverbSize: 80, 
 const ALL_OFF = { fuzzOn: false, echoOn: false, reverbOn: false };
 const toggleOf = (slider) => `${slider.match(/^[a-z]+/)[0]}On`;
 
-async function assertNoClick(t, effects, changes, level = 1) {
+async function assertNoClick(t, effects, changes, { level = 1, part = PARTS.player } = {}) {
   const wave = (s) => level * lowChord(s);
   for (const staleSeconds of [0, 0.02]) {
-    const { left } = await throughRack({ seconds: 5.5, wave, effects, staleSeconds }, changes);
+    const { left } = await throughRack(
+      { seconds: 5.5, wave, effects, part, staleSeconds },
+      changes,
+    );
     const click = clickDb(left, RATE, peak(left));
     assertWithin(t, `clock ${staleSeconds} s stale, dB`, click, -Infinity, -49);
   }
@@ -46,7 +50,11 @@ for (const [name, toggle, changes] of MOVES) {
   test(`${name} under a ringing chord makes no click`, async (t) => {
     const effects = { ...LOUD, fuzzDrive: 0, [toggle]: true };
     // At full drive a louder chord would have highs of its own.
-    await assertNoClick(t, effects, changes, name === "sweeping fuzzDrive" ? 0.03 : 1);
+    const level = name === "sweeping fuzzDrive" ? 0.03 : 1;
+    // Only the fuzz differs from guitar to guitar.
+    for (const part of toggle === "fuzzOn" ? Object.values(PARTS) : [PARTS.player]) {
+      await assertNoClick(t, effects, changes, { level, part });
+    }
   });
 
   test(`${name} brings back no sound that had died`, async () => {

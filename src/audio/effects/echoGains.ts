@@ -5,7 +5,10 @@ const LAST_LOSSES_DB = [3, 6, 10, 13];
 /** -60 dB. Fainter repeats are left out, which spares most of the passes. */
 const FAINTEST_REPEAT = 0.001;
 
-/** The gain in front of each pass that can be heard. */
+/**
+ * The gain in front of each pass that can be heard.
+ * @example passGains(0.5) // [1, 0.5, 0.25, 0.25, 0.25, 0.25]: ten repeats, each half the last
+ */
 export function passGains(feedback: number): number[] {
   const gains = [1];
   for (let pass = 1; pass < MOST_PASSES; pass++) {

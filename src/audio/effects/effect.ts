@@ -12,6 +12,9 @@ export interface Effect {
 
 export type CreateEffect = (context: BaseAudioContext, source: AudioNode) => Effect;
 
+/** A gain that depends on the settings. */
+export type LevelOf = (settings: EffectSettings) => number;
+
 /** Puts an effect between two nodes. It is built when first switched on, and only once. */
 export function createSlot(
   create: CreateEffect,

@@ -5,7 +5,7 @@ import { blockSeconds, type Channels, createGain, LEAD_SECONDS } from "./nodes";
 export interface Moment {
   /** Seconds on the audio clock. */
   now: number;
-  /** Nothing has sounded yet, so there is nothing to fade. */
+  /** Nothing sounds yet, so there is nothing to fade. */
   isFirst: boolean;
   /** Gains go to their level by way of a short silence. Earlier fades must have ended. */
   dips?: boolean;
@@ -34,7 +34,7 @@ export class Fader {
       this.dip(level, now);
     } else if (level !== this.level) {
       this.level = level;
-      if (isFirst) return void this.node.gain.setValueAtTime(level, now);
+      if (isFirst) return this.jump(level, now);
       this.node.gain.setTargetAtTime(level, now + LEAD_SECONDS, TIME_CONSTANT_SECONDS);
       this.landsAt = now + LEAD_SECONDS + FADE_SECONDS;
     } else if (now >= this.landsAt) {
@@ -42,6 +42,13 @@ export class Fader {
       this.node.gain.setValueAtTime(level, now + LEAD_SECONDS);
       this.landsAt = Infinity;
     }
+  }
+
+  /** The fade that closed a lane may be yet to start, and would undo this. */
+  private jump(level: number, now: number): void {
+    this.node.gain.cancelScheduledValues(now);
+    this.node.gain.setValueAtTime(level, now);
+    this.landsAt = Infinity;
   }
 
   /** Ramps are shorter than an approach that clicks as little, but must know where they start. */

@@ -1,5 +1,5 @@
 import type { AudioNode } from "react-native-audio-api";
-import { alongSlider, type CreateEffect } from "./effect";
+import { alongSlider, type Effect, type LevelOf } from "./effect";
 import { Fader } from "./fader";
 import { createFilter, createShaper } from "./nodes";
 
@@ -13,9 +13,22 @@ const RANGE = 8;
 const CLIPPED_LEVEL = 0.222;
 /** A chord that is less than square needs more, by this much over the gain. */
 const LIGHT_DRIVE_LIFT = 0.65;
+/** Fitted to tapped melodies. What is missing to the highest halves with each `halvesIn` of drive. */
+const MELODY_LIFT = { lowestDb: 3.3, highestDb: 7.3, halvesIn: 17 };
+
+/**
+ * The gain that fuzz adds to a melody, whose notes it brings up to the level of a chord.
+ * @example melodyLift(0) // 1.46, which is 3.3 dB
+ * @example melodyLift(50) // 2.18, which is 6.8 dB
+ */
+export function melodyLift(fuzzDrive: number): number {
+  const { lowestDb, highestDb, halvesIn } = MELODY_LIFT;
+  return 10 ** ((highestDb - (highestDb - lowestDb) * 0.5 ** (fuzzDrive / halvesIn)) / 20);
+}
 
 /** Three gentle clippers with a low-pass after each: one with all that gain would alias. */
-export const createFuzz: CreateEffect = (context, source) => {
+export function createFuzz(source: AudioNode, levelOf: LevelOf): Effect {
+  const { context } = source;
   const drive = new Fader(context);
   const level = new Fader(context);
   const clipper = (gain: number): AudioNode => createShaper(context, gain, Math.tanh);
@@ -38,10 +51,10 @@ export const createFuzz: CreateEffect = (context, source) => {
 
   return {
     output: level.node,
-    update({ fuzzDrive }, isOn, moment) {
-      const gain = alongSlider(fuzzDrive, GAIN.lowest, GAIN.highest);
+    update(settings, isOn, moment) {
+      const gain = alongSlider(settings.fuzzDrive, GAIN.lowest, GAIN.highest);
       drive.set(isOn ? gain / STAGE_GAIN ** 2 / RANGE : 0, moment);
-      level.set(isOn ? CLIPPED_LEVEL + LIGHT_DRIVE_LIFT / gain : 0, moment);
+      level.set(isOn ? (CLIPPED_LEVEL + LIGHT_DRIVE_LIFT / gain) * levelOf(settings) : 0, moment);
     },
   };
-};
+}

@@ -6,6 +6,8 @@ const STEP_MS = 20;
 
 export interface Pacer<Value> {
   apply(value: Value): void;
+  /** Goes on with the latest value, for a change that is not in it. */
+  wake(): void;
   /** For a context that is closing: phones report it as running until another thread is done. */
   stop(): void;
 }
@@ -35,12 +37,17 @@ export function createPacer<Value>(
     nextStep = isResting ? undefined : setTimeout(step, STEP_MS);
   }
 
+  function wake(): void {
+    settlesAt = undefined;
+    if (nextStep === undefined) step();
+  }
+
   return {
     apply(value) {
       latest = value;
-      settlesAt = undefined;
-      if (nextStep === undefined) step();
+      wake();
     },
+    wake,
     stop: () => clearTimeout(nextStep),
   };
 }

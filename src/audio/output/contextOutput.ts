@@ -1,7 +1,7 @@
 import { delay, once } from "es-toolkit";
 import type { AudioContext } from "react-native-audio-api";
 import { createRack, type Rack } from "../effects/rack";
-import type { Part } from "../parts";
+import { type Part, PARTS } from "../parts";
 import type { SampleBank } from "../samples/sampleBank";
 import type { SampledVoice } from "../voices/sampledVoice";
 import { Sampler } from "../voices/sampler";
@@ -13,7 +13,7 @@ const POLL_MS = 5;
 export function createContextOutput(context: AudioContext, samples: SampleBank): AudioOutput {
   // These are made on first use, since the graph may be touched only once the context runs.
   let builtRack: Rack | undefined;
-  const rack = (): Rack => (builtRack ??= createRack(context));
+  const rack = (): Rack => (builtRack ??= createRack(context, Object.values(PARTS)));
   const samplers = new Map<Part, Sampler>();
   const allVoices = (): SampledVoice[] => [...samplers.values()].flatMap(({ voices }) => voices);
 
@@ -42,7 +42,8 @@ export function createContextOutput(context: AudioContext, samples: SampleBank):
     load: ({ sound, midi }) => samples.load(context, sound, midi),
     isLoaded: ({ sound, midi }) => samples.get(context, sound, midi) !== undefined,
     channelFor(part) {
-      if (!samplers.has(part)) samplers.set(part, new Sampler(part, rack(), samples, allVoices));
+      if (!samplers.has(part))
+        samplers.set(part, new Sampler(part, rack().laneOf(part), samples, allVoices));
       return samplers.get(part)!;
     },
     setEffects: (settings) => rack().apply(settings),

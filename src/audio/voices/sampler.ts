@@ -1,10 +1,11 @@
 import { difference, partition, sumBy } from "es-toolkit";
+import type { Lane } from "../effects/lane";
 import { LEAD_SECONDS } from "../effects/nodes";
-import type { Rack } from "../effects/rack";
 import type { Part } from "../parts";
 import type { Sample } from "../samples/sample";
 import type { SampleBank } from "../samples/sampleBank";
 import { STRUM_GAIN } from "./headroom";
+import { FADES } from "./envelope";
 import { SampledVoice, type Stage } from "./sampledVoice";
 import { SampleSource } from "./sampleSource";
 import { createToneInputs } from "./tone";
@@ -26,11 +27,11 @@ export class Sampler implements Channel {
 
   constructor(
     private readonly part: Part,
-    rack: Pick<Rack, Part["input"]>,
+    private readonly lane: Pick<Lane, "input" | "openWhile">,
     samples: SampleBank,
     neighbours: Stage["neighbours"],
   ) {
-    const input = rack[part.input];
+    const { input } = lane;
     const { context } = input;
     this.stage = {
       context,
@@ -54,6 +55,7 @@ export class Sampler implements Channel {
     const sample = this.nextTake(note);
     this.lastRoots.set(note.midi, sample.root);
     const source = this.takeSource(note.stringIndex, sample);
+    this.lane.openWhile(() => this.isSounding());
     const now = this.stage.context.currentTime;
     const at = Math.max(plannedAt, now);
 
@@ -82,6 +84,11 @@ export class Sampler implements Channel {
   close(): void {
     this.isClosed = true;
     for (const source of this.unended) source.dropListener();
+  }
+
+  private isSounding(): boolean {
+    const releasedBy = this.stage.context.currentTime - FADES.release.seconds;
+    return this.voices.some((voice) => !voice.hasFadedBy(releasedBy));
   }
 
   /** A pitch's samples take turns, so that a repeated note is not the same pluck again. */

@@ -9,6 +9,9 @@ export const ROOT = 42;
 export const SILENT_DB = -90;
 export const OPEN_E_MAJOR = [40, 47, 52, 56, 59, 64];
 export const ALL_ON = { fuzzOn: true, echoOn: true, reverbOn: true };
+export const DRIVES = [0, 25, 50, 75, 100];
+
+export const fuzz = (fuzzDrive) => ({ fuzzOn: true, fuzzDrive });
 
 export const strum = (engine, midis) =>
   midis.forEach((midi, string) => engine.noteOn(string, midi));
@@ -16,12 +19,12 @@ export const strum = (engine, midis) =>
 export const peakDb = ({ left, right, sampleRate }, from, to = Infinity) =>
   decibels(Math.max(...[left, right].map((side) => peak(between(side, sampleRate, from, to)))));
 
-/** Plays `midis` at the start, and makes each [seconds, change] to the settings in turn. */
+/** Plays `chord`, or all `midis`, at the start, and makes each [seconds, change] in turn. */
 export function playWith(setup, changes = [], more = (_engine, _at) => {}) {
-  const { midis = [ROOT], sound = "electric" } = setup;
+  const { midis = [ROOT], chord = midis, sound = "electric" } = setup;
   return perform({ ...setup, midis, sound }, (engine, at) => {
     let settings = { ...DEFAULT_EFFECTS, ...setup.effects };
-    strum(engine, midis);
+    strum(engine, chord);
     for (const [seconds, change] of changes) {
       at(seconds, () => engine.setEffects((settings = { ...settings, ...change })));
     }

@@ -1,6 +1,7 @@
 // The rack alone on the phone engine, so that what it does can be told from what voices do.
 import assert from "node:assert/strict";
 import { createRack } from "@/audio/effects/rack";
+import { PARTS } from "@/audio/parts";
 import { DEFAULT_EFFECTS } from "@/lib/instrument/effectSettings";
 import { createContext } from "../../support/phone-engine/context";
 import { render } from "../../support/phone-engine/render";
@@ -23,13 +24,13 @@ export function lowChord(s) {
 
 /** Plays `wave`, a function of seconds, and makes each [seconds, change] to the settings in turn. */
 export function throughRack(
-  { seconds, sampleRate = RATE, wave, effects, into = "input", staleSeconds },
+  { seconds, sampleRate = RATE, wave, effects, part = PARTS.player, staleSeconds },
   changes = [],
 ) {
   return render(seconds, sampleRate, async (at) => {
     const context = createContext(sampleRate, staleSeconds);
     await context.resume();
-    const rack = createRack(context);
+    const rack = createRack(context, Object.values(PARTS));
     let settings = { ...DEFAULT_EFFECTS, ...effects };
     rack.apply(settings);
     for (const [time, change] of changes) {
@@ -40,7 +41,9 @@ export function throughRack(
     buffer.copyToChannel(input, 0);
     const source = context.createBufferSource();
     source.buffer = buffer;
-    source.connect(rack[into]);
+    const lane = rack.laneOf(part);
+    lane.openWhile(() => true);
+    source.connect(lane.input);
     source.start();
     at(seconds, () => {
       rack.stop();
