@@ -10,7 +10,7 @@ function claim(event: TouchEvent): void {
  * A ref for a view that is swiped but never scrolls. Chromium takes an unclaimed swipe for a fling,
  * even under `touch-action: none`, and spends the next tap on stopping it.
  */
-export function preventFlings(view: View | null): void {
+export function preventFlings(view: View | HTMLElement | null): void {
   if (Platform.OS === "web")
-    (view as unknown as HTMLElement)?.addEventListener("touchmove", claim, true);
+    (view as HTMLElement | null)?.addEventListener("touchmove", claim, true);
 }

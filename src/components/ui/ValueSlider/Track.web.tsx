@@ -1,6 +1,7 @@
 import { clamp } from "es-toolkit";
 import { type PointerEvent, type ReactElement, useRef } from "react";
 import { TARGET } from "@/themes/tokens";
+import { preventFlings } from "../preventFlings";
 import type { TrackProps } from "./types";
 
 /** The width of Chromium's thumb, whose centre stops half of that from each end. */
@@ -17,7 +18,13 @@ const AREA = {
   touchAction: "none",
 } as const;
 
-const INPUT = { width: "100%", margin: 0, outlineOffset: 2, pointerEvents: "none" } as const;
+const INPUT = {
+  width: "100%",
+  margin: 0,
+  background: "none",
+  outlineOffset: 2,
+  pointerEvents: "none",
+} as const;
 
 /**
  * The browser's own slider draws the value, and serves keys and screen readers. Pointers are
@@ -42,6 +49,7 @@ export function Track({ limits, step, onChange, ...props }: TrackProps): ReactEl
 
   return (
     <div
+      ref={preventFlings}
       onPointerDown={grab}
       onPointerMove={follow}
       onClick={() => input.current!.focus()}
