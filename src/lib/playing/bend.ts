@@ -1,12 +1,17 @@
 import { clamp } from "es-toolkit";
 import type { Band } from "./band";
-import { PeakHold } from "./peakHold";
+import {
+  CENTS_PER_POINT,
+  centsAt,
+  FULL_PUSH_POINTS,
+  NOTE_REACH_CENTS,
+  noteAfter,
+  SHORT_WHOLE_TONE_POINTS,
+  WHOLE_TONE,
+} from "./bendNotes";
+import { RecentPush } from "./recentPush";
 import type { Fingering } from "./strings";
 
-const CENTS_PER_POINT = 5;
-const WHOLE_TONE_CENTS = 200;
-/** More than half a semitone, so that a finger between two notes does not flutter. */
-const NOTE_REACH_CENTS = 65;
 /** The time constant with which a bend is drawn to its note. */
 const CORRECTION_MS = 40;
 /** A finger that stays within this only trembles. */
@@ -22,28 +27,19 @@ export interface Swing {
   width: number;
 }
 
-/**
- * The note that a bend belongs to, given the one that it had, all in cents.
- * @example noteAfter(100, 160) // 100
- * @example noteAfter(200, 160) // 200
- */
-function noteAfter(note: number, cents: number): number {
-  const lowest = 100 * Math.ceil((cents - NOTE_REACH_CENTS) / 100);
-  const highest = 100 * Math.floor((cents + NOTE_REACH_CENTS) / 100);
-  return clamp(note, lowest, highest);
-}
-
 /** One finger's bend. It follows a moving finger, and comes to rest on a note or as a curl. */
 export class Bend {
   /** Where it comes to rest if the finger stays. */
   cents = 0;
   /** Where it heads first, counted from the last move. */
   passing: Fingering["passing"];
-  /** 0, 100 or 200 cents. Nothing is drawn to 0, so that a small push stays a curl. */
+  /** Nothing is drawn to the note 0, so that a small push stays a curl. */
   private note = 0;
   private correction = 0;
+  /** Of a whole tone, and still be taken for one: from the start of a push until the finger rests or rocks. */
+  private mayFallShort = true;
   private movedAtMs = -Infinity;
-  private readonly hold = new PeakHold();
+  private readonly push = new RecentPush();
   /** Where the finger last rested, and where it may be resting now. */
   private rest?: { y: number; note: number };
   private stay?: { y: number; fromMs: number };
@@ -55,63 +51,77 @@ export class Bend {
     this.rest = { y, note: 0 };
   }
 
-  moveTo(y: number, timeMs: number): void {
+  moveTo(y: number, timeMs: number, bendsAlone: boolean): void {
+    const { push } = this;
     this.waitUntil(timeMs);
     this.watchForRest(y, timeMs);
     this.y = y;
-    this.hold.moveTo(this.pointsAt(y), timeMs);
-    this.note = noteAfter(this.note, this.heldCents);
-    this.cents = this.restingCentsAt(y);
-
-    const cents = Math.round(clamp(this.heldCents + this.correction, 0, WHOLE_TONE_CENTS));
-    const isSettled = Math.abs(cents - this.cents) < TREMOR_POINTS * CENTS_PER_POINT;
-    // If no move follows, one time constant at this pitch stands for the rest of the correction.
-    const forMs = this.hold.msLeftAt(timeMs) + CORRECTION_MS;
-    this.passing = isSettled || this.cents === 0 ? undefined : { cents, forMs };
+    push.moveTo(this.pointsAt(y), timeMs);
+    this.note = noteAfter(this.note, push.most);
+    if (this.note === 0) {
+      this.mayFallShort = true;
+      // Only a note is held up. A curl, or a swing that strays from the band, follows at once.
+      push.restartAt(push.points);
+    }
+    // Two strings together are seldom bent a whole tone, and the second finger is not aimed.
+    this.mayFallShort &&= bendsAlone;
+    this.cents = this.noteFor(push.points, push.points) || Math.round(centsAt(push.points));
+    this.passing = push.most <= 0 ? undefined : this.passingAt(timeMs);
   }
 
-  /** Under a vibrato the bend is steady: as it last rested, or else as at the swing's middle. */
+  /** Under a vibrato the bend is steady, as it was before, while the swings come back to there. */
   rockIn(swing: Swing): void {
     const { rest } = this;
     if (rest && Math.abs(rest.y - swing.middle) <= swing.width / 2 + NEAR_REST_POINTS) {
-      this.note = rest.note;
-      return this.settleAt(rest.y);
+      // A slide may have widened the band since.
+      return this.steadyAt(rest.y, noteAfter(rest.note, this.pointsAt(rest.y)));
     }
     this.rest = undefined;
-    // As a bend that overshot would, it keeps the note of the swing's far end if it can.
-    this.note = noteAfter(this.note, Math.max(...this.centsOver(swing)));
-    this.settleAt(swing.middle);
+    // The swing's far end keeps a note, but it takes its middle to reach a higher one.
+    const kept = Math.min(this.note, noteAfter(this.note, Math.max(...this.pointsOver(swing))));
+    this.steadyAt(swing.middle, Math.max(kept, noteAfter(0, this.pointsAt(swing.middle))));
   }
 
   changesNoteIn(swing: Swing): boolean {
-    const cents = this.centsOver(swing);
+    const cents = this.pointsOver(swing).map(centsAt);
     return Math.max(...cents) - Math.min(...cents) > NOTE_REACH_CENTS;
   }
 
   /** Makes it the bend of a finger that has long been at `y`. */
-  settleAt(y: number): void {
+  steadyAt(y: number, note = noteAfter(this.note, this.pointsAt(y))): void {
     this.y = y;
-    this.stay = undefined;
-    this.hold.restAt(this.pointsAt(y));
-    this.note = noteAfter(this.note, this.heldCents);
+    this.note = note;
+    this.push.restartAt(this.pointsAt(y));
     this.correction = this.fullCorrection;
-    this.cents = this.restingCentsAt(y);
-    this.passing = undefined;
-  }
-
-  private get heldCents(): number {
-    return CENTS_PER_POINT * this.hold.peak;
+    this.cents = note || Math.round(centsAt(this.push.points));
+    this.passing = this.stay = undefined;
+    this.mayFallShort = note === 0;
   }
 
   private get fullCorrection(): number {
-    return this.note === 0 ? 0 : this.note - this.heldCents;
+    return this.note === 0 ? 0 : this.note - centsAt(this.push.most);
+  }
+
+  /** The note of a finger that has lately stayed between two pushes. */
+  private noteFor(least: number, most: number): number {
+    const fellShort = this.mayFallShort && least > SHORT_WHOLE_TONE_POINTS;
+    return fellShort ? WHOLE_TONE : noteAfter(this.note, most);
+  }
+
+  private passingAt(timeMs: number): Fingering["passing"] {
+    const cents = Math.round(clamp(centsAt(this.push.most) + this.correction, 0, WHOLE_TONE));
+    if (Math.abs(cents - this.cents) < TREMOR_POINTS * CENTS_PER_POINT) return;
+    // If no move follows, one time constant at this pitch stands for the rest of the correction.
+    return { cents, forMs: this.push.msLeftAt(timeMs) + CORRECTION_MS };
   }
 
   /** Catches up with what has happened since the last move, while the finger stayed. */
   private waitUntil(timeMs: number): void {
-    this.hold.waitUntil(timeMs);
-    this.note = noteAfter(this.note, this.heldCents);
-    const eased = 1 - Math.exp((this.movedAtMs - timeMs) / CORRECTION_MS);
+    const { push, note } = this;
+    push.waitUntil(timeMs);
+    this.note = this.noteFor(push.least, push.most);
+    // A note that had to be waited for is late already.
+    const eased = this.note === note ? 1 - Math.exp((this.movedAtMs - timeMs) / CORRECTION_MS) : 1;
     this.correction += (this.fullCorrection - this.correction) * eased;
     this.movedAtMs = timeMs;
   }
@@ -121,27 +131,18 @@ export class Bend {
     const hasRested = stay && timeMs - stay.fromMs >= RESTED_MS;
     if (hasRested) {
       this.rest = { y: this.y, note: this.note };
-      this.hold.restAt(this.pointsAt(this.y));
+      this.steadyAt(this.y, this.note);
     }
-    if (!stay || hasRested || Math.abs(nextY - stay.y) >= TREMOR_POINTS) {
+    if (!this.stay || Math.abs(nextY - this.stay.y) >= TREMOR_POINTS) {
       this.stay = { y: nextY, fromMs: timeMs };
     }
   }
 
-  private restingCentsAt(y: number): number {
-    const cents = this.centsAt(y);
-    return noteAfter(this.note, cents) || Math.round(cents);
-  }
-
-  private centsOver({ middle, width }: Swing): number[] {
-    return [-0.5, 0, 0.5].map((part) => this.centsAt(middle + part * width));
-  }
-
-  private centsAt(y: number): number {
-    return CENTS_PER_POINT * this.pointsAt(y);
+  private pointsOver({ middle, width }: Swing): number[] {
+    return [-0.5, 0, 0.5].map((part) => this.pointsAt(middle + part * width));
   }
 
   private pointsAt(y: number): number {
-    return Math.min(this.band.pointsOutside(y), WHOLE_TONE_CENTS / CENTS_PER_POINT);
+    return Math.min(this.band.pointsBentAt(y), FULL_PUSH_POINTS);
   }
 }

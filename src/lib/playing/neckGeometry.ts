@@ -15,7 +15,7 @@ export type Rect = Point & Size;
 
 /** The fret numbers above the board, which a finger must be able to hold. */
 export const RULER_HEIGHT = 36;
-/** A stroke may start this far to the side. Further out are the fingers that hold the phone. */
+/** A finger may land this far beside or below the board. Further out are the fingers that hold the phone. */
 const SIDE_REACH = 16;
 /** Further apart than this, strings are too far to strum. */
 const MAX_ROW_HEIGHT = 88;
@@ -84,10 +84,10 @@ export class NeckGeometry {
     return y >= 0 && x >= -SIDE_REACH && x <= this.size.width + SIDE_REACH;
   }
 
-  /** In the open column (with a capo, the capo's own) or just outside it, but not on a fret. */
+  /** In the open column (with a capo, the capo's own) or just outside it, or on its label, but not on a fret. */
   isByOpenColumn({ x, y }: Point): boolean {
     const { capo } = this.instrument;
-    const isBeside = y >= this.top - SIDE_REACH && y <= this.top + this.boardHeight + SIDE_REACH;
+    const isBeside = y >= this.top - RULER_HEIGHT && y <= this.top + this.boardHeight + SIDE_REACH;
     return isBeside && this.columnAt(x) <= capo && this.columnNear(x, capo, SIDE_REACH) === capo;
   }
 
@@ -102,6 +102,18 @@ export class NeckGeometry {
     const fromHead = this.mirror(x);
     if (fromHead < this.openWidth) return fromHead < 0 ? -1 : 0;
     return Math.min(1 + Math.floor((fromHead - this.openWidth) / this.fretWidth), this.strumColumn);
+  }
+
+  /** The index of the string at `y`, or the `held` one until `y` is more than `slack` points off it. */
+  stringNear(y: number, held: number, slack: number): number {
+    const isNear = held === this.stringAt(y - slack) || held === this.stringAt(y + slack);
+    return isNear ? held : this.stringAt(y);
+  }
+
+  /** Off the board it is the index of no string, but the bottom one reaches a little below it. */
+  stringAt(y: number): number {
+    const rows = this.rowsAt(y);
+    return rows < 0 && this.rowsAt(y - SIDE_REACH) >= 0 ? 0 : Math.floor(rows);
   }
 
   /** In rows up from the board's lower edge: string `i` lies at `i + 0.5`. */

@@ -16,6 +16,8 @@ export interface Stop {
 export const TAP_STRENGTH = 0.8;
 /** Fingers that lift together do so within this time, and make no pull-off. */
 const PULL_OFF_DELAY_MS = 30;
+/** A pull-off this soon after another is part of a trill, which the delay would make uneven. */
+const TRILL_SECONDS = 0.25;
 /** In Two hands, a finger that lands this soon after the last one left finds the string ringing. */
 const TAKE_OVER_MS = 60;
 
@@ -24,7 +26,7 @@ const TAKE_OVER_MS = 60;
  * takes that away; all else changes the pitch of the vibration that is there.
  */
 export class PlayedString {
-  isMuted = false;
+  private readonly mutes = new Set<object>();
   /** Oldest first. */
   private stops: Stop[] = [];
   /** After a tap on a cell the newest finger stops the string; otherwise the highest does. */
@@ -32,6 +34,8 @@ export class PlayedString {
   private sounding?: Fingering;
   /** Plucked with no finger on it, and neither slid nor bent since. */
   private goesOnOpen = false;
+  /** On the audio clock. */
+  private pulledOffAt = -Infinity;
   /** Set just after a lift, while the string keeps its pitch and level to see what follows. */
   private callOffWait?: () => void;
 
@@ -49,6 +53,10 @@ export class PlayedString {
 
   get isHeld(): boolean {
     return this.stops.length > 0;
+  }
+
+  get isMuted(): boolean {
+    return this.mutes.size > 0;
   }
 
   get isRinging(): boolean {
@@ -85,15 +93,16 @@ export class PlayedString {
     const wasStopper = stop === this.stopper;
     this.stops = this.stops.filter((other) => other !== stop);
     if (!wasStopper) return;
-    if (this.isHeld || this.goesOnOpen) this.wait(PULL_OFF_DELAY_MS, () => this.passToStopper());
+    if (this.isHeld || this.goesOnOpen) this.pullOffSoon();
     else if (this.hands === "two") this.wait(TAKE_OVER_MS, () => this.release());
     else this.release();
   }
 
-  setMuted(isMuted: boolean): void {
-    if (isMuted && !this.isMuted) this.strings.mute(this.index);
-    if (isMuted) this.sounding = undefined;
-    this.isMuted = isMuted;
+  setMutedBy(finger: object, isMuted: boolean): void {
+    if (!isMuted) return void this.mutes.delete(finger);
+    if (!this.isMuted) this.strings.mute(this.index);
+    this.sounding = undefined;
+    this.mutes.add(finger);
   }
 
   anticipateStrum(): void {
@@ -104,7 +113,7 @@ export class PlayedString {
   letGo(): void {
     if (this.isHeld || this.callOffWait) this.release();
     this.stops = [];
-    this.isMuted = false;
+    this.mutes.clear();
   }
 
   /** Of two on one fret, the one that bends. */
@@ -118,6 +127,15 @@ export class PlayedString {
     this.sounding = fingering;
     this.goesOnOpen = !this.isHeld;
     this.endWait();
+  }
+
+  private pullOffSoon(): void {
+    const pullOff = (): void => {
+      this.pulledOffAt = this.strings.now();
+      this.passToStopper();
+    };
+    if (this.strings.now() - this.pulledOffAt <= TRILL_SECONDS) pullOff();
+    else this.wait(PULL_OFF_DELAY_MS, pullOff);
   }
 
   private passToStopper(): void {

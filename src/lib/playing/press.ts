@@ -1,9 +1,11 @@
 import type { Cell } from "@/lib/instrument/instrument";
 import { Band } from "./band";
 import { Bend } from "./bend";
-import type { NeckGeometry, Point } from "./neckGeometry";
+import type { Point } from "./neckGeometry";
+import type { PlayedNeck } from "./playedNeck";
 import type { Stop } from "./playedString";
-import type { Fingering, Later } from "./strings";
+import type { Fingering } from "./strings";
+import { StrummedChord } from "./strummedChord";
 import { Vibrato } from "./vibrato";
 
 /** How far a fingertip rolls from its anchor without meaning anything by it. */
@@ -11,26 +13,18 @@ const ROLL_POINTS = 14;
 /** This far outside the band, the string slips from under the finger. */
 const SLIP_POINTS = 90;
 
-/** What a press needs of its hand. */
-export interface Hand {
-  geometry: NeckGeometry;
-  later: Later;
-  holdsChord(): boolean;
-  /** The column at `x`, for a finger that holds `fret`. */
-  columnFrom(fret: number, x: number): number;
-}
-
 /** One finger on one string. Its fret, bend and vibrato follow from where it is. */
 export class Press implements Stop, Cell {
   readonly stringIndex: number;
   fret: number;
+  readonly chord: StrummedChord;
   private y: number;
   private readonly band: Band;
   private readonly bend: Bend;
   private readonly vibrato: Vibrato;
 
   constructor(
-    private readonly hand: Hand,
+    private readonly neck: PlayedNeck,
     cell: Cell,
     /** Where it landed or entered its fret. A slide draws it along. */
     public anchor: Point,
@@ -39,11 +33,12 @@ export class Press implements Stop, Cell {
     this.stringIndex = cell.stringIndex;
     this.fret = cell.fret;
     this.y = anchor.y;
-    this.band = new Band(hand.geometry.cellRect(cell));
+    this.chord = new StrummedChord(neck);
+    this.band = new Band(neck.geometry.cellRect(cell));
     this.band.takeIn(anchor.y, ROLL_POINTS);
     this.bend = new Bend(this.band, anchor.y);
-    this.vibrato = new Vibrato(this.bend, anchor, hand.later, () => {
-      this.bend.settleAt(this.y);
+    this.vibrato = new Vibrato(this.bend, anchor, neck.later, () => {
+      this.bend.steadyAt(this.y);
       onVibratoEnd();
     });
   }
@@ -58,7 +53,7 @@ export class Press implements Stop, Cell {
 
   get vibratoCents(): number {
     const { cents } = this.vibrato;
-    return cents === 0 || this.isOpen || this.hand.holdsChord() ? 0 : cents;
+    return cents === 0 || this.isOpen || this.chord.isJustStrummed ? 0 : cents;
   }
 
   /** The string follows the finger, but not onto the top bar. */
@@ -67,7 +62,7 @@ export class Press implements Stop, Cell {
   }
 
   get isOpen(): boolean {
-    return this.fret === this.hand.geometry.instrument.capo;
+    return this.fret === this.neck.geometry.instrument.capo;
   }
 
   slipsAt(y: number): boolean {
@@ -81,17 +76,13 @@ export class Press implements Stop, Cell {
     this.vibrato.moveTo(point, timeMs);
     const { swing } = this.vibrato;
     if (swing) this.bend.rockIn(swing);
-    else this.bend.moveTo(point.y, timeMs);
+    else this.bend.moveTo(point.y, timeMs, this.neck.bentStringCount < 2);
   }
 
   /** The string leaves the finger, and is straight again. */
   slipBack(): void {
     this.y = this.anchor.y;
-    this.bend.settleAt(this.y);
-    this.endVibrato();
-  }
-
-  endVibrato(): void {
+    this.bend.steadyAt(this.y);
     this.vibrato.stop();
   }
 
@@ -99,12 +90,12 @@ export class Press implements Stop, Cell {
     const dx = point.x - this.anchor.x;
     const dy = point.y - this.anchor.y;
     if (Math.abs(dx) <= Math.max(ROLL_POINTS, Math.abs(dy))) return;
-    const fret = this.hand.columnFrom(this.fret, point.x);
+    const fret = this.neck.columnFrom(this.fret, point.x);
     if (fret !== this.fret) {
       this.fret = fret;
       this.anchor = point;
       this.vibrato.restartAt(point.x);
-    } else if (this.band.pointsOutside(this.y) === 0) {
+    } else if (this.band.pointsOutside(this.y) <= 0) {
       // So a climb stays in tune on a wide fret, and a bend's lean counts from where the slide ends.
       const behind = ROLL_POINTS / Math.abs(dx);
       this.anchor = { x: point.x - dx * behind, y: point.y - dy * behind };

@@ -1,4 +1,7 @@
-/** The time constant with which a ringing string's bend follows its fingering. A fret changes at once. */
+/**
+ * The time constant with which a ringing string's bend follows its fingering. A fret changes at
+ * once, and so does a bend that changes with it, as in a hammer-on from a bent note.
+ */
 export const BEND_GLIDE_MS = 40;
 
 /** How a string is held. */

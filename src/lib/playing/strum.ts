@@ -19,16 +19,15 @@ const LONGEST_MOVE_MS = 50;
 /** Follows one strumming finger, in rows: string `i` lies at `i + 0.5`. */
 export class Strum {
   private direction = 0;
-  /** The string that the finger will pluck next, if it keeps its direction. */
-  private next: number;
   private lowest: number;
   private highest: number;
 
   constructor(
+    /** The string that the finger will pluck next, if it keeps its direction. At first, the one tapped. */
+    private next: number,
     private rows: number,
     private timeMs: number,
   ) {
-    this.next = Math.floor(rows);
     this.lowest = this.highest = rows;
   }
 

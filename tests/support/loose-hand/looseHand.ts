@@ -1,11 +1,18 @@
 import { createClock, type NodeClock } from "@sinonjs/fake-timers";
-import { sumBy } from "es-toolkit";
+import { mapValues, sumBy } from "es-toolkit";
 import type { Hands } from "@/lib/instrument/hands";
-import type { NeckGeometry, Point, Rect } from "@/lib/playing/neckGeometry";
+import { centreOf, type NeckGeometry, type Point, type Rect } from "@/lib/playing/neckGeometry";
 import { PlayingRules } from "@/lib/playing/playingRules";
 import type { Later } from "@/lib/playing/strings";
 import { HeardStrings, type Pitch } from "./heardStrings";
-import { type Between, MM, type Motion, scaled, scatter, stroke, tremor } from "./motions";
+import { type Between, MM, type Motion, normal, scaled, scatter, stroke, tremor } from "./motions";
+
+// Standard deviations.
+const LANDING_POINTS = 7;
+const AIM_SHARE = 0.08;
+const LEAN_DEGREES = 12;
+
+const MOST_OVERSHOOT_SHARE = 0.12;
 
 interface Finger {
   reported: Point;
@@ -14,7 +21,7 @@ interface Finger {
 
 /** Plays the rules with fingers that roll, curve, overshoot and tremble, a frame at a time. */
 export class LooseHand {
-  readonly strings = new HeardStrings(() => this.nowMs / 1000);
+  readonly strings = new HeardStrings(() => this.nowMs);
   readonly rules: PlayingRules;
   /** What rang after each frame. */
   readonly frames: { ms: number; ringing: Map<number, Pitch> }[] = [];
@@ -43,13 +50,20 @@ export class LooseHand {
     return this.fingers.get(id)!.reported;
   }
 
-  anywhereIn({ x, y, width, height }: Rect): Point {
-    return { x: this.between(x, x + width), y: this.between(y, y + height) };
+  /** In radians: how far a stroke leans from the way that it is meant to go. */
+  anyLean(): number {
+    return (normal(this.between, LEAN_DEGREES) * Math.PI) / 180;
+  }
+
+  /** How far a finger goes that means to go `points`, with no mark there to aim at. */
+  byEye(points: number): number {
+    return points * (1 + normal(this.between, AIM_SHARE));
   }
 
   /** Returns the finger's id. */
   land(area: Rect): number {
-    const [id, point] = [++this.lastId, this.anywhereIn(area)];
+    const id = ++this.lastId;
+    const point = mapValues(centreOf(area), (aim) => aim + normal(this.between, LANDING_POINTS));
     this.fingers.set(id, { reported: point, motions: [] });
     this.begin(id, () => point);
     this.begin(id, tremor(this.between));
@@ -69,14 +83,13 @@ export class LooseHand {
   }
 
   /** Returns as the stroke ends, while its overshoot is still being taken back. */
-  reach(id: number, by: Point): void {
+  reach(ids: number[], by: Point, durationMs = this.anyDurationOf(by)): void {
     const { between } = this;
-    const length = Math.hypot(by.x, by.y);
-    // Fitts's law: each doubling of the way adds the same time.
-    const durationMs = between(0.7, 1.6) * (70 + 55 * Math.log2(1 + length / (3 * MM)));
-    const overshoot = between(0, Math.min(0.12, (2 * MM) / length));
-    this.begin(id, stroke(scaled(by, 1 + overshoot), durationMs, between(0.9, 1.1)));
-    this.begin(id, stroke(scaled(by, -overshoot), between(80, 140)), 0.9 * durationMs);
+    const overshoot = between(0, MOST_OVERSHOOT_SHARE);
+    for (const id of ids) {
+      this.begin(id, stroke(scaled(by, 1 + overshoot), durationMs, between(0.9, 1.1)));
+      this.begin(id, stroke(scaled(by, -overshoot), between(80, 140)), 0.9 * durationMs);
+    }
     this.wait(durationMs);
   }
 
@@ -88,7 +101,12 @@ export class LooseHand {
         finger.reported = { x: sumBy(moves, ({ x }) => x), y: sumBy(moves, ({ y }) => y) };
         this.rules.move({ id, ...finger.reported }, this.nowMs);
       }
-      this.frames.push({ ms: this.nowMs, ringing: new Map(this.strings.ringing) });
+      this.frames.push({ ms: this.nowMs, ringing: this.strings.ringing });
     }
+  }
+
+  /** By Fitts's law: each doubling of the way adds the same time. */
+  private anyDurationOf({ x, y }: Point): number {
+    return this.between(0.7, 1.6) * (70 + 55 * Math.log2(1 + Math.hypot(x, y) / (3 * MM)));
   }
 }

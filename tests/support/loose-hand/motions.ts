@@ -4,12 +4,15 @@ import type { Point } from "@/lib/playing/neckGeometry";
 
 /** Points in a millimetre, at 160 to the inch. */
 export const MM = 6.3;
-export const MOST_LEAN = (25 * Math.PI) / 180;
 
 /** Draws a number, evenly. */
 export type Between = (low: number, high: number) => number;
 /** How far a finger has been moved, some time after the motion began. Motions add up. */
 export type Motion = (ms: number) => Point;
+
+/** Draws from the normal distribution around 0, by Box and Muller's method. */
+export const normal = (between: Between, deviation: number): number =>
+  deviation * Math.sqrt(-2 * Math.log(1 - between(0, 1))) * Math.cos(between(0, 2 * Math.PI));
 
 export const scaled = ({ x, y }: Point, by: number): Point => ({ x: x * by, y: y * by });
 

@@ -27,6 +27,10 @@ describe.each([1, -1])("pushed in direction %i", (way) => {
     const rests = restsAfter(await onD4(), [40, 27.2, 26.8, 32.8, 7.2, 6.8, 12.8], way);
     expect(rests).toEqual([200, 200, 100, 100, 100, 34, 64]);
   });
+
+  test("one push that ends past 27 points is taken for a whole tone", async () => {
+    expect(restsAfter(await onD4(), [26.8, 0, 27.2], way)).toEqual([100, 0, 200]);
+  });
 });
 
 test.each([0, 60, 400])("a push of 58 points, %i ms after landing, bends D4 to E4", async (ms) => {
@@ -38,8 +42,26 @@ test.each([0, 60, 400])("a push of 58 points, %i ms after landing, bends D4 to E
 
 test("a finger that lands at the edge of its row has 14 points of room", async () => {
   const p = await onD4("one", 22);
-  for (const points of [36, -23, 46]) p.push(points);
-  expect(p.heard()).toBe("~D4+50");
+  for (const points of [36, -23, 40]) p.push(points);
+  expect(p.heard()).toBe("~D4+20");
+});
+
+test.each([-16, 0, 14])(
+  "a finger that lands %i points up finds the notes in the same places",
+  async (up) => {
+    expect(restsAfter(await onD4("one", up), [13.4, 32.8, 33.2])).toEqual([100, 100, 200]);
+  },
+);
+
+test("two strings pushed 30 points together are a half bend", async () => {
+  const p = await onD4();
+  p.down(1, 2, 7);
+  for (const points of [10, 20, 30]) {
+    p.wait(50);
+    p.push(EDGE + points);
+    p.move(1, 2, 7, (EDGE + points) / p.geometry.rowHeight);
+  }
+  expect(p.engine.activeVoices.map(({ bendCents }) => bendCents)).toEqual([100, 100]);
 });
 
 test("the bent string follows the finger", async () => {
@@ -126,6 +148,16 @@ test("a finger that is not stopping its string bends nothing", async () => {
   p.down(1, 3, 9);
   p.push(58);
   expect([p.heard(), p.rules.held.bends]).toEqual(["E4", {}]);
+});
+
+test.each([0, 1])("of two fingers on one fret, finger %i can bend the string", async (id) => {
+  const p = await onD4("two");
+  p.down(1, 3, 7);
+  p.down(9, 3, STRUM);
+  p.move(id, 3, 7, 1.5);
+  expect([p.heard(), Object.keys(p.rules.held.bends)]).toEqual(["D4 ~D4+200", ["3"]]);
+  p.move(id, 3, 7);
+  expect(p.heard()).toBe("~D4");
 });
 
 describe("a sweep", () => {

@@ -46,6 +46,21 @@ describe("one hand", () => {
     expect([p.heard(), p.ringing()]).toEqual(["~G4", "G4"]);
   });
 
+  test("a trill is even, and 250 ms after it a pull-off waits again", async () => {
+    const p = await player();
+    p.down(0, 1, 3);
+    const heardAtLift = [70, 70, 70, 175, 185].map((heldMs) => {
+      p.down(1, 1, 5);
+      p.wait(heldMs);
+      p.heard();
+      p.up(1);
+      const heard = p.heard();
+      p.wait(70);
+      return heard;
+    });
+    expect(heardAtLift).toEqual(["", "~G4", "~G4", "~G4", ""]);
+  });
+
   test("the newest finger stops the string, and its lift passes it back, also upwards", async () => {
     const p = await player();
     p.down(0, 1, 7);
@@ -146,6 +161,30 @@ describe("one hand", () => {
     p.move(0, 1, STRUM);
     p.move(0, 6, STRUM);
     expect([p.ringing(), p.heard()]).toEqual(["", "E5"]);
+  });
+});
+
+describe("a finger below string 6", () => {
+  const below = (p, column, points) => [6, column, -0.5 - points / p.geometry.rowHeight];
+
+  test.each([
+    [5, "A2"],
+    [0, "E2"],
+    [STRUM, "E2"],
+  ])("plays it within 16 points, in column %s", async (column, note) => {
+    const p = await player();
+    const heard = [16.1, 15.9].map((points, id) => {
+      p.down(id, ...below(p, column, points));
+      return p.heard();
+    });
+    expect(heard).toEqual(["", note]);
+  });
+
+  test.each([5, 0, STRUM])("plucks once in column %s, however it rolls", async (column) => {
+    const p = await player();
+    p.down(0, ...below(p, column, 15));
+    for (const points of [18, 14, 20, 0, -23]) p.move(0, ...below(p, column, points));
+    expect([p.notes().length, p.ringing()]).toEqual([1, column === 5 ? "A2" : "E2"]);
   });
 });
 

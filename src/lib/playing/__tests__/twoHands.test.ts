@@ -181,6 +181,17 @@ describe.each([{}, { leftHanded: true }, { capo: 2 }])("with %j, string 5's mute
   });
 });
 
+test.each([0, 2])("with capo %i, all of the word Mute stops every string", async (capo) => {
+  const p = await twoHands(guitar({ capo }));
+  const { x, y, width, height } = p.geometry.rulerRect(capo);
+  for (const down of [0, height / 2, height - 1]) {
+    strum(p);
+    p.rules.down({ id: 0, x: x + width / 2, y: y + down }, 0);
+    expect([p.ringing(100), p.rules.held.mutedStrings.length]).toEqual(["", 6]);
+    p.rules.reset();
+  }
+});
+
 test("a mute may land just off the board, and holds wherever it drifts", async () => {
   const p = await twoHands();
   p.down(0, 6, 0, -0.7);

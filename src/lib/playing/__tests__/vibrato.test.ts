@@ -110,6 +110,15 @@ test("a bend that is let down under vibrato goes through the semitone to the not
   expect(bends).toEqual(bends.toSorted((a, b) => b - a));
 });
 
+test("vibrato straight after a slide does not bring back the bend that the slide ended", async () => {
+  const p = await onD4();
+  p.push(43);
+  p.wait(300);
+  p.push(43, 9);
+  const { width, bends } = follow(p, (seconds) => p.push(43 + wave(6, 5)(seconds), 9));
+  expect([width, bends]).toEqual([36, [0]]);
+});
+
 test("four whole-tone bends a second are bends", async () => {
   const p = await onD4();
   const { width, bends } = follow(p, (seconds) => p.push(58 * wave(1, 2)(seconds) ** 2), 0.5);
@@ -134,16 +143,31 @@ const pluck =
   (p) =>
     strings.forEach((string) => p.down(9, string, STRUM));
 
-test.each([
-  ["beside one more held string", [hold(2), pluck(2, 3)], 36],
-  ["over strings left ringing", [pluck(6, 5, 4), (p) => p.down(0, 3, 7), pluck(3)], 36],
-  ["beside two more held strings", [hold(2, 1), pluck(3)], 0],
-  ["over a barre", [hold(BARRE), pluck(3)], 0],
-  ["strummed with two open strings", [pluck(3, 2, 1)], 0],
-])("a finger that rocks %s", async (_, steps, cents) => {
+const wait = (ms) => (p) => p.wait(ms);
+
+/** When the vibrato of a finger that starts to rock now is first heard. */
+async function vibratoStartMs(steps) {
   const p = await onD4("two");
   for (const step of steps) step(p);
-  expect(follow(p, along(p, wave(6, 5))).width).toBe(cents);
+  return FRAME_MS * (1 + follow(p, along(p, wave(6, 5))).vibrato.findIndex(Boolean));
+}
+
+test.each([
+  ["plucked with one more string", [hold(2), pluck(2, 3)]],
+  ["over strings left ringing", [pluck(6, 5, 4), (p) => p.down(0, 3, 7), pluck(3)]],
+  ["beside two more held strings", [hold(2, 1), pluck(3)]],
+  ["over a barre", [hold(BARRE), pluck(3)]],
+  ["raked across muted strings", [(p) => p.down(1, 4, 0), pluck(6, 5, 4, 3)]],
+  ["picked 400 ms after its chord", [hold(2, 1), pluck(3, 2, 1), wait(400), pluck(3)]],
+])("a note %s gets vibrato from its second turn", async (_, steps) => {
+  expect(await vibratoStartMs(steps)).toBe(184);
+});
+
+test.each([
+  ["held", [hold(2, 1), pluck(3, 2, 1)]],
+  ["open", [pluck(3, 2, 1)]],
+])("a note strummed with two %s strings gets none for 500 ms", async (_, steps) => {
+  expect(await vibratoStartMs(steps)).toBe(504);
 });
 
 test("an open string gets none", async () => {
