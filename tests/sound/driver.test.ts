@@ -166,6 +166,15 @@ const ACTIONS = {
   slide: (engine, { semitones }) => engine.player.retune(0, SINE + semitones),
   bend: (engine, { semitones }) =>
     engine.player.retune(0, SINE, { bendCents: 100 + 14 * semitones }),
+  bendPast: (engine, { semitones }) =>
+    engine.player.retune(0, SINE, {
+      bendCents: 100,
+      passing: { cents: 100 + 14 * semitones, forMs: 40 },
+    }),
+  unheardUnisons: (engine, { semitones }) =>
+    [0, 1, 3, semitones].forEach((step, i) =>
+      engine.noteOn(i + 1, SINE + step, { strength: 1e-6 }),
+    ),
   lift: (engine) => engine.noteOff(0),
   liftLater: (engine, { later }) => engine.noteOff(0, later),
   mute: (engine) => engine.player.mute(0),
@@ -179,7 +188,7 @@ const move = fc.record({
   aheadMs: fc.constantFrom(2, 10, 40, 150),
 });
 
-test("no order of plucks, slides, lifts and chords clicks, swells or leaves a note sounding", async (t) => {
+test("no order of plucks, slides, bends, lifts and chords clicks, swells or leaves a note sounding", async (t) => {
   const clicks = [];
   const scores = fc.array(move, { minLength: 4, maxLength: 25 });
   const property = fc.asyncProperty(

@@ -3,14 +3,27 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { range } from "es-toolkit";
 import { BLOCK_FRAMES } from "@/audio/effects/nodes";
+import { SampleSource } from "@/audio/voices/sampleSource";
+import { STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { RING_SECONDS, SOUNDS } from "@/lib/instrument/sounds";
 import { frequencyHz } from "@/lib/theory/pitch";
 import { seededRandom } from "../../scripts/samples/random";
 import { assertAllWithin, assertWithin } from "../support/assertWithin";
-import { perform } from "../support/phone-engine/perform";
+import { fingersOn } from "../support/fingers";
+import { stroke } from "../support/loose-hand/motions";
+import { perform, samplesOf } from "../support/phone-engine/perform";
 import { LEVEL, SINE, sines } from "../support/phone-engine/sines";
 import { sinePitchTrack } from "../support/pitchTrack";
-import { bandPower, between, clickDb, decibels, peak, powerDb, spectrum } from "../support/signal";
+import {
+  bandPower,
+  between,
+  clickDb,
+  decibels,
+  peak,
+  powerDb,
+  rms,
+  spectrum,
+} from "../support/signal";
 import { RATE } from "./support/effects";
 import { offPitch } from "./support/legato";
 
@@ -104,29 +117,110 @@ function fundamentalDb(sound, { midi, arrival }) {
   return powerDb(bandPower(heard, frequencyHz(midi) - 8, frequencyHz(midi) + 8));
 }
 
+/** For each try, the fundamental against that of the louder string alone, and the error of pitch. */
+async function measured(tries, setup) {
+  const both = await played(tries, setup);
+  const alone = [await played(tries, setup, 0), await played(tries, setup, 1)];
+  return tries.map((one) => ({
+    db: fundamentalDb(both, one) - Math.max(...alone.map((string) => fundamentalDb(string, one))),
+    cents: offPitch(both, one.arrival + 0.2, one.arrival + HEARD_SECONDS, one.midi),
+  }));
+}
+
+function assertKept(t, results) {
+  const levelsDb = results.map(({ db }) => db);
+  assertWithin(t, "weakest, dB of the louder string", Math.min(...levelsDb), -3, 6);
+  assertWithin(t, "strongest, dB", Math.max(...levelsDb), 2, 6.1);
+  assertWithin(t, "largest error, cents", Math.max(...results.map(({ cents }) => cents)), 0, 1);
+}
+
 for (const way of Object.keys(WAYS)) {
-  test(`a ${way} into a unison keeps the fundamental, and is in tune`, async (t) => {
-    const [levelsDb, errors] = [[], []];
-    for (const sound of SOUNDS) {
-      const tries = triesOf(way, sound);
-      const both = await played(tries, { sound });
-      const alone = [await played(tries, { sound }, 0), await played(tries, { sound }, 1)];
-      for (const one of tries) {
-        const louderDb = Math.max(...alone.map((string) => fundamentalDb(string, one)));
-        levelsDb.push(fundamentalDb(both, one) - louderDb);
-        errors.push(offPitch(both, one.arrival + 0.2, one.arrival + HEARD_SECONDS, one.midi));
-      }
-    }
-    assertWithin(t, "weakest, dB of the louder string alone", Math.min(...levelsDb), -3, 6);
-    assertWithin(t, "strongest, dB", Math.max(...levelsDb), 2, 6.1);
-    assertWithin(t, "largest error, cents", Math.max(...errors), 0, 1);
+  test(`a unison by a ${way} keeps the fundamental, and is in tune`, async (t) => {
+    const results = [];
+    for (const sound of SOUNDS) results.push(...(await measured(triesOf(way, sound), { sound })));
+    assertKept(t, results);
   });
 
-  test(`a ${way} into a unison makes no click`, async (t) => {
+  test(`a unison by a ${way} makes no click`, async (t) => {
     // Higher sines reach the band in which clicks are measured.
     const tries = triesOf(way, "classical").filter(({ midi }) => midi <= 64);
     const sound = await played(tries, { samples: sines });
     assertWithin(t, "dB", clickDb(sound, RATE, LEVEL), -100, -43);
+  });
+}
+
+test("a change of sample keeps a unison, even where the overtones decide the fit", async (t) => {
+  const samples = samplesOf((seconds, root) => {
+    const angle = 2 * Math.PI * frequencyHz(root) * seconds;
+    return 0.02 * Math.sin(angle + root ** 2) + 0.1 * (Math.sin(2 * angle) + Math.cos(3 * angle));
+  });
+  const tries = triesOf("pull-off to another sample", "acoustic");
+  assertKept(t, await measured(tries, { samples }));
+});
+
+test("a slide keeps its unison with a string whose pluck the driver overtook", async (t) => {
+  const { start } = SampleSource.prototype;
+  for (const blocks of [1, 2, 4, 8]) {
+    for (const slideAt of [0.2, 0.208, 0.216, 0.224, 0.232]) {
+      const { left } = await perform({ seconds: 0.4, samples: sines }, ({ player }, at, pull) => {
+        function lateStart(...args) {
+          range(blocks).forEach(pull);
+          start.apply(this, args);
+        }
+        t.mock.method(SampleSource.prototype, "start", lateStart, { times: 1 });
+        player.noteOn(1, SINE);
+        at(0.04, () => player.noteOn(0, SINE - 2));
+        at(slideAt, () => player.retune(0, SINE));
+      });
+      assert.ok(peak(between(left, RATE, 0.3, 0.4)) > LEVEL, `${blocks} blocks late`);
+    }
+  }
+});
+
+test("a pluck does not cancel a string under vibrato", async (t) => {
+  const levelsDb = [];
+  for (const pluckMs of range(200, 400, 11)) {
+    const { left } = await perform({ seconds: 1, samples: sines }, ({ player }, at) => {
+      player.noteOn(0, SINE);
+      for (const report of range(6, 60)) {
+        const vibratoCents = 15 * Math.sin((Math.PI * (report + 0.5)) / 5);
+        at(report / 60, () => player.retune(0, SINE, { vibratoCents }));
+      }
+      at(pluckMs / 1000, () => player.noteOn(1, SINE));
+    });
+    levelsDb.push(decibels(rms(between(left, RATE, 0.5, 1)) / rms(between(left, RATE, 0, 0.1))));
+  }
+  assertAllWithin(t, "level, dB of one string alone", levelsDb, -3, 6);
+});
+
+/** After E4 on open string 1, a finger on string 2 leaves fret 3 at `from`, and rests within 1 s. */
+const LICKS = {
+  "slide to fret 5": (hand, at, from) =>
+    [4, 5].forEach((fret, step) => at(from + 0.04 * step, () => hand.move(1, 2, fret))),
+  "whole bend with vibrato": (hand, at, from) => {
+    for (const ms of range(61).map((report) => (1000 * report) / 60)) {
+      const rock = 6 * Math.sin((2 * Math.PI * Math.max(0, ms - 500)) / 167);
+      const points = stroke({ x: 0, y: 63 }, 250)(ms).y + rock;
+      at(from + ms / 1000, () => hand.move(1, 2, 3, -points / hand.geometry.rowHeight));
+    }
+  },
+};
+
+for (const [name, lick] of Object.entries(LICKS)) {
+  test(`a finger's ${name} does not cancel the open string above`, async (t) => {
+    const levelsDb = [];
+    for (const fromMs of range(200, 260, 3)) {
+      const { left } = await perform({ seconds: 2, samples: sines }, ({ player }, at) => {
+        const hand = fingersOn(player, STANDARD_GUITAR, "one", () => player.now() * 1000);
+        hand.down(0, 1, 0);
+        at(0.1, () => hand.down(1, 2, 3));
+        lick(hand, at, fromMs / 1000);
+      });
+      levelsDb.push(
+        decibels(peak(between(left, RATE, 1.7, 2)) / peak(between(left, RATE, 0, 0.1))),
+      );
+    }
+    assertAllWithin(t, "level, dB of the open string alone", levelsDb, -3, 6);
   });
 }
 

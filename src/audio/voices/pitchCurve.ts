@@ -8,7 +8,7 @@ const ARRIVED_CENTS = 0.01;
 /** Short enough to be over when a bend has settled. */
 const DETOUR_SECONDS = 0.06;
 
-export type Pitch = Pick<Note, "midi" | "bendCents" | "passing" | "vibratoCents">;
+type Pitch = Pick<Note, "midi" | "bendCents" | "passing" | "vibratoCents">;
 
 /** From `at` on, the pitch nears `toCents` with the bend's time constant. */
 export interface Glide {
@@ -19,8 +19,8 @@ export interface Glide {
   cycles: number;
 }
 
-/** Cents count from MIDI note 0. */
-export const restingCentsOf = (pitch: Pitch): number => unbentCents(pitch) + (pitch.bendCents ?? 0);
+/** Without the vibrato. Cents count from MIDI note 0. */
+export const bentCents = ({ midi, bendCents = 0 }: Pitch): number => 100 * midi + bendCents;
 
 const unbentCents = ({ midi, vibratoCents = 0 }: Pitch): number => 100 * midi + vibratoCents;
 
@@ -55,10 +55,6 @@ export class PitchCurve {
     private readonly blockSeconds: number,
   ) {
     this.retune(pitch, -Infinity);
-  }
-
-  get restingCents(): number {
-    return restingCentsOf(this.pitch);
   }
 
   get restingHz(): number {
@@ -100,11 +96,6 @@ export class PitchCurve {
     return [time > first.at ? this.glideFrom(time, first.toCents) : first, ...later];
   }
 
-  centsAt(time: number): number {
-    const glide = this.glideAt(time);
-    return glide.toCents + centsLeft(glide, time);
-  }
-
   cyclesAt(time: number): number {
     const glide = this.glideAt(time);
     return this.cyclesOn(glide, time, centsLeft(glide, time));
@@ -113,6 +104,15 @@ export class PitchCurve {
   /** The cycles at `time` of a steady string, with which this one will be in step once it rests. */
   restingCyclesAt(time: number): number {
     return this.cyclesOn(this.glideAt(Infinity), time, 0);
+  }
+
+  private get restingCents(): number {
+    return unbentCents(this.pitch) + (this.pitch.bendCents ?? 0);
+  }
+
+  private centsAt(time: number): number {
+    const glide = this.glideAt(time);
+    return glide.toCents + centsLeft(glide, time);
   }
 
   private cyclesOn({ at, fromCents, toCents, cycles }: Glide, time: number, left: number): number {

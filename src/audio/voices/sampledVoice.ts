@@ -12,7 +12,7 @@ import { CLOSING_FADE_SECONDS, suits } from "../samples/sampleRoots";
 import { GLIDE_TIME_CONSTANT, type SampleSource } from "./sampleSource";
 import { makeUpGain, trebleCutDb } from "./tone";
 import type { Fade, Note, Playback } from "../types";
-import { cyclesToJoin, restingOn } from "./unison";
+import { cyclesToJoin, unisonsOf } from "./unison";
 
 /** A fast slide changes its sample this often at most. */
 const REVIEW_SECONDS = 0.05;
@@ -60,7 +60,7 @@ export class SampledVoice implements Playback {
   share: number;
   private source: SampleSource;
   /** Where in its sample the source would have been at the pluck. */
-  private firstPosition = 0;
+  private firstPosition: number;
   /** Matches the sample to the one before it, and is negative if it is inverted. */
   private match: number;
   private gain: number;
@@ -91,6 +91,9 @@ export class SampledVoice implements Playback {
     const gain = clamp(this.gain, -heldGain, heldGain);
     const glides = this.pitch.glidesFrom(at);
     source.start(stage.toneInput(this.cutDb), { at, position: 0, glides, gain });
+    // If the driver has taken blocks since the caller read the clock, the sample starts that late.
+    const missedCycles = Math.max(0, this.pitch.cyclesAt(stage.context.currentTime));
+    this.firstPosition = -missedCycles / source.sample.hz;
     this.isHeldBack = gain !== this.gain;
     if (this.isHeldBack) source.glideTo(this.gain, at + LEAD_SECONDS);
     if (note.bendCents) this.reviewSoon(at);
@@ -113,11 +116,8 @@ export class SampledVoice implements Playback {
 
   /** In radians: that of the steady sine which its fundamental becomes once the pitch rests. */
   restingPhaseAt(time: number): number {
-    const phase = phaseOf({
-      sample: this.source.sample,
-      position: this.firstPosition,
-      gain: this.match,
-    });
+    const { sample } = this.source;
+    const phase = phaseOf({ sample, position: this.firstPosition, gain: this.match });
     return phase + 2 * Math.PI * this.pitch.restingCyclesAt(time);
   }
 
@@ -136,7 +136,7 @@ export class SampledVoice implements Playback {
     this.tuneSources(now);
     this.updateGain(now, now);
     this.reviewSoon(now);
-    if (this.unisonsAt(now).length === 0) return;
+    if (note.vibratoCents || this.unisonsAt(now).length === 0) return;
     // Once the touch has moved all its strings: under a barre, the other one may be about to leave.
     void Promise.resolve().then(() => this.joinUnisons(isNewFret));
   }
@@ -177,12 +177,8 @@ export class SampledVoice implements Playback {
     for (const source of this.sourcesAt(now)) source.tune(glides, now);
   }
 
-  /** The voices that will ring together with this one, at its resting pitch. */
   private unisonsAt(now: number): SampledVoice[] {
-    const at = Math.max(now, this.startedAt);
-    return restingOn(this.stage.neighbours(), this.pitch.restingCents, at).filter(
-      (voice) => voice !== this && !this.hasFadedBy(Math.max(at, voice.startedAt)),
-    );
+    return unisonsOf(this, this.stage.neighbours(), now);
   }
 
   /**

@@ -1,7 +1,7 @@
 // Strings at one pitch can cancel. Within a quarter of a cycle of each other they cannot.
 import { clamp, sumBy } from "es-toolkit";
 import type { Sample } from "../samples/sample";
-import { restingCentsOf } from "./pitchCurve";
+import { bentCents } from "./pitchCurve";
 import type { SampledVoice } from "./sampledVoice";
 import type { Note } from "../types";
 
@@ -10,11 +10,20 @@ const MOST_CYCLES_APART = 0.25;
 /** Any further apart, strings beat, and so cancel only in passing. */
 const UNISON_CENTS = 1;
 
-/** The voices that will rest on this pitch, and have not been let go by `at`. */
-export const restingOn = (voices: SampledVoice[], cents: number, at: number): SampledVoice[] =>
+/** The voices that will rest on a note's pitch, or rock around it, and are not let go by `at`. */
+const restingOn = (note: Note, voices: SampledVoice[], at: number): SampledVoice[] =>
   voices.filter(
-    (voice) => Math.abs(voice.pitch.restingCents - cents) < UNISON_CENTS && !voice.hasFadedBy(at),
+    (voice) =>
+      Math.abs(bentCents(voice.note) - bentCents(note)) < UNISON_CENTS && !voice.hasFadedBy(at),
   );
+
+/** The others that will ring at a voice's pitch while it does. */
+export function unisonsOf(own: SampledVoice, voices: SampledVoice[], now: number): SampledVoice[] {
+  const at = Math.max(now, own.startedAt);
+  return restingOn(own.note, voices, at).filter(
+    (voice) => voice !== own && !own.hasFadedBy(Math.max(at, voice.startedAt)),
+  );
+}
 
 /**
  * The least part of a cycle that a string must gain, or lose if negative, so as not to cancel the
@@ -36,6 +45,6 @@ export function polarityBeside(
   sample: Sample,
   at: number,
 ): number {
-  const unisons = restingOn(others, restingCentsOf(note), at);
+  const unisons = restingOn(note, others, at);
   return unisons.length > 0 && cyclesToJoin(unisons, sample.phaseAt(0), at) !== 0 ? -1 : 1;
 }

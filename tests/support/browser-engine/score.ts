@@ -1,11 +1,12 @@
-import type { AudioEngine } from "@/audio/types";
+import { omit } from "es-toolkit";
+import type { AudioEngine, Fingering } from "@/audio/types";
 import { DEFAULT_EFFECTS, type EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Sound } from "@/lib/instrument/sounds";
 import type { At } from "../phone-engine/render";
 
 export type Step = { seconds: number } & (
   | { stringIndex: number; midi: number }
-  | { stringIndex: number; retune: number; bendCents?: number }
+  | ({ stringIndex: number; retune: number } & Fingering)
   | { stringIndex: number; midi?: undefined }
   | { effects: Partial<EffectSettings> }
 );
@@ -28,7 +29,11 @@ export function playScore(score: Score, engine: AudioEngine, at: At): void {
     at(step.seconds, () => {
       if ("effects" in step) engine.setEffects((settings = { ...settings, ...step.effects }));
       else if ("retune" in step)
-        engine.player.retune(step.stringIndex, step.retune, { bendCents: step.bendCents ?? 0 });
+        engine.player.retune(
+          step.stringIndex,
+          step.retune,
+          omit(step, ["seconds", "stringIndex", "retune"]),
+        );
       else if (step.midi === undefined) engine.noteOff(step.stringIndex);
       else engine.noteOn(step.stringIndex, step.midi);
     });
