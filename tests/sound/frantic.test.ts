@@ -53,7 +53,7 @@ test("frantic playing leaves no source running, and nothing hanging from one", a
   function move(engine) {
     const [string, midi, kind] = [below(6), 40 + below(30), below(10)];
     if (kind < 7) engine.noteOn(string, midi, { at: engine.now() + 0.006 * below(3) });
-    else if (kind < 9) engine.retune(string, midi);
+    else if (kind < 9) engine.player.retune(string, midi);
     else engine.noteOff(string);
   }
   async function count() {
@@ -64,7 +64,7 @@ test("frantic playing leaves no source running, and nothing hanging from one", a
   }
 
   await perform({ seconds: ROUNDS * ROUND_SECONDS, pullFrames: 1024 }, (engine, at) => {
-    engine.onVoice((voice) => voice.stolen && stolen.add(voice.id));
+    engine.player.onVoice((voice) => voice.stolen && stolen.add(voice.id));
     for (const from of range(0, ROUNDS * ROUND_SECONDS, ROUND_SECONDS)) {
       for (const step of range(PLAYING_SECONDS * MOVES_A_SECOND)) {
         at(from + step / MOVES_A_SECOND, () => move(engine));
