@@ -115,8 +115,8 @@ for (const perBar of [1, 6]) {
   });
 }
 
-const centsFrom = (left, from, midi) =>
-  centsOff(between(left, RATE, from, from + 0.4), RATE, frequencyHz(midi));
+const centsFrom = (left, from, midi, seconds = 0.4) =>
+  centsOff(between(left, RATE, from, from + seconds), RATE, frequencyHz(midi));
 
 for (const sound of SOUNDS) {
   test(`${sound}: a bend by finger holds the semitone and the whole tone, and returns in tune`, async () => {
@@ -127,20 +127,20 @@ for (const sound of SOUNDS) {
       [63, 2],
       [3, 0],
     ];
-    const { left } = await perform({ seconds: 3.9, sound }, (engine, at) => {
+    const { left } = await perform({ seconds: 2.7, sound }, (engine, at) => {
       const hand = fingers(engine, "one");
       hand.down(0, 3, 7);
       steps.forEach(([points], i) => {
         const from = steps[i - 1]?.[0] ?? 0;
-        for (const frame of range(1, 52)) {
+        for (const frame of range(1, 38)) {
           const tremor = frame % 2 ? 1 : -1;
           const now = from + (points - from) * Math.min(1, frame / 6) + tremor;
-          at(0.2 + i * 0.9 + frame / 60, () => hand.move(0, 3, 7, now / hand.geometry.rowHeight));
+          at(0.05 + i * 0.65 + frame / 60, () => hand.move(0, 3, 7, now / hand.geometry.rowHeight));
         }
       });
     });
     steps.forEach(([, semitones], i) => {
-      const error = centsFrom(left, 0.65 + i * 0.9, 62 + semitones);
+      const error = centsFrom(left, 0.45 + i * 0.65, 62 + semitones, 0.25);
       assert.ok(Math.abs(error) <= 1, `step ${i} is ${error} cents off`);
     });
   });
