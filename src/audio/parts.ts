@@ -1,6 +1,6 @@
 import type { Sound } from "@/lib/instrument/sounds";
 import type { Routing } from "./effects/lane";
-import { DRONE_GAINS, gainAmong } from "./voices/headroom";
+import { DUET_POWER, gainAmong, TOTAL_POWER } from "./voices/headroom";
 
 /** A guitar's place among the others. */
 export interface Part extends Routing {
@@ -8,13 +8,44 @@ export interface Part extends Routing {
   rank: number;
   /** The gain of a pluck, while this many fresh plucks' worth of its own strings ring. */
   gainAmong(plucks: number, sound: Sound): number;
+  /** Its plucks give way to what the other guitars have ringing, but never below this power. */
+  leastPower: number;
 }
 
+/** Each keeps the drone about 10 LU under a melody. */
+const DRONE_GAINS = { acoustic: 0.54, classical: 0.54, electric: 0.63 };
+
 export const PARTS = {
-  player: { rank: 0, hasFuzz: true, fuzzTrim: 0, staysOpen: true, gainAmong },
-  previews: { rank: 1, hasFuzz: true, fuzzTrim: 0, gainAmong },
-  listen: { rank: 2, hasFuzz: true, fuzzTrim: -0.9, gainAmong },
-  drone: { rank: 2, hasFuzz: false, fuzzTrim: 1, gainAmong: (_, sound) => DRONE_GAINS[sound] },
+  player: {
+    rank: 0,
+    gainAmong,
+    leastPower: DUET_POWER,
+    hasFuzz: true,
+    fuzzTrim: 0,
+    staysOpen: true,
+  },
+  previews: {
+    rank: 1,
+    gainAmong,
+    leastPower: TOTAL_POWER,
+    hasFuzz: true,
+    fuzzTrim: 0,
+  },
+  listen: {
+    rank: 2,
+    gainAmong,
+    leastPower: DUET_POWER,
+    hasFuzz: true,
+    // Its notes are longer and its roots harder than a tapped melody's, so fuzz adds a little less.
+    fuzzTrim: -0.9,
+  },
+  drone: {
+    rank: 2,
+    gainAmong: (_, sound) => DRONE_GAINS[sound],
+    leastPower: TOTAL_POWER,
+    hasFuzz: false,
+    fuzzTrim: 1,
+  },
 } satisfies Record<string, Part>;
 
 export type Performer = keyof typeof PARTS;

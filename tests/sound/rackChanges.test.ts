@@ -19,7 +19,8 @@ async function assertNoClick(t, effects, changes, { level = 1, part = PARTS.play
       { seconds: 5.5, wave, effects, part, staleSeconds },
       changes,
     );
-    const click = clickDb(left, RATE, peak(left));
+    // The chord itself stops abruptly.
+    const click = clickDb(between(left, RATE, 0, 5.4), RATE, peak(left));
     assertWithin(t, `clock ${staleSeconds} s stale, dB`, click, -Infinity, -49);
   }
 }

@@ -4,9 +4,9 @@ import { LEAD_SECONDS } from "../effects/nodes";
 import type { Part } from "../parts";
 import type { Sample } from "../samples/sample";
 import type { SampleBank } from "../samples/sampleBank";
-import { STRUM_GAIN } from "./headroom";
+import { powerBeside, strumGain } from "./headroom";
 import { FADES } from "./envelope";
-import { SampledVoice, type Stage } from "./sampledVoice";
+import { type Pluck, SampledVoice, type Stage } from "./sampledVoice";
 import { SampleSource } from "./sampleSource";
 import { createToneInputs } from "./tone";
 import type { Channel, Note, Playback } from "../types";
@@ -70,11 +70,7 @@ export class Sampler implements Channel {
       sample,
       at,
     );
-    const share = this.part.gainAmong(1 + sumBy(rivals, (voice) => voice.powerAt(at)), note.sound);
-    const isStrummed = rivals.some(
-      ({ startedAt }) => startedAt < at && at - startedAt < LEAD_SECONDS,
-    );
-    const heldGain = isStrummed ? STRUM_GAIN : Infinity;
+    const { share, heldGain } = this.levelAmong(rivals, note, at, now);
     const voice = new SampledVoice(this.stage, { note, source, at, share, polarity, heldGain });
     this.voices.push(voice);
     if (rivals.length > 0) this.makeRoom(share, at);
@@ -104,7 +100,26 @@ export class Sampler implements Channel {
     return readied;
   }
 
-  /** Turns the ringing strings down under the new pluck: once, when its whole chord has started. */
+  /** A queued pluck allows for the others' power now, since a player who strums will strum on. */
+  private levelAmong(
+    rivals: SampledVoice[],
+    { sound, strength }: Note,
+    at: number,
+    now: number,
+  ): Pick<Pluck, "share" | "heldGain"> {
+    const others = difference(this.stage.neighbours(), this.voices);
+    const power = Math.max(this.part.leastPower, powerBeside(others, now));
+    const plucks = 1 + sumBy(rivals, (voice) => voice.powerAt(at));
+    const isStrummed = rivals.some(
+      ({ startedAt }) => startedAt < at && at - startedAt < LEAD_SECONDS,
+    );
+    return {
+      share: Math.min(this.part.gainAmong(plucks, sound), Math.sqrt(power / plucks) / strength),
+      heldGain: isStrummed ? strumGain(power) : Infinity,
+    };
+  }
+
+  /** Turns its ringing strings down under the new pluck: once, when its whole chord has started. */
   private makeRoom(share: number, at: number): void {
     if (this.crowding) {
       this.crowding.share = Math.min(this.crowding.share, share);
