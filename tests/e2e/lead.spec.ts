@@ -2,7 +2,16 @@ import { delay, range } from "es-toolkit";
 import { frequencyHz } from "@/lib/theory/pitch";
 import { stroke } from "../support/loose-hand/motions";
 import { pitchTrack } from "../support/pitchTrack";
-import { audioTime, expect, expectRinging, recorded, test, testIds, unlockAudio } from "./support";
+import {
+  audioTime,
+  expect,
+  expectPitches,
+  expectRinging,
+  recorded,
+  test,
+  testIds,
+  unlockAudio,
+} from "./support";
 
 const FRAME_MS = 16;
 const ELECTRIC = { instruments: [{ sound: "electric" }] };
@@ -53,6 +62,19 @@ test("a lick is heard and drawn: a slide, a bend, two notes over it, its release
   await expectRinging(page, 62);
   await guitar.lift();
   await expect(page.getByTestId(/^(vibrating|lit)-/)).toHaveCount(0);
+});
+
+test("two strings pushed unevenly both come to rest on their half bend", async ({
+  guitar,
+  page,
+}) => {
+  await guitar.open(ELECTRIC);
+  await unlockAudio(guitar);
+  const [d, g] = [await guitar.centre("cell-3-7"), await guitar.centre("cell-2-8")];
+  await guitar.touch({ 0: d, 1: g });
+  await guitar.touch({ 0: { ...d, y: d.y + 38 }, 1: { ...g, y: g.y + 49 } });
+  // The glide is over by the time that listening starts.
+  await expectPitches(page, { start: (await audioTime(page)) + 0.1 }, [63, 68]);
 });
 
 test("in Two hands, a hammer-on takes vibrato, and pulls off to the open string", async ({

@@ -58,6 +58,21 @@ test("a held chord is strummed both ways", async ({ guitar, page }) => {
   expect(starts).toEqual([...new Set(starts)].sort((a, b) => a - b));
 });
 
+test("a finger just below string 6 frets it, and the top of the word Mute stops it", async ({
+  guitar,
+  page,
+}) => {
+  await guitar.open({ session: { hands: "two" } });
+  await unlockAudio(guitar);
+  const cell = await page.getByTestId("cell-6-5").boundingBox();
+  await guitar.touch({ 0: { x: cell.x + cell.width / 2, y: cell.y + cell.height + 14 } });
+  await guitar.tap("strum-6");
+  await expectPitches(page, await nthNote(page, 1), [45]);
+  const word = await page.getByText("Mute", { exact: true }).boundingBox();
+  await guitar.touch({ 1: { x: word.x + word.width / 2, y: word.y } });
+  await expect(page.getByTestId(/^muted-/)).toHaveCount(6);
+});
+
 test("a failed start shows Retry, and a stopped output recovers on the next touch", async ({
   guitar,
   page,

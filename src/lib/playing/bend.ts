@@ -36,7 +36,7 @@ export class Bend {
   /** Nothing is drawn to the note 0, so that a small push stays a curl. */
   private note = 0;
   private correction = 0;
-  /** Of a whole tone, and still be taken for one: from the start of a push until the finger rests or rocks. */
+  /** Until the finger first rests or rocks, a push a little short of the whole tone counts as one. */
   private mayFallShort = true;
   private movedAtMs = -Infinity;
   private readonly push = new RecentPush();

@@ -6,7 +6,7 @@ export const WHOLE_TONE = 200;
 export const FULL_PUSH_POINTS = WHOLE_TONE / CENTS_PER_POINT;
 /** More than half a semitone, so that a finger between two notes does not flutter. */
 export const NOTE_REACH_CENTS = 65;
-/** A push that ends beyond this was meant as a whole tone: long reaches miss by more than short ones. */
+/** A push that ends beyond this meant a whole tone, since long reaches miss by more than short. */
 export const SHORT_WHOLE_TONE_POINTS = (WHOLE_TONE - NOTE_REACH_CENTS) / CENTS_PER_POINT;
 
 /** The bend before it is drawn to any note. */

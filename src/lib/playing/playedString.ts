@@ -143,11 +143,12 @@ export class PlayedString {
     if (this.sounding) this.retune(this.sounding);
   }
 
+  /** Only a move of the stopping finger replaces the way of its bend. */
   private retune(from: Fingering, moved?: Stop): Fingering {
     const { stopper } = this;
-    const [midi, resting] = this.noteUnder(stopper);
+    const [midi, to] = this.noteUnder(stopper);
     const hasMoved = moved !== undefined && moved === stopper;
-    const to = hasMoved ? { ...resting, passing: moved.passing } : resting;
+    if (hasMoved) to.passing = moved.passing;
     const isSame =
       (!hasMoved || to.passing === from.passing) &&
       to.fretFromCapo === from.fretFromCapo &&
