@@ -4,7 +4,6 @@ import { listenToChanges } from "./changes";
 import { useLive } from "./live";
 import { useSaved } from "./saved";
 import { INSTRUMENTS_FORMAT, showInstruments, UnsavedEdits } from "./storage/instruments";
-import { watchOtherTabs } from "./storage/otherTabs";
 import { Restorer } from "./storage/restorer";
 import { SESSION_FORMAT, UnsavedFields } from "./storage/session";
 import { StoredKey } from "./storage/storedKey";
@@ -61,7 +60,6 @@ export function startPersistence(): Persistence {
     saveNoteSoon();
   }
   const leaveNotes = useLive.subscribe((live) => live.lastNote, keepNote);
-  const leaveOtherTabs = watchOtherTabs(INSTRUMENTS_FORMAT.key, () => instrumentsKey.sync());
 
   function sync(): void {
     for (const key of keys) key.sync();
@@ -70,7 +68,6 @@ export function startPersistence(): Persistence {
   function stop(): void {
     leaveChanges();
     leaveNotes();
-    leaveOtherTabs();
     for (const key of keys) key.stop();
   }
 

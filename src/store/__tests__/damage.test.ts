@@ -102,6 +102,12 @@ test("damage that cannot be written over is told once, and copied once", async (
   expect([notices(), setAside()]).toEqual([[], [loseQuote(first)]]);
 });
 
+test("two damaged texts that are set aside in one millisecond are both kept", async () => {
+  await launch({ [SESSION]: '{"hands":"tw' });
+  await launch({ [SESSION]: '{"hands":"on' });
+  expect(setAside()).toEqual(['{"hands":"tw', '{"hands":"on']);
+});
+
 test("a bad session field resets only that field", async () => {
   const session = v1[SESSION];
   await launch({

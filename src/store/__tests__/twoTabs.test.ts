@@ -43,6 +43,20 @@ function recordLastRead(key) {
   lastReaders.delete(key);
 }
 
+const watchers = new Set();
+
+/**
+ * The browser's `storage` event. Most tabs go without it, so that their lists grow stale. One whose
+ * write had no answer cannot: nothing else tells that write from another tab's with the same text.
+ */
+function tellOtherTab(writer, key) {
+  setTimeout(() => {
+    for (const { tab, key: watched, onWrite } of watchers) {
+      if (tab !== writer && watched === key && tab.hasWaitedInVain) onWrite(disk[key]);
+    }
+  });
+}
+
 /** Has its own copy of the store's modules, over the one disk. */
 class Tab {
   constructor() {
@@ -50,6 +64,13 @@ class Tab {
     jest.doMock("@react-native-async-storage/async-storage", () => ({
       getItem: (key) => this.getItem(key),
       setItem: (key, text) => this.setItem(key, text),
+    }));
+    jest.doMock("../storage/otherTabs", () => ({
+      watchOtherTabs: (key, onWrite) => {
+        const watcher = { tab: this, key, onWrite };
+        watchers.add(watcher);
+        return () => watchers.delete(watcher);
+      },
     }));
     Object.assign(this, require("../saved"), require("../live"), require("../persistence"));
   }
@@ -65,8 +86,10 @@ class Tab {
     const { setItem = write, lateWritesLand } = this.storage;
     lastReaders.delete(key);
     if (this.storage.writesLeft-- <= 0) return never();
+    this.hasWaitedInVain ||= setItem === never || !!lateWritesLand;
     if (lateWritesLand === "with the answer") return this.holdAnswer().then(() => write(key, text));
     await setItem(key, text);
+    tellOtherTab(this, key);
     record(key, this.unsaved[key] ?? []);
     // With no answer, the tab cannot know that these changes are stored.
     if (lateWritesLand === "at once") return this.holdAnswer();
@@ -83,6 +106,7 @@ class Tab {
     this.storage = { ...CONDITIONS[condition] };
     this.unsaved = { [INSTRUMENTS]: [], [SESSION]: [] };
     this.heldAnswers = [];
+    this.hasWaitedInVain = false;
     this.persistence = this.startPersistence();
     await wait(2000);
   }

@@ -140,6 +140,14 @@ test("what a late write has overwritten is put back, even if storage refuses tha
   expect(storedNames()).toEqual(["Tenor", "Bass", "Alto"]);
 });
 
+test("a write that lands late, and has still not answered, undoes nothing at the next save", async () => {
+  await overtakeWrite("late");
+  await write(...AsyncStorage.setItem.mock.calls[0]);
+  add("treble", "Treble");
+  await wait();
+  expect(storedNames()).toEqual(["Tenor", "Bass", "Alto", "Treble"]);
+});
+
 test("a read from before a late write does not hide it", async () => {
   const answer = await overtakeWrite("late");
   AsyncStorage.getItem.mockImplementation((key) => {

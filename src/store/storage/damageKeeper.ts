@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { attemptAsync } from "es-toolkit";
+import { attemptAsync, randomInt } from "es-toolkit";
 import type { Damage } from "./format";
 
 /** Damaged text stays in its key until a copy of it is safe under a key of its own. */
@@ -18,7 +18,8 @@ export class DamageKeeper {
   async copyAside(damage: Damage): Promise<boolean> {
     if (damage.kind !== "content" || this.copies.has(damage.text)) return false;
     this.copies.set(damage.text, "underWay");
-    const aside = `${this.key}:unreadable:${new Date().toISOString()}`;
+    // The time alone would let two copies of one millisecond overwrite each other.
+    const aside = `${this.key}:unreadable:${new Date().toISOString()}:${randomInt(1e9)}`;
     const [error] = await attemptAsync(() => AsyncStorage.setItem(aside, damage.text));
     if (error) this.copies.delete(damage.text);
     else this.copies.set(damage.text, "made");

@@ -1,29 +1,28 @@
-/** A write that answers after it was given up may have landed on top of newer ones. */
+/** A write that was given up may still land at any time, on top of newer ones. */
 export class LateWrites {
-  private readonly lateTexts = new Set<string | undefined>();
+  private readonly givenUpTexts = new Set<string | undefined>();
   /** The key's text as last read or written, leaving late writes out. */
   private newestText?: string;
+  private isOverwritten = false;
 
-  noteSaved(text: string): void {
-    this.newestText = text;
+  noteGivenUp(text: string): void {
+    this.givenUpTexts.add(text);
   }
 
-  noteLate(text: string): void {
-    this.lateTexts.add(text);
+  /** The key holds this text on purpose, even if a write that was given up had the same. */
+  noteNewest(text?: string): void {
+    this.newestText = text;
+    this.isOverwritten = false;
   }
 
   /** Given what a read has found, the text that the key would hold if no write had come late. */
   undo(foundText?: string): string | undefined {
-    if (!this.lateTexts.has(foundText)) this.newestText = foundText;
+    if (!this.givenUpTexts.has(foundText)) this.newestText = foundText;
+    this.isOverwritten = foundText !== this.newestText;
     return this.newestText;
   }
 
-  isEmpty(): boolean {
-    return this.lateTexts.size === 0;
-  }
-
-  /** Once the key has been read, and put right, since the last late answer. */
-  forget(): void {
-    this.lateTexts.clear();
+  needsRepair(): boolean {
+    return this.isOverwritten;
   }
 }

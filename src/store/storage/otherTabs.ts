@@ -1,4 +1,6 @@
 import { noop } from "es-toolkit";
 
 /** Only browsers have other tabs; see the web twin. */
-export const watchOtherTabs = (_key: string, _onWrite: () => void): (() => void) => noop;
+export function watchOtherTabs(_key: string, _onWrite: (text?: string) => void): () => void {
+  return noop;
+}

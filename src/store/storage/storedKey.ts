@@ -4,6 +4,7 @@ import { DamageKeeper } from "./damageKeeper";
 import { FaultNotices } from "./faultNotices";
 import type { StoredFormat } from "./format";
 import { LateWrites } from "./lateWrites";
+import { watchOtherTabs } from "./otherTabs";
 
 /** How long storage may take to answer, and how long after a failure it is asked again. */
 const PATIENCE_MS = 2000;
@@ -47,9 +48,14 @@ export class StoredKey<Value> {
   private readonly notices = new FaultNotices();
   private readonly lateWrites = new LateWrites();
   private readonly damageKeeper: DamageKeeper;
+  private readonly leaveOtherTabs: () => void;
 
   constructor(private readonly options: Options<Value>) {
     this.damageKeeper = new DamageKeeper(options.format.key);
+    this.leaveOtherTabs = watchOtherTabs(options.format.key, (text) => {
+      this.lateWrites.noteNewest(text);
+      this.syncAfresh();
+    });
   }
 
   /** Reads the key and writes whatever is unsaved, and goes on trying until both have succeeded. */
@@ -74,11 +80,12 @@ export class StoredKey<Value> {
   }
 
   stop(): void {
+    this.leaveOtherTabs();
     this.enter({ name: "stopped" });
   }
 
   private hasUnsaved(): boolean {
-    return !this.options.unsaved.isEmpty() || !this.lateWrites.isEmpty();
+    return !this.options.unsaved.isEmpty() || this.lateWrites.needsRepair();
   }
 
   /** `whenOverdue` runs each time that the phase has lasted another `PATIENCE_MS`. */
@@ -107,7 +114,8 @@ export class StoredKey<Value> {
 
   private async saveOver(foundText?: string): Promise<void> {
     const { format, unsaved, onRead } = this.options;
-    const saving = this.startSaving();
+    const saving: Saving = { name: "saving", syncAgain: false };
+    this.enter(saving);
 
     const { value, damage } = format.parse(this.lateWrites.undo(foundText));
     const merged = unsaved.layOver(value);
@@ -119,13 +127,14 @@ export class StoredKey<Value> {
     const canMend = damage.kind !== "none" && damagedText === undefined;
     if (canMend || this.hasUnsaved()) {
       const text = format.print(merged.value, damagedText);
-      if (text === foundText) this.lateWrites.noteSaved(text);
-      else await this.write(text);
+      if (text === foundText) this.lateWrites.noteNewest(text);
+      else await this.write(text, saving);
     }
     // A write that was refused, or took too long, has led on to another phase.
     if (this.phase === saving) {
       merged.markSaved();
-      this.endSaving(saving);
+      if (saving.syncAgain) this.startReading();
+      else this.enter({ name: "idle" });
     }
 
     // The copy comes last, so that it takes neither a save's turn nor its room.
@@ -133,38 +142,28 @@ export class StoredKey<Value> {
     if (await this.damageKeeper.copyAside(damage)) this.sync();
   }
 
-  private startSaving(): Saving {
-    const saving: Saving = { name: "saving", syncAgain: false };
-    this.enter(saving, () => {
-      this.tellIfUnsaved();
-      this.startReading();
-    });
-    return saving;
-  }
-
-  private endSaving({ syncAgain }: Saving): void {
-    if (syncAgain) return this.startReading();
-    this.lateWrites.forget();
-    this.enter({ name: "idle" });
-  }
-
-  private async write(text: string): Promise<void> {
-    const saving = this.phase;
+  private async write(text: string, saving: Saving): Promise<void> {
+    this.enter(saving, () => this.giveUpWrite(text));
     const [error] = await attemptAsync(() => AsyncStorage.setItem(this.options.format.key, text));
     if (this.phase !== saving) {
-      if (!error) this.checkAfterLateWrite(text);
+      if (!error) this.syncAfresh();
     } else if (error) {
       this.tellIfUnsaved();
       this.enter({ name: "waitingToRetry" }, () => this.startReading());
     } else {
-      this.lateWrites.noteSaved(text);
+      this.lateWrites.noteNewest(text);
       this.notices.tellNextFailure();
     }
   }
 
-  private checkAfterLateWrite(text: string): void {
-    this.lateWrites.noteLate(text);
-    // A read that is under way may show the key as it was before this write.
+  private giveUpWrite(text: string): void {
+    this.lateWrites.noteGivenUp(text);
+    this.tellIfUnsaved();
+    this.startReading();
+  }
+
+  /** After a late write, or another tab's. A read that is under way may not show it. */
+  private syncAfresh(): void {
     if (this.phase.name === "reading") this.startReading();
     else this.sync();
   }
