@@ -159,6 +159,17 @@ for (const pullFrames of [256, 1024]) {
   });
 }
 
+test("a new note that is turned down for a queued string, and then for a chord, stays down", async (t) => {
+  const { left } = await perform({ seconds: 0.3, samples: sines }, (engine, at) => {
+    at(0.1, () => engine.noteOn(0, SINE));
+    at(0.1, () => engine.noteOn(1, SILENT, { at: engine.now() + 0.002 }));
+    at(0.1, () => crowd(engine, 5));
+  });
+  const [first, later] = [0.1, 0.2].map((from) => peak(between(left, RATE, from, from + 0.02)));
+  assertWithin(t, "change of level, dB", decibels(later / first), -8, 0);
+  assertWithin(t, "click, dB", clickDb(left, RATE, LEVEL), -100, -50);
+});
+
 const ACTIONS = {
   pluck: (engine, { semitones }) =>
     engine.noteOn(0, SINE + semitones, { strength: 0.8, fretFromCapo: 5 }),

@@ -26,6 +26,8 @@ interface Start {
 
 /** One playing of one sample: a buffer source and its gain. Until it starts it costs no CPU. */
 export class SampleSource {
+  /** A planned glide would undo a later `setGain`, with a click. */
+  hasGlide = false;
   private readonly source: AudioBufferSourceNode;
   private readonly level: GainNode;
   /** The time of its gain's last event. */
@@ -65,6 +67,7 @@ export class SampleSource {
   }
 
   glideTo(gain: number, at: number): void {
+    this.hasGlide = true;
     this.approach(gain, at, GLIDE_TIME_CONSTANT);
     // Ends the curve, which the phone engine would otherwise compute for the whole note.
     this.plannedUntil = at + SETTLE_SECONDS;

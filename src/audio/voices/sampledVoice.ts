@@ -64,7 +64,6 @@ export class SampledVoice implements Playback {
   /** Matches the sample to the one before it, and is negative if it is inverted. */
   private match: number;
   private gain: number;
-  private readonly isHeldBack: boolean;
   /** What the clock read when the note was sent. */
   private readonly sentAt: number;
   private readonly cutDb: number;
@@ -94,8 +93,7 @@ export class SampledVoice implements Playback {
     // If the driver has taken blocks since the caller read the clock, the sample starts that late.
     const missedCycles = Math.max(0, this.pitch.cyclesAt(stage.context.currentTime));
     this.firstPosition = -missedCycles / source.sample.hz;
-    this.isHeldBack = gain !== this.gain;
-    if (this.isHeldBack) source.glideTo(this.gain, at + LEAD_SECONDS);
+    if (gain !== this.gain) source.glideTo(this.gain, at + LEAD_SECONDS);
     if (note.bendCents) this.reviewSoon(at);
   }
 
@@ -212,7 +210,7 @@ export class SampledVoice implements Playback {
     const gain = this.wantedGain();
     if (Math.abs(gain - this.gain) <= SLIGHT * Math.abs(gain) || this.hasFadedBy(from)) return;
     this.gain = gain;
-    const canJump = at <= this.startedAt && !this.isHeldBack && !this.mayHaveBegun(now);
+    const canJump = at <= this.startedAt && !this.source.hasGlide && !this.mayHaveBegun(now);
     if (canJump) this.source.setGain(gain);
     else this.source.glideTo(gain, from);
     this.planFadesAgain();
