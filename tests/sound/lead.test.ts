@@ -112,7 +112,7 @@ test("a whole bend in 250 ms glides up and down, and comes to rest in tune", asy
   }
   assertAllWithin(t, "steepest rise in 16 ms, cents", rises, 12, 32);
   assertWithin(t, "median steepest fall in 16 ms, cents", median(falls), 12, 45);
-  assertWithin(t, "at worst, cents", Math.max(...falls), 12, 51);
+  assertWithin(t, "at worst, cents", Math.max(...falls), 12, 47);
   assertAllWithin(t, "error at rest, cents", errors, -1, 1);
 });
 

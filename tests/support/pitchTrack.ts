@@ -1,10 +1,11 @@
 import { mean, range } from "es-toolkit";
-import { BLOCK_FRAMES } from "@/audio/effects/nodes";
 import { between, cents, peakHz, spectrum } from "./signal";
 
 const STEP_SECONDS = 0.004;
 /** Several waves of a lead note, and a small part of a vibrato's cycle. */
 const WINDOW_SECONDS = 0.03;
+/** Not imported, since the browser tests use this file and cannot load the audio library. */
+const BLOCK_FRAMES = 128;
 const LAG_FRAMES = 32;
 
 /** How far the pitch lies from `hz` as time goes on, in cents. */

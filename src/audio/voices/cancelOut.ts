@@ -24,7 +24,8 @@ function steadyOneOf(context: BaseAudioContext): AudioNode {
  * fade, that is smooth however late it starts. Returns the function that lets its nodes go.
  */
 export function cancelOut(source: AudioNode, output: AudioNode, at: number): () => void {
-  const { context } = source;
+  // In browsers the library's buffer source does not know its context.
+  const { context } = output;
   const one = steadyOneOf(context);
   const step = createGain(context, 0);
   const slope = createFilter(context, SLOPE);

@@ -41,6 +41,14 @@ const UNISON_BEND = [
 
 const CASES = {
   "no effect": { effects: {} },
+  "stolen voices": {
+    effects: {},
+    changes: range(18).map((i) => ({
+      seconds: 0.5 + i / 500,
+      stringIndex: i % 3,
+      midi: CHORD[i % 6],
+    })),
+  },
   fuzz: { effects: { fuzzOn: true, fuzzDrive: 100 } },
   echo: { effects: { echoOn: true, echoTimeMs: 83, echoFeedback: 90, echoMix: 100 } },
   reverb: { effects: { reverbOn: true, reverbSize: 100, reverbMix: 100 } },
