@@ -43,8 +43,9 @@ const CASES = {
   "no effect": { effects: {} },
   "stolen voices": {
     effects: {},
+    // One to a block, since only the browser would take two for a chord.
     changes: range(18).map((i) => ({
-      seconds: 0.5 + i / 500,
+      seconds: 0.5 + i / 250,
       stringIndex: i % 3,
       midi: CHORD[i % 6],
     })),
