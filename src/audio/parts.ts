@@ -37,7 +37,7 @@ export const PARTS = {
     leastPower: DUET_POWER,
     hasFuzz: true,
     // Its notes are longer and its roots harder than a tapped melody's, so fuzz adds a little less.
-    fuzzTrim: -0.9,
+    fuzzTrim: -0.88,
   },
   drone: {
     rank: 2,

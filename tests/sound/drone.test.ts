@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { promisify } from "node:util";
 import { range, remove } from "es-toolkit";
 import { AudioContext } from "react-native-audio-api";
 import { SOUNDS } from "@/lib/instrument/sounds";
@@ -11,6 +12,9 @@ import { between, centsOff, decibels, highPass, rms } from "../support/signal";
 import { drone, restDb, together } from "./support/band";
 import { DRIVES, fuzz } from "./support/effects";
 import { MELODY, tapMelody } from "./support/melody";
+
+// Taken now, in real time: while rendering, timers follow the audio clock.
+const sleep = promisify(setTimeout);
 
 const RATE = 48000;
 const seconds = MELODY.length / 2;
@@ -102,13 +106,18 @@ test("ten minutes of drone grow no memory", async (t) => {
     return sources.at(-1);
   };
   t.after(() => delete AudioContext.prototype.createBufferSource);
+  function countKept() {
+    remove(sources, ({ buffer }) => !buffer);
+    return sources.length;
+  }
   const megabytes = [];
   const { left } = await perform({ seconds: 630 }, (engine, at) => {
     drone(9)(engine);
     for (const time of range(29.5, 630, 30)) {
       at(time, async () => {
-        remove(sources, ({ buffer }) => !buffer);
-        assert.equal(sources.length, 2);
+        // The library reports a source's end from a thread of its own, in real time.
+        for (let tries = 0; countKept() > 2 && tries < 1000; tries++) await sleep(10);
+        assert.equal(countKept(), 2);
         gc();
         // Node frees what the collected objects held only on its next turn.
         await new Promise(setImmediate);

@@ -1,18 +1,21 @@
 // Listen has a fuzz of its own.
 import { test } from "node:test";
 import { range } from "es-toolkit";
+import { melodyLift } from "@/audio/effects/fuzz";
+import { PARTS } from "@/audio/parts";
 import { PRESETS, STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { SOUNDS } from "@/lib/instrument/sounds";
 import { listenRoute } from "@/lib/playing/listenRoute";
 import { TAP_STRENGTH } from "@/lib/playing/playedString";
+import { findOverlay } from "@/lib/theory/overlay";
 import { assertAllWithin, assertWithin } from "../support/assertWithin";
 import { lufs } from "../support/lufs";
 import { sines } from "../support/phone-engine/sines";
 import { between, decibels, difference, peak } from "../support/signal";
-import { listen, MINOR_7, PENTATONIC, restDb, together } from "./support/band";
+import { listen, PENTATONIC, restDb, together } from "./support/band";
 import { DRIVES, fuzz, playWith, RATE, ROOT } from "./support/effects";
 
-const UKULELE = PRESETS.find(({ name }) => name === "Ukulele");
+const BALALAIKA = PRESETS.find(({ name }) => name === "Balalaika");
 
 /** String 1, fret 8. Listen's third beat comes 0.3 s later, and it reaches this pitch after 5 s. */
 const holdNote = (engine, at) =>
@@ -32,9 +35,9 @@ for (const sound of SOUNDS) {
     const changes = [];
     // Fuzz adds the least to low notes that ring on, and the most to high ones that do not.
     for (const [overlay, instrument] of [
-      [MINOR_7, STANDARD_GUITAR],
+      [findOverlay("chord", 5, "major"), STANDARD_GUITAR],
       [PENTATONIC, STANDARD_GUITAR],
-      [PENTATONIC, UKULELE],
+      [findOverlay("scale", 0, "major"), BALALAIKA],
     ]) {
       const seconds = listenRoute(instrument, overlay).length / 2 + 1;
       const hear = async (effects) =>
@@ -61,6 +64,13 @@ async function noteAt(time, { effects, changes = [], earlier = [], staleSeconds 
   return between(left, RATE, time, time + 0.2);
 }
 
+/** The same note from the player, whose lane is always open, at Listen's level. */
+async function expectedNote(effects) {
+  const { left } = await playWith({ seconds: 0.2, samples: sines, effects });
+  const trim = effects.fuzzOn ? melodyLift(effects.fuzzDrive) ** PARTS.listen.fuzzTrim : 1;
+  return left.map((sample) => trim * sample);
+}
+
 const errorDb = (heard, expected) => decibels(peak(difference(heard, expected)) / peak(expected));
 
 for (const [name, before, after] of [
@@ -69,7 +79,7 @@ for (const [name, before, after] of [
   ["the drive moved", fuzz(0), fuzz(80)],
 ]) {
   test(`Listen's first note is right at once, if ${name} while it was off`, async (t) => {
-    const expected = await noteAt(8, { effects: after });
+    const expected = await expectedNote(after);
     // More changes than a parameter can queue while it is not rendered.
     const changes = [...range(200).map((i) => [2 + i / 40, fuzz(i % 100)]), [7.97, after]];
     for (const earlier of [[], [0]]) {
@@ -82,11 +92,12 @@ for (const [name, before, after] of [
 test("Listen's note is whole at any moment while its lane closes", async (t) => {
   const errors = [];
   for (const effects of [CLEAN, fuzz(80)]) {
+    const expected = await expectedNote(effects);
     for (const staleSeconds of [0, 0.02]) {
       // It starts to fade at 0.5 s, and is disconnected at 2.7 s.
       for (const time of [...range(496, 600, 8), ...range(2688, 2736, 16)].map((ms) => ms / 1000)) {
         const heard = await noteAt(time, { effects, staleSeconds, earlier: [0] });
-        errors.push(errorDb(heard, await noteAt(0.4, { effects, staleSeconds })));
+        errors.push(errorDb(heard, expected));
       }
     }
   }

@@ -21,7 +21,7 @@ async function assertNoClick(t, effects, changes, { level = 1, part = PARTS.play
     );
     // The chord itself stops abruptly.
     const click = clickDb(between(left, RATE, 0, 5.4), RATE, peak(left));
-    assertWithin(t, `clock ${staleSeconds} s stale, dB`, click, -Infinity, -49);
+    assertWithin(t, `clock ${staleSeconds} s stale, dB`, click, -Infinity, -58);
   }
 }
 
