@@ -24,8 +24,8 @@ const fingers = (engine, hands, instrument = STANDARD_GUITAR) =>
 
 /** Lets only some strings be heard, while the rules believe that all are. */
 function solo(engine, isHeard) {
-  const noteOn = engine.noteOn.bind(engine);
-  engine.noteOn = (string, ...rest) => isHeard(string) && noteOn(string, ...rest);
+  const noteOn = engine.player.noteOn.bind(engine.player);
+  engine.player.noteOn = (string, ...rest) => isHeard(string) && noteOn(string, ...rest);
 }
 
 function stroke(hand, at, start, isDown) {
