@@ -3,6 +3,8 @@ const project = (platform, testMatch) => ({
   roots: ["src"],
   testMatch: [...testMatch, `**/__tests__/*.test.${platform}.ts?(x)`],
   setupFilesAfterEnv: ["./tests/support/jest/setup.js"],
+  // Looking Math up through the sandbox doubles the time that the modelled fingers take.
+  sandboxInjectedGlobals: ["Math"],
   resolver: "react-native-worklets/jest/resolver.js",
   moduleNameMapper: {
     "\\.flac$": "<rootDir>/tests/support/jest/assetStub.js",
