@@ -92,7 +92,7 @@ async function listen(overlay, sound) {
   let ended = false;
   let noteOn;
   const { left } = await perform({ seconds: route.length / 2 + 1.4, sound }, (engine, at) => {
-    noteOn = mock.method(engine, "noteOn");
+    noteOn = mock.method(engine.listen, "noteOn");
     // The search for the first pluck needs some silence before it.
     at(0.25, () => {
       playRoute(engine, route, { ringOn: false, onEnd: () => (ended = true) });

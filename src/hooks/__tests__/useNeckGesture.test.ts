@@ -14,5 +14,5 @@ test("beside a notch and under the top bar, a touch plays the cell that it is on
   const changedTouches = [{ id: 0, x: origin.x + x, y: origin.y + y }];
   result.current.gesture.handlers.onTouchesDown({ changedTouches });
   await jest.advanceTimersByTimeAsync(50);
-  expect(engine.activeVoices).toMatchObject([{ stringIndex: 2, fret: 5, midi: 55 }]);
+  expect(engine.activeVoices).toMatchObject([{ stringIndex: 2, fretFromCapo: 5, midi: 55 }]);
 });
