@@ -89,19 +89,15 @@ export class OutputLink {
     }
   }
 
-  /** Resolves once the output works, or has been closed. */
-  answer(): Promise<void> {
-    return new Promise((resolve) => {
-      this.answerWaiters.push(resolve);
-      this.answerIfKnown();
-    });
+  /** Resolves once the output runs, or has been closed. */
+  async answer(): Promise<void> {
+    if (this.state.name === "running" || this.state.name === "closed") return;
+    await new Promise<void>((resolve) => this.answerWaiters.push(resolve));
   }
 
   /** Tells the player if that answer takes too long. */
   expectAnswer(): void {
-    withTimeout(() => this.answer(), ANSWER_MS).catch((error) => {
-      if (this.state.name !== "running") this.tellOverdue("start", error);
-    });
+    withTimeout(() => this.answer(), ANSWER_MS).catch((error) => this.tellOverdue("start", error));
   }
 
   /** The next output waits for this one to close: Android grants one low-latency stream. */
@@ -115,7 +111,7 @@ export class OutputLink {
     // An output that failed to open or to close is silent, which is all that is wanted.
     this.lastClosing = withTimeout(async () => (await output).close(), CLOSE_MS).catch(noop);
     this.events.closed.tell();
-    this.answerIfKnown();
+    this.giveAnswer();
   }
 
   private open(): void {
@@ -154,7 +150,7 @@ export class OutputLink {
     started.name = "running";
     this.events.running.tell();
     this.faults.clear("start");
-    this.answerIfKnown();
+    this.giveAnswer();
   }
 
   private look(started: Started, stillMs: number): void {
@@ -165,7 +161,6 @@ export class OutputLink {
     if (stillMs > 0) return;
     if (started.name === "stalled") this.run(started);
     if (output.now() >= HEARD_SECONDS) this.faults.clear("clock");
-    this.answerIfKnown();
   }
 
   /**
@@ -184,10 +179,8 @@ export class OutputLink {
     this.close();
   }
 
-  private answerIfKnown(): void {
-    const { name } = this.state;
-    const works = name === "running" && !this.faults.has("clock");
-    if (works || name === "closed") for (const resolve of this.answerWaiters.splice(0)) resolve();
+  private giveAnswer(): void {
+    for (const resolve of this.answerWaiters.splice(0)) resolve();
   }
 
   private tellOverdue(cause: "start" | "clock", error: unknown): void {
