@@ -138,7 +138,7 @@ test("a stroke may start below the board and turn over the top bar", async ({ gu
   const { x, y, height } = await page.getByTestId("strum-6").boundingBox();
   const middle = (await guitar.centre("strum-3")).y;
   for (const [nextY, notes] of [
-    [y + height + 6, 0],
+    [y + height + 18, 0],
     [middle, 4],
     [20, 6],
     [middle, 9],
