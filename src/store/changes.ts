@@ -2,6 +2,7 @@
 import type { EffectSettings } from "@/lib/instrument/effectSettings";
 import type { Instrument } from "@/lib/instrument/instrument";
 import type { Settings } from "@/lib/instrument/schemas";
+import { Listeners } from "@/lib/listeners";
 
 /** The settings that the player set, also those that already had that value in this tab. */
 export type Choice = Partial<Omit<Settings, "effects">> & { effects?: Partial<EffectSettings> };
@@ -13,16 +14,5 @@ export interface ListEdit {
 }
 
 type Change = { kind: "choice"; choice: Choice } | { kind: "listEdit"; edit: ListEdit };
-type Listener = (change: Change) => void;
 
-const listeners = new Set<Listener>();
-
-/** Returns the unsubscribe. */
-export function listenToChanges(listener: Listener): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-export function announceChange(change: Change): void {
-  for (const listener of listeners) listener(change);
-}
+export const changeListeners = new Listeners<Change>();

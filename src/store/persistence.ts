@@ -1,6 +1,6 @@
 import { after, throttle } from "es-toolkit";
 import type { LastNote } from "@/lib/instrument/schemas";
-import { listenToChanges } from "./changes";
+import { changeListeners } from "./changes";
 import { useLive } from "./live";
 import { useSaved } from "./saved";
 import { INSTRUMENTS_FORMAT, showInstruments, UnsavedEdits } from "./storage/instruments";
@@ -41,7 +41,7 @@ export function startPersistence(): Persistence {
   // Instruments go first: in full storage, a deletion may make the room that the session needs.
   const keys = [instrumentsKey, sessionKey];
 
-  const leaveChanges = listenToChanges((change) => {
+  const leaveChanges = changeListeners.add((change) => {
     if (change.kind === "listEdit") unsavedEdits.add(change.edit);
     else unsavedFields.addChoice(change.choice);
     for (const key of keys) key.save();

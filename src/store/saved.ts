@@ -8,7 +8,7 @@ import { freeCopyName, namesBesides } from "@/lib/instrument/names";
 import { findOverlay, type Overlay } from "@/lib/theory/overlay";
 import { PRESETS, STANDARD_GUITAR } from "@/lib/instrument/presets";
 import { DEFAULT_SESSION, type Settings } from "@/lib/instrument/schemas";
-import { announceChange, type Choice, type ListEdit } from "./changes";
+import { changeListeners, type Choice, type ListEdit } from "./changes";
 import { useLive } from "./live";
 
 export interface SavedState {
@@ -49,7 +49,7 @@ export function updateSession(choice: Choice): void {
     const inHand = findInstrument(state, choice.activeInstrumentId) ?? state.inHand;
     return { session: { ...state.session, ...choice, effects }, inHand };
   });
-  announceChange({ kind: "choice", choice });
+  changeListeners.tell({ kind: "choice", choice });
 }
 
 export const updateEffects = (effects: Partial<EffectSettings>): void => updateSession({ effects });
@@ -76,7 +76,7 @@ function editList(edit: ListEdit): void {
     const edited = instruments.find(({ id }) => id === edit.id);
     return { instruments, inHand: edited && edited.id === inHand?.id ? edited : inHand };
   });
-  announceChange({ kind: "listEdit", edit });
+  changeListeners.tell({ kind: "listEdit", edit });
 }
 
 /** Of an edit, only what differs from `opened` counts, since another tab may have saved meanwhile. */
