@@ -8,13 +8,10 @@ const SEGMENT_WIDTH = 76;
 
 export function Segmented<T extends string>(props: ChoiceProps<T>): ReactElement {
   const palette = usePalette();
-  const texts = props.options.map(props.textOf);
   return (
     <SegmentedControl
       accessibilityLabel={props.name}
-      values={texts}
-      // Android names each segment by its test id, or else "0", "1". The types omit this prop.
-      {...{ testIDS: texts }}
+      values={props.options.map(props.textOf)}
       selectedIndex={props.options.indexOf(props.value)}
       onChange={({ nativeEvent }) => {
         props.onChange(props.options[nativeEvent.selectedSegmentIndex]);
@@ -23,8 +20,7 @@ export function Segmented<T extends string>(props: ChoiceProps<T>): ReactElement
       tintColor={palette.selected}
       backgroundColor={palette.control}
       fontStyle={{ ...TYPE.control, color: palette.text }}
-      // The default, bold, would send Android to the system font.
-      activeFontStyle={{ ...TYPE.control, color: palette.onSelected, fontWeight: "normal" }}
+      activeFontStyle={{ ...TYPE.control, color: palette.onSelected }}
       style={{ width: SEGMENT_WIDTH * props.options.length, height: TARGET, flexShrink: 1 }}
     />
   );
